@@ -1,0 +1,11 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('No Chromium on PATH: install it, or set CHROMIUM_PATH to its executable');
+  return executablePath;
+}
