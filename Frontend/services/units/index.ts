@@ -1,0 +1,3 @@
+export { getDisplayUnit, getUnitLabel, type Quantity } from './conversion';
+export * from './formatting';
+export * from './parsing';
