@@ -1,0 +1,60 @@
+import type { Unsubscribe } from '../device/clock';
+
+export const UNIT_ROLES = ['S', 'M'] as const;
+export type UnitRole = (typeof UNIT_ROLES)[number];
+
+export interface UnitSample {
+  /** 0 at 12 o'clock, clockwise as seen from behind the movable machine. */
+  angleDeg: number;
+  /** The unit's own detector; positive when the beam lands farther from the shaft. */
+  detectorMm: number;
+  isOutOfRange: boolean;
+}
+
+/** One sample of each unit, taken at the same time. */
+export interface KitSample {
+  /** When the samples were taken, on the app's `Clock`. */
+  timeMs: number;
+  stationary: UnitSample;
+  movable: UnitSample;
+}
+
+export interface UnitModel {
+  name: string;
+  /** The detector reads from `-detectorHalfRangeMm` to `+detectorHalfRangeMm`. */
+  detectorHalfRangeMm: number;
+  bracketHeightMm: number;
+  maxDistanceMm: number;
+}
+
+/** `reconnecting`: a unit dropped or went silent. `lost`: automatic reconnection has timed out. */
+export type ConnectionPhase = 'disconnected' | 'connecting' | 'connected' | 'reconnecting' | 'lost';
+
+export interface UnitStatus {
+  role: UnitRole;
+  deviceId: string;
+  model: UnitModel;
+  batteryPct: number | null;
+  phase: ConnectionPhase;
+}
+
+export interface KitState {
+  /** `connected` only while both units deliver samples. */
+  phase: ConnectionPhase;
+  units: Record<UnitRole, UnitStatus | null>;
+  /** Time at which `reconnecting` becomes `lost`. */
+  reconnectDeadlineMs: number | null;
+}
+
+/** Age from which a sample must be neither captured nor shown as live. */
+export const MAX_SAMPLE_AGE_MS = 500;
+
+/** A source of paired samples: the Bluetooth kit, or the simulator in Demo mode. */
+export interface KitLink {
+  /** Returns the same object until the state changes. */
+  getState: () => KitState;
+  subscribeToState: (listener: () => void) => Unsubscribe;
+  subscribeToSamples: (listener: (sample: KitSample) => void) => Unsubscribe;
+  /** Starts another reconnection period after `lost`. */
+  reconnect: () => void;
+}

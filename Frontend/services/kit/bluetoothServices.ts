@@ -1,0 +1,5 @@
+import type { KitLink } from './KitLink';
+
+export interface BluetoothServices {
+  kitLink: KitLink;
+}

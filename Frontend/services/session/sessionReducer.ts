@@ -1,0 +1,157 @@
+import {
+  type AlignmentEstimate,
+  type AlignmentSession,
+  type AlignmentValues,
+  type CorrectionLog,
+  type CorrectionSetup,
+  type Instrument,
+  type InstrumentDistances,
+  isSessionOpen,
+  type ManualEntry,
+  type Measurement,
+  type MeasurementSource,
+  type Plane,
+  type Reading,
+} from '../domain';
+
+export type SessionEvent =
+  /** `distances` are the machine's stored distances for `instrument`. */
+  | { type: 'instrumentSelected'; instrument: Instrument; distances: InstrumentDistances | null }
+  | { type: 'lockoutConfirmed' }
+  /** `measurements` replaces the session's list when a mistyped distance was corrected. */
+  | { type: 'distancesConfirmed'; distances: InstrumentDistances; measurements?: Measurement[] }
+  /** Ignored unless `reading.index` is the next index. The last reading of a set goes in `measurementCompleted`. */
+  | { type: 'readingCaptured'; reading: Reading }
+  | { type: 'readingsDiscarded' }
+  | { type: 'manualEntryChanged'; manualEntry: ManualEntry | null }
+  | { type: 'measurementCompleted'; source: MeasurementSource; estimate: AlignmentEstimate }
+  | { type: 'extraReadingRequested' }
+  /** A repeat, or a re-measure if a correction was started since the last measurement. */
+  | { type: 'measurementRequested' }
+  /** The user states that the machine was moved before the last measurement, which was taken as a repeat. */
+  | { type: 'moveDeclared' }
+  | { type: 'correctionStarted' }
+  | { type: 'correctionPlaneSelected'; plane: Plane }
+  | { type: 'liveValuesRecorded'; values: AlignmentValues | null }
+  /** The instrument was re-aimed or remounted: partial readings and the live reference no longer hold. */
+  | { type: 'instrumentMoved' }
+  | { type: 'correctionDataChanged'; setup?: Partial<CorrectionSetup>; log?: Partial<CorrectionLog> }
+  | { type: 'distancesReopened' }
+  | { type: 'steppedBack' }
+  | { type: 'finished' }
+  | { type: 'abandoned' };
+
+type SessionChanges = Partial<AlignmentSession>;
+
+const NO_PARTIAL_MEASUREMENT = {
+  readings: [],
+  isExtendingMeasurement: false,
+  manualEntry: null,
+} satisfies SessionChanges;
+
+function getBackChanges(session: AlignmentSession): SessionChanges | null {
+  const hasMeasurement = session.measurements.length > 0;
+  switch (session.state) {
+    case 'distances':
+      return { state: hasMeasurement ? 'results' : 'setup' };
+    case 'measuring':
+      if (session.isExtendingMeasurement) return { state: 'results', ...NO_PARTIAL_MEASUREMENT };
+      return { state: hasMeasurement ? 'results' : 'distances' };
+    case 'correcting':
+      return { state: 'results' };
+    default:
+      return null;
+  }
+}
+
+export function canStepBack(session: AlignmentSession): boolean {
+  return getBackChanges(session) !== null;
+}
+
+function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs: number): SessionChanges | null {
+  const { state, measurements, distances, correctionCount } = session;
+  const lastMeasurement = measurements.at(-1);
+  switch (event.type) {
+    case 'instrumentSelected':
+      if (event.instrument === session.instrument) return null;
+      return {
+        ...NO_PARTIAL_MEASUREMENT,
+        state: state === 'setup' ? 'setup' : 'distances',
+        instrument: event.instrument,
+        distances: event.distances,
+        isReferenceLost: true,
+      };
+    case 'lockoutConfirmed':
+      return state === 'setup' ? { state: 'distances' } : null;
+    case 'distancesConfirmed':
+      if (state !== 'distances' || event.distances.instrument !== session.instrument) return null;
+      return event.measurements
+        ? { state: 'results', distances: event.distances, measurements: event.measurements, liveValues: null }
+        : { state: 'measuring', distances: event.distances };
+    case 'readingCaptured':
+      if (state !== 'measuring' || event.reading.index !== session.readings.length + 1) return null;
+      return { readings: [...session.readings, event.reading] };
+    case 'readingsDiscarded':
+      return NO_PARTIAL_MEASUREMENT;
+    case 'manualEntryChanged':
+      return state === 'measuring' ? { manualEntry: event.manualEntry } : null;
+    case 'measurementCompleted': {
+      if (state !== 'measuring' || !distances) return null;
+      const { values, uncertainty } = event.estimate;
+      const measurement = { values, uncertainty, source: event.source, distances, correctionCount, takenAt: timeMs };
+      return {
+        ...NO_PARTIAL_MEASUREMENT,
+        state: 'results',
+        measurements: [...(session.isExtendingMeasurement ? measurements.slice(0, -1) : measurements), measurement],
+        liveValues: null,
+        isReferenceLost: false,
+        correctionPlane: 'vertical',
+      };
+    }
+    case 'extraReadingRequested':
+      if (state !== 'results' || lastMeasurement?.source.method !== 'laserReadings') return null;
+      if (session.isReferenceLost || lastMeasurement.correctionCount < correctionCount) return null;
+      return { state: 'measuring', readings: lastMeasurement.source.readings, isExtendingMeasurement: true };
+    case 'measurementRequested':
+      if (state !== 'results' && state !== 'correcting') return null;
+      return { state: distances ? 'measuring' : 'distances' };
+    case 'moveDeclared':
+      if (state !== 'results' || !lastMeasurement || measurements.at(-2)?.correctionCount !== correctionCount)
+        return null;
+      return {
+        correctionCount: correctionCount + 1,
+        measurements: [...measurements.slice(0, -1), { ...lastMeasurement, correctionCount: correctionCount + 1 }],
+      };
+    case 'correctionStarted':
+      if (state !== 'results' || !lastMeasurement) return null;
+      // Readings from before a move cannot be combined with readings from after it.
+      return { ...NO_PARTIAL_MEASUREMENT, state: 'correcting', correctionCount: lastMeasurement.correctionCount + 1 };
+    case 'correctionPlaneSelected':
+      return state === 'correcting' ? { correctionPlane: event.plane } : null;
+    case 'liveValuesRecorded':
+      return state === 'correcting' ? { liveValues: event.values } : null;
+    case 'instrumentMoved':
+      return { ...NO_PARTIAL_MEASUREMENT, isReferenceLost: true };
+    case 'correctionDataChanged':
+      return {
+        correctionSetup: { ...session.correctionSetup, ...event.setup },
+        correctionLog: { ...session.correctionLog, ...event.log },
+      };
+    case 'distancesReopened':
+      return state === 'results' ? { state: 'distances' } : null;
+    case 'steppedBack':
+      return getBackChanges(session);
+    case 'finished':
+      return { state: 'done' };
+    case 'abandoned':
+      return { state: 'abandoned' };
+  }
+}
+
+/** Returns `session` itself when `event` does not apply in its state, which makes repeated events harmless. */
+export function reduceSession(session: AlignmentSession, event: SessionEvent, timeMs: number): AlignmentSession {
+  const canReport = session.state === 'abandoned' && event.type === 'finished';
+  if (!isSessionOpen(session) && !canReport) return session;
+  const changes = getEventChanges(session, event, timeMs);
+  return changes ? { ...session, ...changes, lastActivityAt: timeMs } : session;
+}

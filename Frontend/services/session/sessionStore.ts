@@ -1,0 +1,141 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { resolveTolerance } from '../alignment';
+import type { Clock } from '../device/clock';
+import {
+  type AlignmentSession,
+  isSessionOpen,
+  type Machine,
+  replaceMachineDistances,
+  type Report,
+  SESSION_TIMEOUT_MS,
+} from '../domain';
+import { createReport } from '../report/createReport';
+import type { Repositories } from '../storage/repositories';
+import { createSession } from './createSession';
+import { reduceSession, type SessionEvent } from './sessionReducer';
+
+export interface ActiveSession {
+  session: AlignmentSession;
+  machine: Machine;
+}
+
+/** Holds the session on screen. Its state changes only after the change is saved. */
+export interface SessionStore {
+  state: StoreApi<{ active: ActiveSession | null }>;
+  /** Creates a session and abandons the machine's other open sessions. */
+  startSession: (machineId: string) => Promise<AlignmentSession>;
+  /** Makes a stored session the active one. Returns null when it does not exist. */
+  openSession: (sessionId: string) => Promise<ActiveSession | null>;
+  dispatchEvent: (sessionId: string, event: SessionEvent) => Promise<void>;
+  /** Ends the session and creates its report; a second call returns the same report. */
+  finishSession: (sessionId: string) => Promise<Report>;
+  /** Open sessions, after abandoning those inactive for longer than `SESSION_TIMEOUT_MS`. */
+  listResumableSessions: Repositories['sessions']['listOpen'];
+}
+
+interface SessionStoreDependencies {
+  storage: Pick<Repositories, 'machines' | 'sessions' | 'reports' | 'settings'>;
+  clock: Clock;
+  generateId: () => string;
+}
+
+/** The machine's copy of what `event` changed, or undefined when the machine keeps nothing of it. */
+function getMachineUpdate({ session, machine }: ActiveSession, event: SessionEvent): Machine | undefined {
+  const updatedAt = session.lastActivityAt;
+  if (event.type === 'distancesConfirmed') return { ...replaceMachineDistances(machine, event.distances), updatedAt };
+  if (event.type === 'correctionDataChanged' && event.setup) {
+    return { ...machine, correctionSetup: session.correctionSetup, updatedAt };
+  }
+  return undefined;
+}
+
+export function createSessionStore({ storage, clock, generateId }: SessionStoreDependencies): SessionStore {
+  const state = createStore<{ active: ActiveSession | null }>(() => ({ active: null }));
+  const mutex = new Mutex();
+
+  async function abandonIfExpired(session: AlignmentSession): Promise<AlignmentSession> {
+    if (!isSessionOpen(session) || clock.getTimeMs() - session.lastActivityAt <= SESSION_TIMEOUT_MS) return session;
+    const abandoned: AlignmentSession = { ...session, state: 'abandoned' };
+    await storage.sessions.save(abandoned);
+    return abandoned;
+  }
+
+  /** Reads a session. While it is open, it follows the machine's current speed and tolerance. */
+  async function readSession(sessionId: string): Promise<ActiveSession | null> {
+    const stored = await storage.sessions.findById(sessionId);
+    const machine = stored && (await storage.machines.findById(stored.machineId));
+    if (!stored || !machine) return null;
+    const session = await abandonIfExpired(stored);
+    if (!isSessionOpen(session)) return { session, machine };
+    const tolerance = resolveTolerance(machine, storage.settings.getSettings().tolerances);
+    return { session: { ...session, rpm: machine.rpm, tolerance }, machine };
+  }
+
+  async function requireSession(sessionId: string): Promise<ActiveSession> {
+    const found = await readSession(sessionId);
+    if (!found) throw new Error(`No session has sessionId = ${sessionId}`);
+    return found;
+  }
+
+  function getActiveSession(sessionId: string): ActiveSession | null {
+    const { active } = state.getState();
+    return active?.session.id === sessionId ? active : null;
+  }
+
+  function publishSession(updated: ActiveSession): void {
+    if (getActiveSession(updated.session.id)) state.setState({ active: updated });
+  }
+
+  return {
+    state,
+    startSession: (machineId) =>
+      mutex.runExclusive(async () => {
+        const machine = await storage.machines.findById(machineId);
+        if (!machine) throw new Error(`No machine has machineId = ${machineId}`);
+        for (const previous of (await storage.sessions.listUnfinished(machineId)).filter(isSessionOpen)) {
+          const abandoned: AlignmentSession = { ...previous, state: 'abandoned' };
+          await storage.sessions.save(abandoned);
+          publishSession({ session: abandoned, machine });
+        }
+        const session = createSession(generateId(), machine, storage.settings.getSettings(), clock.getTimeMs());
+        await storage.sessions.save(session);
+        return session;
+      }),
+    openSession: (sessionId) =>
+      mutex.runExclusive(async () => {
+        const active = await readSession(sessionId);
+        state.setState({ active });
+        return active;
+      }),
+    dispatchEvent: (sessionId, event) =>
+      mutex.runExclusive(async () => {
+        const current = getActiveSession(sessionId) ?? (await requireSession(sessionId));
+        const session = reduceSession(await abandonIfExpired(current.session), event, clock.getTimeMs());
+        if (session === current.session) return;
+        const machine = getMachineUpdate({ session, machine: current.machine }, event);
+        await storage.sessions.save(session, { machine });
+        publishSession({ session, machine: machine ?? current.machine });
+      }),
+    finishSession: (sessionId) =>
+      mutex.runExclusive(async () => {
+        const existingReport = await storage.reports.findBySessionId(sessionId);
+        if (existingReport) return existingReport;
+        const { session: unfinished, machine } = await requireSession(sessionId);
+        const session = reduceSession(unfinished, { type: 'finished' }, clock.getTimeMs());
+        const report = createReport(generateId(), session, machine, storage.settings.getSettings());
+        await storage.sessions.save(session, { report });
+        publishSession({ session, machine });
+        return report;
+      }),
+    listResumableSessions: (demo) =>
+      mutex.runExclusive(async () => {
+        const resumable = [];
+        for (const entry of await storage.sessions.listOpen(demo)) {
+          if (isSessionOpen(await abandonIfExpired(entry.session))) resumable.push(entry);
+        }
+        return resumable;
+      }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { StorageBackends } from './openStorage';
+
+export function createNativeStorageBackends(): StorageBackends {
+  throw new Error('STUB');
+}
