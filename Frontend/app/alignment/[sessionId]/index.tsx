@@ -1,0 +1,1 @@
+export { CurrentStepScreen as default } from '../../../components/flow/CurrentStepScreen';

@@ -1,0 +1,4 @@
+// STUB
+export function PreparationTools(): null {
+  return null;
+}

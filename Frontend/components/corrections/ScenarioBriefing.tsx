@@ -1,0 +1,4 @@
+// STUB
+export function ScenarioBriefing(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export function ScenarioList(): null {
+  return null;
+}

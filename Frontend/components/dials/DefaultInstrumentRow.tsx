@@ -1,0 +1,4 @@
+// STUB
+export function DefaultInstrumentRow(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { Instrument } from '../../services/domain';
+
+// STUB
+export function InstrumentSetup(_props: { instrument: Exclude<Instrument, 'laser'> }): null {
+  return null;
+}

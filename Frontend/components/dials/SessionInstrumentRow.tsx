@@ -1,0 +1,4 @@
+// STUB
+export function SessionInstrumentRow(): null {
+  return null;
+}

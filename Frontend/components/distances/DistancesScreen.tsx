@@ -1,0 +1,4 @@
+// STUB
+export function DistancesScreen(): null {
+  return null;
+}

@@ -1,0 +1,38 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactElement } from 'react';
+
+import { useSession } from '../../hooks/useSession';
+import { flowText } from '../../services/i18n/flow';
+import { PreparationTools } from '../corrections/PreparationTools';
+import { ScenarioBriefing } from '../corrections/ScenarioBriefing';
+import { InstrumentSetup } from '../dials/InstrumentSetup';
+import { SessionInstrumentRow } from '../dials/SessionInstrumentRow';
+import { SetupGuide } from '../guide/SetupGuide';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { FlowScreen } from './FlowScreen';
+
+export function SetupScreen(): ReactElement {
+  const { session, dispatchEvent } = useSession();
+  return (
+    <FlowScreen
+      step="setup"
+      aside={session.instrument === 'laser' ? <SetupGuide /> : <InstrumentSetup instrument={session.instrument} />}
+      footer={
+        <Button
+          variant="primary"
+          icon={LockKeyhole}
+          label={flowText.lockoutConfirm}
+          onPress={() => dispatchEvent({ type: 'lockoutConfirmed' })}
+        />
+      }
+    >
+      <ScenarioBriefing />
+      <SessionInstrumentRow />
+      <PreparationTools />
+      <Text variant="caption" color="textMuted">
+        {flowText.lockoutMessage}
+      </Text>
+    </FlowScreen>
+  );
+}

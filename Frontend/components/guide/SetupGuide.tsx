@@ -1,0 +1,4 @@
+// STUB
+export function SetupGuide(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export function KitAlerts(): null {
+  return null;
+}

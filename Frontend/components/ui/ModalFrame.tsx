@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { createStyles } from './theme';
+import { spacing } from './tokens';
+
+interface ModalFrameProps {
+  label: string;
+  onClose: () => void;
+  /** Positions the content within the window. */
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: 'center' },
+}));
+
+/** The scrim, safe area and keyboard handling that `Dialog` and `Sheet` share. */
+export function ModalFrame({ label, onClose, style, children }: ModalFrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.frame, style, { paddingTop: insets.top + spacing.xl }]}>
+          <Pressable aria-hidden accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+      <DoubleTapGuard />
+    </Modal>
+  );
+}

@@ -1,0 +1,118 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DemoRibbon } from './DemoRibbon';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { createStyles } from './theme';
+import { sizes, spacing } from './tokens';
+import { useLayout } from './useLayout';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Drawn on the header, below the title. */
+  headerContent?: ReactNode;
+  /** Shows the DEMO ribbon outside Demo mode too. */
+  isDemoRecord?: boolean;
+  /** The left pane in a two-pane layout; otherwise it precedes `children`. */
+  aside?: ReactNode;
+  /** Pinned to the bottom; holds the primary action. */
+  footer?: ReactNode;
+  /**
+   * `scroll`: padded and scrolling. `form`: also keeps the focused input and the footer above the keyboard.
+   * `fixed`: fills the screen without padding, for content that scrolls itself or must not scroll.
+   */
+  mode?: 'scroll' | 'form' | 'fixed';
+  children: ReactNode;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { backgroundColor: colors.header },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  aside: { flex: 1, borderRightWidth: 1, borderColor: colors.border },
+  column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+  content: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
+  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  footerContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
+}));
+
+/** The frame of every screen: header, DEMO ribbon, safe area, keyboard handling and the tablet's two panes. */
+export function Screen({
+  headerContent,
+  isDemoRecord,
+  aside,
+  footer,
+  mode = 'scroll',
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasAsidePane = useLayout().isTwoPane && Boolean(aside);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = { paddingBottom: insets.bottom + spacing.lg };
+  const scrollProps = {
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [styles.column, styles.content, !footer && bottomInset],
+  } satisfies ScrollView['props'];
+  const content = (
+    <>
+      {!hasAsidePane && aside}
+      {children}
+    </>
+  );
+  const footerBar = footer ? (
+    <View
+      style={[styles.footer, { paddingBottom: insets.bottom }]}
+      onLayout={mode === 'form' ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined}
+    >
+      <View style={[styles.column, styles.footerContent]}>{footer}</View>
+    </View>
+  ) : null;
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
+        <DemoRibbon isDemoRecord={isDemoRecord} />
+        <ScreenHeader {...headerProps} />
+        {headerContent}
+      </View>
+      <View role="main" style={[styles.panes, sideInsets]}>
+        {hasAsidePane && (
+          <ScrollView
+            {...scrollProps}
+            style={styles.aside}
+            contentContainerStyle={[styles.column, styles.content, bottomInset]}
+          >
+            {aside}
+          </ScrollView>
+        )}
+        <View style={styles.pane}>
+          {mode === 'scroll' && <ScrollView {...scrollProps}>{content}</ScrollView>}
+          {mode === 'form' && (
+            <KeyboardAwareScrollView {...scrollProps} bottomOffset={footerHeight + spacing.xxl}>
+              {content}
+            </KeyboardAwareScrollView>
+          )}
+          {mode === 'fixed' && (
+            <View style={[styles.pane, !footer && { paddingBottom: insets.bottom }]}>{content}</View>
+          )}
+          {mode === 'form' ? (
+            <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerBar}</KeyboardStickyView>
+          ) : (
+            footerBar
+          )}
+        </View>
+      </View>
+      <DoubleTapGuard key={String(isFocused)} />
+    </View>
+  );
+}

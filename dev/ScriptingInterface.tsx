@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useServices } from '../Frontend/hooks/useServices';
+import type { Services } from '../Frontend/services/createServices';
+import { createMachine, type Machine } from '../Frontend/services/domain';
+import type { BluetoothControls } from './bluetooth/devBluetooth';
+import type { StorageFaults } from './storage/browserStorage';
+
+interface StandInControls {
+  bluetooth: BluetoothControls;
+  storageFaults?: StorageFaults;
+}
+
+interface Scripting extends StandInControls {
+  services: Services;
+  navigate: (href: string) => void;
+  /** Stores a machine and returns its id. */
+  seedMachine: (fields: Partial<Machine>) => Promise<string>;
+}
+
+declare global {
+  interface Window {
+    collinear: Scripting;
+  }
+}
+
+/** Publishes `window.collinear`, through which tests and benchmarks drive the stand-ins. */
+export function ScriptingInterface({ bluetooth, storageFaults }: StandInControls): null {
+  const services = useServices();
+  useEffect(() => {
+    window.collinear = {
+      services,
+      bluetooth,
+      storageFaults,
+      navigate: (href) => router.navigate(href),
+      async seedMachine(fields) {
+        const createdAt = services.clock.getTimeMs();
+        const machine = createMachine({
+          id: services.generateId(),
+          name: 'Feed pump 2',
+          demo: false,
+          createdAt,
+          ...fields,
+        });
+        await services.storage.machines.save(machine);
+        return machine.id;
+      },
+    };
+  }, [services, bluetooth, storageFaults]);
+  return null;
+}

@@ -1,0 +1,2 @@
+// STUB
+export function prepareQrDecoder(): void {}

@@ -1,0 +1,44 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { AppRoot } from '../Frontend/AppRoot';
+import type { DeviceServices } from '../Frontend/services/createServices';
+import { systemClock } from '../Frontend/services/device/clock';
+import { createNativePdfRenderer } from '../Frontend/services/device/pdfRenderer';
+import { createNativeShareTarget } from '../Frontend/services/device/shareTarget';
+import { createNativeStorageBackends } from '../Frontend/services/storage/nativeStorageBackends';
+import { createDevBluetooth } from './bluetooth/devBluetooth';
+import { prepareQrDecoder } from './camera/qrDecoder';
+import { DevPanel } from './panel/DevPanel';
+import { createBrowserPdfRenderer } from './report/browserPdfRenderer';
+import { createBrowserShareTarget } from './report/browserShareTarget';
+import { ScriptingInterface } from './ScriptingInterface';
+import { createBrowserStorage } from './storage/browserStorage';
+
+const isBrowser = Platform.OS === 'web';
+const devBluetooth = createDevBluetooth(systemClock);
+const browserStorage = isBrowser ? createBrowserStorage() : null;
+
+const deviceServices: DeviceServices = {
+  clock: systemClock,
+  bluetooth: devBluetooth.services,
+  storageBackends: browserStorage?.backends ?? createNativeStorageBackends(),
+  pdfRenderer: isBrowser ? createBrowserPdfRenderer() : createNativePdfRenderer(),
+  shareTarget: isBrowser ? createBrowserShareTarget() : createNativeShareTarget(),
+};
+
+if (isBrowser) prepareQrDecoder();
+
+function DevApp(): ReactElement {
+  return (
+    <AppRoot deviceServices={deviceServices}>
+      <DevPanel controls={devBluetooth.controls} />
+      <ScriptingInterface bluetooth={devBluetooth.controls} storageFaults={browserStorage?.faults} />
+    </AppRoot>
+  );
+}
+
+registerRootComponent(DevApp);
