@@ -18,6 +18,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   isDemoRecord?: boolean;
   /** The left pane in a two-pane layout; otherwise it precedes `children`. */
   aside?: ReactNode;
+  /** In a single pane, keeps `aside` in view above the scrolling content. */
+  isAsidePinned?: boolean;
   /** Pinned to the bottom; holds the primary action. */
   footer?: ReactNode;
   /**
@@ -34,6 +36,13 @@ const useStyles = createStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   aside: { flex: 1, borderRightWidth: 1, borderColor: colors.border },
+  pinnedAside: {
+    padding: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  centered: { justifyContent: 'center', backgroundColor: colors.surface },
   column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
@@ -45,6 +54,7 @@ export function Screen({
   headerContent,
   isDemoRecord,
   aside,
+  isAsidePinned,
   footer,
   mode = 'scroll',
   children,
@@ -65,7 +75,7 @@ export function Screen({
   } satisfies ScrollView['props'];
   const content = (
     <>
-      {!hasAsidePane && aside}
+      {!hasAsidePane && !isAsidePinned && aside}
       {children}
     </>
   );
@@ -90,12 +100,13 @@ export function Screen({
           <ScrollView
             {...scrollProps}
             style={styles.aside}
-            contentContainerStyle={[styles.column, styles.content, bottomInset]}
+            contentContainerStyle={[styles.column, styles.content, bottomInset, isAsidePinned && styles.centered]}
           >
             {aside}
           </ScrollView>
         )}
         <View style={styles.pane}>
+          {!hasAsidePane && isAsidePinned && <View style={styles.pinnedAside}>{aside}</View>}
           {mode === 'scroll' && <ScrollView {...scrollProps}>{content}</ScrollView>}
           {mode === 'form' && (
             <KeyboardAwareScrollView {...scrollProps} bottomOffset={footerHeight + spacing.xxl}>

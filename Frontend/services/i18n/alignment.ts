@@ -9,6 +9,7 @@ import {
   type Instrument,
   type LengthUnit,
   type Plane,
+  type Support,
 } from '../domain';
 import { formatLength, type FormatOptions, formatQuantity, type Quantity, roundToDisplay } from '../units';
 
@@ -70,6 +71,21 @@ const DIAL_DISTANCE_LABELS: Partial<Record<Instrument, Partial<Record<DistanceKe
 
 export function getDistanceLabel(key: DistanceKey, instrument: Instrument): string {
   return DIAL_DISTANCE_LABELS[instrument]?.[key] ?? DISTANCE_LABELS[key];
+}
+
+const SUPPORT_LABELS: Record<Support, string> = {
+  front: 'Motor front feet',
+  rear: 'Motor rear feet',
+  stationaryFront: 'Pump front feet',
+  stationaryRear: 'Pump rear feet',
+};
+
+/** Names the machine only when `shownSupports` includes a foot pair of the pump. */
+export function getSupportLabel(support: Support, shownSupports: readonly Support[]): string {
+  const isMovable = (candidate: Support): candidate is FootPair => candidate in alignmentText.footPair;
+  return isMovable(support) && shownSupports.every(isMovable)
+    ? alignmentText.footPair[support]
+    : SUPPORT_LABELS[support];
 }
 
 /** "Remove 0.30 mm", "Move 0.12 mm left" or "No change". */

@@ -72,3 +72,8 @@ export function formatInputText(value: number | null | undefined, quantity: Quan
   const extraDecimalCount = quantity === 'distance' ? 0 : 1;
   return String(Number(formatNumber(value, quantity, unit, { extraDecimalCount })));
 }
+
+/** Formats a tolerance without the unit label, with one more decimal where rounding would change it. */
+export function formatLimit(limit: number, quantity: Quantity, unit: LengthUnit): string {
+  return formatNumber(limit, quantity, unit, { extraDecimalCount: 1 }).replace(/0$/, '');
+}
