@@ -1,4 +1,5 @@
 import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import type { Services } from '../services/createServices';
 import type { Repositories, StorageTopic } from '../services/storage/repositories';
@@ -17,11 +18,14 @@ export function createStorageQueryClient(storage: Pick<Repositories, 'subscribeT
   return queryClient;
 }
 
-/** Reads from storage, and again after each write to the topic that `queryKey` starts with. */
+/**
+ * Reads from storage, and again after each write to the topic that `queryKey` starts with.
+ * A screen lower in the stack defers that until it regains focus.
+ */
 export function useStorageQuery<Data>(
   queryKey: readonly [StorageTopic, ...unknown[]],
   readData: (services: Services) => Promise<Data>,
 ): UseQueryResult<Data> {
   const services = useServices();
-  return useQuery({ queryKey, queryFn: () => readData(services) });
+  return useQuery({ queryKey, queryFn: () => readData(services), enabled: useIsFocused() });
 }

@@ -12,7 +12,10 @@ import { StepIndicator } from '../ui/StepIndicator';
 import { useDialog } from '../ui/useDialog';
 import { JobMenu } from './JobMenu';
 
-interface FlowScreenProps extends Pick<ScreenProps, 'actions' | 'aside' | 'footer' | 'mode' | 'children'> {
+interface FlowScreenProps extends Pick<
+  ScreenProps,
+  'actions' | 'aside' | 'isAsidePinned' | 'footer' | 'mode' | 'children'
+> {
   step: OpenSessionState;
 }
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { lengthUnitSchema } from './primitives';
+
 export const MAX_DISTANCE_MM = 10_000;
 
 export const INSTRUMENTS = ['laser', 'reverseDial', 'rimFace', 'typed'] as const;
@@ -42,3 +44,15 @@ export function listDistances(distances: InstrumentDistances): { key: DistanceKe
     return valueMm === undefined ? [] : [{ key, valueMm }];
   });
 }
+
+export function areDistancesEqual(first: InstrumentDistances, second: InstrumentDistances): boolean {
+  const secondEntries = listDistances(second);
+  return (
+    first.instrument === second.instrument &&
+    listDistances(first).every(({ valueMm }, index) => valueMm === secondEntries[index]?.valueMm)
+  );
+}
+
+/** Typed distances by `DistanceKey`, with the unit that they were typed in. */
+export const distanceEntrySchema = z.object({ unit: lengthUnitSchema, texts: z.record(z.string(), z.string()) });
+export type DistanceEntry = z.infer<typeof distanceEntrySchema>;

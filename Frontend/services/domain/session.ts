@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { correctionLogSchema, correctionSetupSchema } from './correction';
 import { manualEntrySchema } from './dials';
-import { instrumentDistancesSchema, instrumentSchema } from './distances';
+import { distanceEntrySchema, instrumentDistancesSchema, instrumentSchema } from './distances';
 import { readingSchema } from './laser';
 import { measurementSchema } from './measurement';
 import { idSchema, timestampSchema } from './primitives';
@@ -22,6 +22,8 @@ export const alignmentSessionSchema = z.object({
   state: z.enum([...OPEN_SESSION_STATES, 'done', 'abandoned']),
   instrument: instrumentSchema,
   distances: instrumentDistancesSchema.nullable(),
+  /** Text typed on Distances and not confirmed yet. */
+  distanceEntry: distanceEntrySchema.nullable(),
   rpm: rpmSchema.nullable(),
   tolerance: appliedToleranceSchema,
   /** Laser readings of the measurement in progress. */

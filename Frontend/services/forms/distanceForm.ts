@@ -1,5 +1,6 @@
 import {
   DISTANCE_KEYS,
+  type DistanceEntry,
   type DistanceKey,
   type Instrument,
   type InstrumentDistances,
@@ -10,7 +11,7 @@ import {
 } from '../domain';
 import { getDistanceLabel } from '../i18n/alignment';
 import { distancesText } from '../i18n/distances';
-import { formatInputText } from '../units';
+import { formatInputText, getUnitLabel } from '../units';
 import { validateQuantity } from './quantitySchema';
 
 export type DistanceTexts = Partial<Record<DistanceKey, string>>;
@@ -26,6 +27,15 @@ export interface DistanceValidation {
 export function formatDistanceTexts(distances: InstrumentDistances | null, unit: LengthUnit): DistanceTexts {
   const entries = distances ? listDistances(distances) : [];
   return Object.fromEntries(entries.map(({ key, valueMm }) => [key, formatInputText(valueMm, 'distance', unit)]));
+}
+
+/** If the unit setting changed since `entry` was typed, appends the unit that each bare number was typed in. */
+export function restoreDistanceTexts(entry: DistanceEntry, unit: LengthUnit): DistanceTexts {
+  if (entry.unit === unit) return entry.texts;
+  const suffix = getUnitLabel('distance', entry.unit);
+  return Object.fromEntries(
+    Object.entries(entry.texts).map(([key, text]) => [key, /^\s*$|[a-z"”″]/i.test(text) ? text : `${text} ${suffix}`]),
+  );
 }
 
 /** Applies the distance rules. Text that still shows a value of `stored` returns that value exactly. */

@@ -4,6 +4,7 @@ import {
   type AlignmentValues,
   type CorrectionLog,
   type CorrectionSetup,
+  type DistanceEntry,
   type Instrument,
   type InstrumentDistances,
   isSessionOpen,
@@ -17,7 +18,10 @@ import {
 export type SessionEvent =
   /** `distances` are the machine's stored distances for `instrument`. */
   | { type: 'instrumentSelected'; instrument: Instrument; distances: InstrumentDistances | null }
+  /** Distances that a tool opened from Setup has asked for. */
+  | { type: 'distancesEntered'; distances: InstrumentDistances }
   | { type: 'lockoutConfirmed' }
+  | { type: 'distanceEntryChanged'; distanceEntry: DistanceEntry }
   /** `measurements` replaces the session's list when a mistyped distance was corrected. */
   | { type: 'distancesConfirmed'; distances: InstrumentDistances; measurements?: Measurement[] }
   /** Ignored unless `reading.index` is the next index. The last reading of a set goes in `measurementCompleted`. */
@@ -79,15 +83,25 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
         state: state === 'setup' ? 'setup' : 'distances',
         instrument: event.instrument,
         distances: event.distances,
+        distanceEntry: null,
         isReferenceLost: true,
       };
+    case 'distancesEntered':
+      if (state !== 'setup' || event.distances.instrument !== session.instrument) return null;
+      return { distances: event.distances, distanceEntry: null };
     case 'lockoutConfirmed':
       return state === 'setup' ? { state: 'distances' } : null;
+    case 'distanceEntryChanged':
+      return state === 'distances' ? { distanceEntry: event.distanceEntry } : null;
     case 'distancesConfirmed':
       if (state !== 'distances' || event.distances.instrument !== session.instrument) return null;
-      return event.measurements
-        ? { state: 'results', distances: event.distances, measurements: event.measurements, liveValues: null }
-        : { state: 'measuring', distances: event.distances };
+      return {
+        distances: event.distances,
+        distanceEntry: null,
+        ...(event.measurements
+          ? { state: 'results', measurements: event.measurements, liveValues: null }
+          : { state: 'measuring' }),
+      };
     case 'readingCaptured':
       if (state !== 'measuring' || event.reading.index !== session.readings.length + 1) return null;
       return { readings: [...session.readings, event.reading] };

@@ -41,14 +41,18 @@ interface SessionStoreDependencies {
   generateId: () => string;
 }
 
-/** The machine's copy of what `event` changed, or undefined when the machine keeps nothing of it. */
-function getMachineUpdate({ session, machine }: ActiveSession, event: SessionEvent): Machine | undefined {
-  const updatedAt = session.lastActivityAt;
-  if (event.type === 'distancesConfirmed') return { ...replaceMachineDistances(machine, event.distances), updatedAt };
-  if (event.type === 'correctionDataChanged' && event.setup) {
-    return { ...machine, correctionSetup: session.correctionSetup, updatedAt };
-  }
-  return undefined;
+/** `machine` with the changes from `previous` to `session` that it remembers; undefined when there are none. */
+function getMachineUpdate(
+  machine: Machine,
+  previous: AlignmentSession,
+  session: AlignmentSession,
+): Machine | undefined {
+  let updated = machine;
+  if (session.distances && session.distances !== previous.distances)
+    updated = replaceMachineDistances(updated, session.distances);
+  if (session.correctionSetup !== previous.correctionSetup)
+    updated = { ...updated, correctionSetup: session.correctionSetup };
+  return updated === machine ? undefined : { ...updated, updatedAt: session.lastActivityAt };
 }
 
 export function createSessionStore({ storage, clock, generateId }: SessionStoreDependencies): SessionStore {
@@ -114,7 +118,7 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
         const current = getActiveSession(sessionId) ?? (await requireSession(sessionId));
         const session = reduceSession(await abandonIfExpired(current.session), event, clock.getTimeMs());
         if (session === current.session) return;
-        const machine = getMachineUpdate({ session, machine: current.machine }, event);
+        const machine = getMachineUpdate(current.machine, current.session, session);
         await storage.sessions.save(session, { machine });
         publishSession({ session, machine: machine ?? current.machine });
       }),
@@ -125,7 +129,7 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
         const { session: unfinished, machine } = await requireSession(sessionId);
         const session = reduceSession(unfinished, { type: 'finished' }, clock.getTimeMs());
         const report = createReport(generateId(), session, machine, storage.settings.getSettings());
-        await storage.sessions.save(session, { report });
+        await storage.sessions.save(session, { report, machine: getMachineUpdate(machine, unfinished, session) });
         publishSession({ session, machine });
         return report;
       }),

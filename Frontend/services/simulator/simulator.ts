@@ -92,9 +92,10 @@ export function createSimulator({
       stopSweep?.();
       const startMs = clock.getTimeMs();
       const startDeg = state.getState().shaft.angleDeg;
+      const arcDeg = rotateShaft(state.getState().shaft, rotationDeg).angleDeg - startDeg;
       stopSweep = clock.scheduleInterval(() => {
         const progress = Math.min((clock.getTimeMs() - startMs) / durationMs, 1);
-        const angleDeg = startDeg + (rotationDeg * (1 - Math.cos(Math.PI * progress))) / 2;
+        const angleDeg = startDeg + (arcDeg * (1 - Math.cos(Math.PI * progress))) / 2;
         state.setState(({ shaft }) => ({ shaft: rotateShaft(shaft, angleDeg - shaft.angleDeg) }));
         if (progress === 1) stopSweep?.();
       }, SWEEP_STEP_MS);

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSession } from '../../hooks/useSession';
+import { useLengthUnit } from '../../hooks/useSettings';
+import { getFootPositions, getPlaneStatus, listFootMoves } from '../../services/alignment';
+import { type AlignmentResult, type Measurement, type Plane } from '../../services/domain';
+import { alignmentText } from '../../services/i18n/alignment';
+import { resultsText } from '../../services/i18n/results';
+import { PlaneDiagram } from '../diagram/PlaneDiagram';
+import { Row } from '../ui/Flex';
+import { Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import { spacing } from '../ui/tokens';
+import { FootMoves } from './FootMoves';
+
+interface PlaneMovesProps {
+  plane: Plane;
+  measurement: Measurement;
+  result: AlignmentResult;
+}
+
+const styles = StyleSheet.create({ panel: { padding: spacing.md } });
+
+export function PlaneMoves({ plane, measurement, result }: PlaneMovesProps): ReactElement {
+  const { tolerance } = useSession().session;
+  const unit = useLengthUnit();
+  const isInTolerance = getPlaneStatus(result, plane) === 'ok';
+  const moves = listFootMoves(result.deviation, plane, unit);
+  return (
+    <Panel testID={`result-${plane}`} style={styles.panel}>
+      <Row isWrapping justify="space-between" align="baseline">
+        <Text variant="heading" headingLevel={2}>
+          {resultsText.moveTitle[plane]}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {resultsText.formatViewNote(alignmentText.view[plane])}
+        </Text>
+      </Row>
+      <PlaneDiagram
+        plane={plane}
+        result={result}
+        tolerance={tolerance}
+        feet={getFootPositions(measurement.distances)}
+        moves={isInTolerance ? [] : moves}
+        maxHeight={240}
+      />
+      {isInTolerance && (
+        <Text variant="strong" color="ok">
+          {resultsText.noMoveNeeded}
+        </Text>
+      )}
+      <FootMoves plane={plane} moves={moves} isOptional={isInTolerance} />
+    </Panel>
+  );
+}

@@ -1,0 +1,51 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { AlignmentStatus } from '../../services/domain';
+import { alignmentText } from '../../services/i18n/alignment';
+import { Column } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { STATUS_ICONS } from '../ui/StatusBadge';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { radii, spacing } from '../ui/tokens';
+
+interface VerdictProps {
+  status: AlignmentStatus;
+  /** Defaults to the word for `status`. */
+  title?: string;
+  message: string;
+}
+
+const styles = StyleSheet.create({
+  verdict: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+  },
+});
+
+/** The overall status, as the first thing on a screen. */
+export function Verdict({ status, title = alignmentText.status[status], message }: VerdictProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={[colors[`${status}Soft`], colors.surface]}
+      start={{ x: 0.4, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={[styles.verdict, { borderColor: colors[status] }]}
+    >
+      <Icon glyph={STATUS_ICONS[status]} color={status} size={34} />
+      <Column gap="none" isFlexible>
+        <Text testID="verdict" variant="title" color={status} headingLevel={2}>
+          {title}
+        </Text>
+        <Text variant="caption">{message}</Text>
+      </Column>
+    </LinearGradient>
+  );
+}
