@@ -1,5 +1,13 @@
-import type { StorageBackends } from './openStorage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { StorageBackends } from './backends';
+import { DATABASE_NAME, openExpoSqliteConnection } from './expoSqliteConnection';
+import { createNativeFileStore } from './nativeFileStore';
 
 export function createNativeStorageBackends(): StorageBackends {
-  throw new Error('STUB');
+  return {
+    openConnection: () => openExpoSqliteConnection(DATABASE_NAME),
+    files: createNativeFileStore(),
+    keyValues: AsyncStorage,
+  };
 }

@@ -1,10 +1,24 @@
 import type { Clock } from '../device/clock';
+import type { SqlConnection, StorageBackends } from './backends';
+import { createDatabase } from './database';
+import { createDraftRepository } from './draftRepository';
+import { writeFile } from './files';
+import { createFlagRepository, readFlags } from './flagRepository';
+import { createMachineRepository } from './machineRepository';
+import { createMediaRepository } from './mediaRepository';
+import { migrateDatabase } from './migrations';
+import { createReportRepository } from './reportRepository';
 import type { Repositories } from './repositories';
+import { createSessionRepository } from './sessionRepository';
+import { loadSettingsRepository } from './settingsRepository';
 
-export type StorageBackends = object;
+export type { StorageBackends };
 
 export interface Storage extends Repositories {
-  /** Writes a file for the share sheet into the cache, replacing one of the same name, and returns its URI. */
+  /**
+   * Writes a file for the share sheet into the cache, replacing one of the same name, and returns its URI.
+   * `fileName` comes from `buildFileName`.
+   */
   writeExportFile: (fileName: string, bytes: Uint8Array) => Promise<string>;
 }
 
@@ -14,6 +28,43 @@ export interface StorageDependencies {
   generateId: () => string;
 }
 
-export function openStorage(_dependencies: StorageDependencies): Promise<Storage> {
-  return Promise.reject(new Error('STUB'));
+/** `synchronous = FULL` keeps a committed reading when the battery runs flat. */
+const CONNECTION_PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+`;
+
+async function loadStorage(connection: SqlConnection, { backends, generateId }: StorageDependencies): Promise<Storage> {
+  const { files, keyValues } = backends;
+  const [storedFlags] = await Promise.all([readFlags(keyValues), connection.executeScript(CONNECTION_PRAGMAS)]);
+  await migrateDatabase(connection);
+  const database = createDatabase(connection, files, generateId());
+  const reports = createReportRepository(database);
+  return {
+    machines: createMachineRepository(database),
+    sessions: createSessionRepository(database, reports),
+    reports,
+    settings: await loadSettingsRepository(database),
+    drafts: createDraftRepository(database),
+    media: createMediaRepository(database, files, generateId),
+    flags: createFlagRepository(keyValues, storedFlags, () => database.publishChanges(['flags'])),
+    subscribeToChanges: database.subscribeToChanges,
+    async writeExportFile(fileName, bytes) {
+      await writeFile(files, 'exports', fileName, bytes);
+      return files.getFileUri('exports', fileName);
+    },
+  };
+}
+
+/** Opens and migrates the database. A failure leaves the stored data as it was. */
+export async function openStorage(dependencies: StorageDependencies): Promise<Storage> {
+  const connection = await dependencies.backends.openConnection();
+  try {
+    return await loadStorage(connection, dependencies);
+  } catch (error) {
+    await Promise.allSettled([connection.close()]);
+    throw error;
+  }
 }

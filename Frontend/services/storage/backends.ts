@@ -1,0 +1,55 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs statements that have no parameters. */
+  executeScript: (script: string) => Promise<void>;
+  /** Runs one statement. Its text must come from a bounded set, because it stays prepared. */
+  executeQuery: <Row>(statement: string, parameters: readonly SqlValue[]) => Promise<Row[]>;
+  close: () => Promise<void>;
+}
+
+/** `media` and `recovery` are permanent; the system may empty `exports`. */
+export type FileDirectory = 'media' | 'recovery' | 'exports';
+
+export interface FileSink {
+  appendBytes: (bytes: Uint8Array) => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export interface FileSource {
+  sizeBytes: number;
+  /** Returns fewer than `length` bytes only at the end of the file. */
+  readBytes: (offset: number, length: number) => Promise<Uint8Array>;
+  close: () => Promise<void>;
+}
+
+export interface FileStore {
+  /** Succeeds when the directory exists. */
+  createDirectory: (directory: FileDirectory) => Promise<void>;
+  /** Succeeds when the directory is missing. */
+  deleteDirectory: (directory: FileDirectory) => Promise<void>;
+  hasFile: (directory: FileDirectory, fileName: string) => Promise<boolean>;
+  /** Creates or truncates a file. Rejects when the directory is missing. */
+  openSink: (directory: FileDirectory, fileName: string) => Promise<FileSink>;
+  /** Rejects when the file is missing. */
+  readFile: (directory: FileDirectory, fileName: string) => Promise<Uint8Array>;
+  /** Rejects when the file is missing. */
+  deleteFile: (directory: FileDirectory, fileName: string) => Promise<void>;
+  /** The absolute URI of an existing file, valid until the process ends. */
+  getFileUri: (directory: FileDirectory, fileName: string) => Promise<string>;
+  /** Deletes the copies of user data that the pickers, the image manipulator and the PDF renderer cache. */
+  clearCaches: () => Promise<void>;
+}
+
+/** The subset of AsyncStorage that the flags use. */
+export interface KeyValueStore {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+}
+
+/** The platform facilities under the storage layer. */
+export interface StorageBackends {
+  openConnection: () => Promise<SqlConnection>;
+  files: FileStore;
+  keyValues: KeyValueStore;
+}

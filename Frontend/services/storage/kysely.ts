@@ -1,0 +1,52 @@
+import type * as KyselyModule from 'kysely';
+
+import type { SqlConnection, SqlValue } from './backends';
+import type { Tables } from './tables';
+
+export type QueryBuilder = KyselyModule.Kysely<Tables>;
+
+/** Loads the CommonJS build on first use. Hermes cannot compile the dynamic import in the ES module build. */
+export function loadKysely(): typeof KyselyModule {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('kysely') as typeof KyselyModule;
+}
+
+/** A subquery over `values` with one parameter, so that the statement's text is the same for any count. */
+export function selectValues(values: readonly string[]): KyselyModule.RawBuilder<string> {
+  return loadKysely().sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
+}
+
+function createDriver(connection: SqlConnection): KyselyModule.Driver {
+  const databaseConnection: KyselyModule.DatabaseConnection = {
+    executeQuery: async ({ sql, parameters }) => ({
+      rows: await connection.executeQuery(sql, parameters as SqlValue[]),
+    }),
+    streamQuery() {
+      throw new Error('SqlConnection does not support streamQuery');
+    },
+  };
+  const doNothing = (): Promise<void> => Promise.resolve();
+  return {
+    init: doNothing,
+    acquireConnection: () => Promise.resolve(databaseConnection),
+    releaseConnection: doNothing,
+    beginTransaction: () => connection.executeScript('BEGIN IMMEDIATE'),
+    commitTransaction: () => connection.executeScript('COMMIT'),
+    // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already; that failure must not mask the cause.
+    rollbackTransaction: () => connection.executeScript('ROLLBACK').catch(doNothing),
+    destroy: doNothing,
+  };
+}
+
+/** The caller serialises access: see `Database`. */
+export function createQueryBuilder(connection: SqlConnection): QueryBuilder {
+  const { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } = loadKysely();
+  return new Kysely<Tables>({
+    dialect: {
+      createDriver: () => createDriver(connection),
+      createAdapter: () => new SqliteAdapter(),
+      createIntrospector: (builder) => new SqliteIntrospector(builder),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+  });
+}

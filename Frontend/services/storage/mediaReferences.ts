@@ -1,0 +1,44 @@
+import type { Machine, Report, Settings } from '../domain';
+import type { FileStore } from './backends';
+import { deleteFileIfPresent } from './files';
+import { type QueryBuilder, selectValues } from './kysely';
+
+function omitNulls(mediaUris: (string | null)[]): string[] {
+  return mediaUris.filter((mediaUri) => mediaUri !== null);
+}
+
+export function listMachineMedia(machine: Machine): string[] {
+  return omitNulls([machine.photoUri]);
+}
+
+export function listReportMedia(report: Report): string[] {
+  return omitNulls([report.pictureUri, report.snapshot.company.logoUri]);
+}
+
+export function listSettingsMedia(settings: Settings): string[] {
+  return omitNulls([settings.company.logoUri]);
+}
+
+export async function replaceMediaReferences(
+  builder: QueryBuilder,
+  ownerId: string,
+  mediaUris: readonly string[],
+): Promise<void> {
+  await builder.deleteFrom('media_references').where('owner_id', '=', ownerId).execute();
+  for (const mediaUri of new Set(mediaUris)) {
+    await builder.insertInto('media_references').values({ owner_id: ownerId, media_uri: mediaUri }).execute();
+  }
+}
+
+/** Deletes the unreferenced files, except those that `processId` added and has yet to save. */
+export async function collectMedia(builder: QueryBuilder, files: FileStore, processId: string): Promise<void> {
+  const rows = await builder
+    .selectFrom('unreferenced_media')
+    .select('media_uri')
+    .where('process_id', 'is not', processId)
+    .execute();
+  if (rows.length === 0) return;
+  const mediaUris = rows.map((row) => row.media_uri);
+  for (const mediaUri of mediaUris) await deleteFileIfPresent(files, 'media', mediaUri);
+  await builder.deleteFrom('unreferenced_media').where('media_uri', 'in', selectValues(mediaUris)).execute();
+}

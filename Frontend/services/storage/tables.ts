@@ -1,0 +1,34 @@
+import type { Generated } from 'kysely';
+import type { z } from 'zod';
+
+import type { AlignmentStatus } from '../domain';
+
+/** `record` is the JSON of a domain object; the other columns are derived from it for queries. */
+export interface RecordRow {
+  id: string;
+  record: string;
+}
+
+export interface Tables {
+  machines: RecordRow & {
+    qr_key: string | null;
+    demo: number;
+    sort_key: string;
+    search_text: string;
+    /** Triggers on `reports` maintain this column and the next. */
+    last_status: Generated<AlignmentStatus | null>;
+    last_aligned_at: Generated<number | null>;
+  };
+  /** Unfinished sessions. A finished one is stored once, in its report's snapshot. */
+  sessions: RecordRow & { machine_id: string; demo: number; is_open: number; last_activity_at: number };
+  reports: RecordRow & { machine_id: string; session_id: string; created_at: number; status: AlignmentStatus | null };
+  settings: RecordRow;
+  drafts: RecordRow & { owner_id: string | null };
+  media_references: { owner_id: string; media_uri: string };
+  /** Files to delete. The process named by `process_id` has just added the file, and keeps it. */
+  unreferenced_media: { media_uri: string; process_id: string | null };
+}
+
+export function parseRecord<Value>(schema: z.ZodType<Value>, row: Pick<RecordRow, 'record'>): Value {
+  return schema.parse(JSON.parse(row.record));
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+
+import initSqlJs, { type Database } from 'sql.js';
+
+import { type Clock, systemClock } from '../../Frontend/services/device/clock';
+import type { SqlConnection, SqlValue, StorageBackends } from '../../Frontend/services/storage/backends';
+import { openStorage, type Storage } from '../../Frontend/services/storage/openStorage';
+import { instrumentBackends, type StorageControls } from '../storage/instrumentBackends';
+import { createMemoryFileStore, type MemoryFileStore } from '../storage/memoryFileStore';
+
+export interface TestBackends {
+  /** Opening them again simulates a restart: only committed data remains. */
+  backends: StorageBackends;
+  controls: StorageControls;
+  files: MemoryFileStore;
+  /** Ends the open connection and returns the database file. */
+  exportDatabase: () => Uint8Array | undefined;
+}
+
+function createSqlJsConnection(database: Database, close: () => void): SqlConnection {
+  return {
+    executeScript: async (script) => void database.exec(script),
+    async executeQuery<Row>(text: string, parameters: readonly SqlValue[]) {
+      const statement = database.prepare(text, [...parameters]);
+      try {
+        const rows: Row[] = [];
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+    close: async () => close(),
+  };
+}
+
+/** Backends on real SQLite (sql.js) and in-memory files, optionally starting from a database file. */
+export function createTestBackends(initialDatabaseBytes?: Uint8Array): TestBackends {
+  const files = createMemoryFileStore();
+  const valuesByKey = new Map<string, string>();
+  let databaseBytes = initialDatabaseBytes;
+  let database: Database | null = null;
+
+  function exportDatabase(): Uint8Array | undefined {
+    // `export` closes and reopens the file, which discards an open transaction.
+    databaseBytes = database?.export() ?? databaseBytes;
+    database?.close();
+    database = null;
+    return databaseBytes;
+  }
+
+  const backends: StorageBackends = {
+    async openConnection() {
+      const sqlJs = await initSqlJs();
+      database = new sqlJs.Database(Uint8Array.from(exportDatabase() ?? []));
+      return createSqlJsConnection(database, exportDatabase);
+    },
+    files,
+    keyValues: {
+      getItem: async (key) => valuesByKey.get(key) ?? null,
+      setItem: async (key, value) => void valuesByKey.set(key, value),
+    },
+  };
+  return { ...instrumentBackends(backends, files.listFiles), files, exportDatabase };
+}
+
+export interface TestStorage extends TestBackends {
+  storage: Storage;
+  /** Simulates a restart. */
+  reopenStorage: () => Promise<Storage>;
+}
+
+interface TestStorageOptions {
+  clock?: Clock;
+  generateId?: () => string;
+  databaseBytes?: Uint8Array;
+}
+
+/** Opens the production storage layer on `createTestBackends`. */
+export async function openTestStorage(options: TestStorageOptions = {}): Promise<TestStorage> {
+  const { clock = systemClock, generateId = randomUUID, databaseBytes } = options;
+  const testBackends = createTestBackends(databaseBytes);
+  const reopenStorage = (): Promise<Storage> => openStorage({ backends: testBackends.backends, clock, generateId });
+  return { ...testBackends, storage: await reopenStorage(), reopenStorage };
+}
