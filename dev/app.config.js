@@ -12,5 +12,5 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../Frontend/assets/icons/icon.png' },
 };

@@ -2,7 +2,7 @@ import { EPSILON_MM, type LengthUnit } from '../domain';
 import { getDisplayUnit, getUnitLabel, type Quantity } from './conversion';
 
 export interface FormatOptions {
-  /** Tolerance in storage units. A value over it gets the decimals needed to differ from it. */
+  /** Tolerance in storage units. The value gets the decimals needed to show which side of it it is on. */
   limit?: number;
   /** Decimals beyond the unit's default. */
   extraDecimalCount?: number;
@@ -10,7 +10,7 @@ export interface FormatOptions {
   isSigned?: boolean;
 }
 
-const MAX_LIMIT_DECIMAL_COUNT = 6;
+const MAX_LIMIT_EXTRA_DECIMAL_COUNT = 3;
 
 /** Converts to the display unit and rounds half away from zero, after absorbing floating-point error. */
 function roundDisplayValue(value: number, scale: number, decimalCount: number): number {
@@ -29,15 +29,20 @@ export function roundToDisplay(value: number, quantity: Quantity, unit: LengthUn
 
 /** Formats `value` (storage units) in the display unit, without the unit label. */
 export function formatNumber(value: number, quantity: Quantity, unit: LengthUnit, options: FormatOptions = {}): string {
-  const { limit = Infinity, extraDecimalCount = 0, isSigned = false } = options;
+  const { limit, extraDecimalCount = 0, isSigned = false } = options;
   const { scale, decimalCount: defaultDecimalCount } = getDisplayUnit(quantity, unit);
   let decimalCount = defaultDecimalCount + extraDecimalCount;
-  while (
-    Math.abs(value) > limit + EPSILON_MM &&
-    decimalCount < MAX_LIMIT_DECIMAL_COUNT &&
-    roundDisplayValue(Math.abs(value), scale, decimalCount) <= roundDisplayValue(limit, scale, decimalCount)
-  ) {
-    decimalCount += 1;
+  if (limit !== undefined) {
+    const displayedLimit = roundDisplayValue(limit, scale, defaultDecimalCount + 1);
+    const isOverLimit = Math.abs(value) > limit + EPSILON_MM;
+    const candidateCounts = Array.from(
+      { length: MAX_LIMIT_EXTRA_DECIMAL_COUNT + 1 },
+      (_, index) => decimalCount + index,
+    );
+    const appearsOverLimit = (count: number): boolean =>
+      roundDisplayValue(Math.abs(value), scale, count) >
+      (isOverLimit ? Math.max(displayedLimit, roundDisplayValue(limit, scale, count)) : displayedLimit);
+    decimalCount = candidateCounts.find((count) => appearsOverLimit(count) === isOverLimit) ?? decimalCount + 1;
   }
   const rounded = roundDisplayValue(value, scale, decimalCount);
   const text = quantity === 'distance' ? String(rounded) : rounded.toFixed(decimalCount);
