@@ -1,1 +1,2 @@
-export {};
+export * from './clockPositions';
+export * from './validity';

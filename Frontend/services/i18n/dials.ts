@@ -1,0 +1,157 @@
+import type { ClockFace, CouplingKey, DialMethod, DialRole, DialSetup, Instrument } from '../domain';
+
+export const instrumentText = {
+  title: 'Instrument',
+  description: {
+    laser: 'Two Bluetooth laser measuring units',
+    reverseDial: 'Two dial indicators, one on each hub',
+    rimFace: 'Two dial indicators on the motor hub',
+    typed: 'Offset and angularity from another system',
+  } satisfies Record<Instrument, string>,
+  steps: {
+    reverseDial: [
+      'Clamp a bracket to each shaft. The S dial touches the pump hub, the M dial the motor hub.',
+      'Set each plunger square to its hub, at half travel.',
+      'Measure the sag of both brackets.',
+      'Turn both shafts together, in one direction.',
+    ],
+    rimFace: [
+      'Clamp the bracket to the pump shaft. Both dials touch the motor hub.',
+      'Set the face dial on the widest circle you can, with both plungers at half travel.',
+      'Measure the sag of the bracket.',
+      'Turn both shafts together, and hold them against the same end stop at every reading.',
+    ],
+    typed: [
+      'Measure with your own system, with the motor as the machine to move.',
+      'Read offset and angularity at the coupling centre, with its targets switched off.',
+      'Systems differ in their signs. You will choose each direction from a picture.',
+    ],
+  } satisfies Record<Exclude<Instrument, 'laser'>, readonly string[]>,
+  changeTitle: 'Change the instrument?',
+  changeMessage: 'The readings you have taken so far will be cleared.',
+  changeConfirm: 'Change instrument',
+} as const;
+
+export const dialText = {
+  dial: {
+    stationaryDial: 'S dial',
+    movableDial: 'M dial',
+    rimDial: 'Rim dial',
+    faceDial: 'Face dial',
+  } satisfies Record<DialRole, string>,
+  letter: { stationaryDial: 'S', movableDial: 'M', rimDial: 'R', faceDial: 'F' } satisfies Record<DialRole, string>,
+  contact: {
+    stationaryDial: 'touches the pump hub',
+    movableDial: 'touches the motor hub',
+    rimDial: 'touches the motor hub’s rim',
+    faceDial: 'touches the motor hub’s face',
+  } satisfies Record<DialRole, string>,
+  hour: { top: '12', right: '3', bottom: '6', left: '9' } satisfies ClockFace<string>,
+  position: {
+    top: '12 o’clock',
+    right: '3 o’clock',
+    bottom: '6 o’clock',
+    left: '9 o’clock',
+  } satisfies ClockFace<string>,
+  side: { top: 'top', right: 'right', bottom: 'bottom', left: 'left' } satisfies ClockFace<string>,
+  convention: 'Seen from behind the motor, facing the pump. Plunger pushed in is plus.',
+  positionHint: 'Any three positions will do. The fourth checks them.',
+  oppositeHint: 'Enter each reading at that dial’s own position.',
+  calculate: 'Calculate',
+  clear: 'Clear readings',
+  clearTitle: 'Clear the readings?',
+  clearMessage: 'The dial setup is kept.',
+  notSaved: 'Your last change is not saved. Free some storage on this device; keep this screen open until then.',
+
+  setup: 'Dial setup',
+  mountingTitle: 'Mounting',
+  mounting: { together: 'Together', opposite: '180° apart' } satisfies Record<DialSetup['mounting'], string>,
+  faceSideTitle: 'Side of the hub that the face dial touches',
+  faceSide: { near: 'Pump side', far: 'Motor side' } satisfies Record<DialSetup['faceSide'], string>,
+  faceContact: {
+    near: 'on the pump side of the hub',
+    far: 'on the motor side of the hub',
+  } satisfies Record<DialSetup['faceSide'], string>,
+  resolution: 'Smallest division',
+  sag: 'Bracket sag',
+  sagMissing: 'Sag not entered',
+  sagHelp: 'How to measure sag',
+  sagSteps: [
+    'Clamp the bracket and dial to a stiff, straight pipe, with the same reach and height as on the machine.',
+    'Zero the dial at 12 o’clock, then roll the pipe until the dial is at 6 o’clock.',
+    'The reading is the sag. A rim reading is always minus; a face reading can go either way.',
+  ],
+  faceSagDirection: 'Face dial at 6 o’clock in the sag test',
+  faceSagWords: { negative: 'Read minus', positive: 'Read plus' },
+  noSagTitle: 'No bracket sag entered',
+  noSagMessage: 'Every bracket bends under the weight of its dial. Left out, that sag ends up in the shims.',
+  enterSag: 'Enter sag',
+  ignoreSag: 'Continue without sag',
+
+  tooFewReadings: 'Enter at least three positions, including the 0 where you zeroed the dial.',
+  checkSign: 'Check this sign',
+  valid: 'Readings add up',
+  invalidTitle: 'The readings do not add up',
+  invalidCauses: {
+    reverseDial: 'Look for a loose bracket, a sticking plunger or a misread dial.',
+    rimFace: 'Look for end float, a loose bracket, a sticking plunger or a misread dial.',
+  } satisfies Record<DialMethod, string>,
+  invalidConsequence: 'If you use them, the ± widens and the report says that the check failed.',
+  checkReadings: 'Check readings',
+  useReadings: 'Use them anyway',
+  divisionsTitle: 'Are these millimetres?',
+  divisionsMessage: 'Whole numbers this large are usually divisions of the dial. Type 12 hundredths as 0.12.',
+  divisionsConfirm: 'They are millimetres',
+
+  expectedTitle: 'Dial readings when aligned',
+  expectedHint: 'Zero each dial where it shows 0, then turn the shafts. Bracket sag is included.',
+  watchTitle: 'Move by the dials',
+  watchColumns: ['Dial', 'Measured', 'Move until'],
+  dialColumn: 'Dial',
+
+  mountingDiagram: 'Close-up of the coupling with both dials mounted',
+  sagDiagram: 'The bracket on a pipe: zero at 12 o’clock, the sag at 6 o’clock',
+  sagZero: 'Zero at 12',
+  sagRead: 'Read at 6',
+  viewpointDiagram: 'From behind the motor, facing the pump, 3 o’clock is on the right',
+  viewpointCaption: 'Look from here',
+
+  copyDemoReadings: 'Copy',
+  copyDemoReadingsLabel: 'Copy the simulated readings',
+  demoObstructed: 'The shaft stops short of this position. Tight spaces need the laser kit.',
+
+  formatReadingLabel: (dial: string, position: string): string => `${dial}, ${position}`,
+  formatSagLabel: (dial: string): string => `${dial} sag`,
+  formatSag: (amounts: string): string => `Sag ${amounts}`,
+  formatMounting: (mounting: string): string => `Dials ${mounting.toLowerCase()}`,
+  formatDivision: (amount: string): string => `${amount} divisions`,
+  formatLooksLikeInches: (text: string, mils: string): string => `Readings are in mil. For ${text} in, type ${mils}.`,
+  formatSums: (verticalSum: string, horizontalSum: string): string =>
+    `Top + bottom is ${verticalSum}, but left + right is ${horizontalSum}.`,
+  formatSuspects: (positions: readonly string[]): string =>
+    `A wrong sign at ${positions.join(' or ')} would explain it.`,
+  formatWatchHint: (dial: string, position: string): string =>
+    `Turn the ${dial} to ${position} and leave both dials as you measured, without zeroing.`,
+  formatDemoReadings: (readings: readonly string[]): string => readings.join(' · '),
+  formatDemoReading: (dial: string, hour: string, value: string): string => `${dial} at ${hour}: ${value}`,
+  formatDemoSag: (amount: string): string => `The simulated sag test reads ${amount}.`,
+} as const;
+
+export const typedText = {
+  intro: 'Type each amount without its sign, then choose where the motor is now.',
+  angularityForm: 'Angularity is given as',
+  gapForm: 'Coupling gap',
+  gap: 'Gap',
+  gapDiameter: 'Diameter for the gap',
+  gapDiameterHint: 'The coupling diameter set in the other system.',
+  gapOpening: {
+    vAngle: { positive: 'Gap open at the bottom', negative: 'Gap open at the top' },
+    hAngle: { positive: 'Gap open at 9 o’clock', negative: 'Gap open at 3 o’clock' },
+  } satisfies Partial<Record<CouplingKey, unknown>>,
+  chooseDirection: 'Choose the direction below',
+  omitSign: 'Leave out the sign, and choose the direction below',
+  remeasureHint: 'After the moves, measure again with your own system and tap Re-measure to type its new results.',
+  formatValueLabel: (plane: string, quantity: string): string => `${plane} ${quantity.toLowerCase()}`,
+  formatDirectionLabel: (label: string): string => `Direction of ${label.toLowerCase()}`,
+  formatDemoValue: (value: string): string => `The simulated system shows ${value}.`,
+} as const;
