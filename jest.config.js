@@ -27,7 +27,14 @@ function createPlatformProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { displayName: 'logic', testEnvironment: 'node', roots, testMatch: ['**/*.test.ts'], transformIgnorePatterns },
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transformIgnorePatterns,
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],
