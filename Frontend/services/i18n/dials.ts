@@ -41,11 +41,10 @@ export const dialText = {
   } satisfies Record<DialRole, string>,
   letter: { stationaryDial: 'S', movableDial: 'M', rimDial: 'R', faceDial: 'F' } satisfies Record<DialRole, string>,
   contact: {
-    stationaryDial: 'touches the pump hub',
-    movableDial: 'touches the motor hub',
-    rimDial: 'touches the motor hub’s rim',
-    faceDial: 'touches the motor hub’s face',
-  } satisfies Record<DialRole, string>,
+    stationaryDial: 'on the pump hub',
+    movableDial: 'on the motor hub',
+    rimDial: 'on the motor hub',
+  } satisfies Partial<Record<DialRole, string>>,
   hour: { top: '12', right: '3', bottom: '6', left: '9' } satisfies ClockFace<string>,
   position: {
     top: '12 o’clock',
@@ -122,7 +121,8 @@ export const dialText = {
 
   formatReadingLabel: (dial: string, position: string): string => `${dial}, ${position}`,
   formatSagLabel: (dial: string): string => `${dial} sag`,
-  formatSag: (amounts: string): string => `Sag ${amounts}`,
+  formatSag: (amounts: readonly string[]): string => `Sag ${amounts.join(' and ')}`,
+  formatFaceSide: (side: string): string => `Face dial on the ${side.toLowerCase()}`,
   formatMounting: (mounting: string): string => `Dials ${mounting.toLowerCase()}`,
   formatDivision: (amount: string): string => `${amount} divisions`,
   formatLooksLikeInches: (text: string, mils: string): string => `Readings are in mil. For ${text} in, type ${mils}.`,
