@@ -1,2 +1,8 @@
+export * from './limitTracking';
+export * from './lockedFeet';
+export * from './planner';
+export { replaceShims } from './shimChanges';
+export { selectShimPack, sortShims, sumShims } from './shimPacks';
+export * from './softFoot';
 export * from './supports';
 export * from './targets';

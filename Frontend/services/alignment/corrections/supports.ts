@@ -8,6 +8,7 @@ import {
   type Tolerance,
 } from '../../domain';
 import { ANGULARITY_BASE_MM, type FootPositions } from '../geometry';
+import { gradeValue } from '../grading';
 
 /** Offset and angularity (mm/100 mm) in one plane. */
 export interface PlaneLine {
@@ -22,6 +23,8 @@ export interface SupportLayout {
   feet: FootPositions;
   stationaryDistances: StationaryDistances | null;
 }
+
+export const ZERO_LINE: PlaneLine = { offsetMm: 0, angularity: 0 };
 
 export const MOVABLE_SUPPORTS: SupportPair = ['front', 'rear'];
 export const STATIONARY_SUPPORTS: SupportPair = ['stationaryFront', 'stationaryRear'];
@@ -71,6 +74,13 @@ export function subtractLines(first: PlaneLine, second: PlaneLine): PlaneLine {
 /** The larger of offset and angularity as a fraction of its tolerance; 1 is the limit. */
 export function computeToleranceUsage({ offsetMm, angularity }: PlaneLine, tolerance: Tolerance): number {
   return Math.max(Math.abs(offsetMm) / tolerance.offsetMm, Math.abs(angularity) / tolerance.angleMmPer100);
+}
+
+export function isLineInTolerance({ offsetMm, angularity }: PlaneLine, tolerance: Tolerance): boolean {
+  return (
+    gradeValue(offsetMm, tolerance.offsetMm).status === 'ok' &&
+    gradeValue(angularity, tolerance.angleMmPer100).status === 'ok'
+  );
 }
 
 /** Raising the stationary machine lowers the movable shaft relative to it. */

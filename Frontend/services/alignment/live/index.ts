@@ -1,1 +1,3 @@
-export {};
+export * from './correctionView';
+export * from './liveReading';
+export * from './poseTracker';

@@ -1,0 +1,34 @@
+import { type Plane, type SupportPair, SUPPORTS } from '../../domain';
+import { type PlanePlan, planPlane, type PlanRequest } from './planner';
+import { isStationarySupport, MOVABLE_SUPPORTS } from './supports';
+
+/** The six ways to lock two of the four foot pairs, as the pairs that move; the movable machine's is first. */
+const SUPPORT_PAIRS = SUPPORTS.flatMap((first, index) =>
+  SUPPORTS.slice(index + 1).map((second): SupportPair => [first, second]),
+);
+
+export function movesStationaryMachine({ supports }: Pick<PlanePlan, 'supports'>): boolean {
+  return supports.some(isStationarySupport);
+}
+
+/** Whether the limits keep the movable machine from reaching tolerance on its own. */
+export function isPlaneBound(request: PlanRequest, plane: Plane): boolean {
+  const { isLimited, reachesTolerance } = planPlane(request, plane, MOVABLE_SUPPORTS);
+  return isLimited && !reachesTolerance;
+}
+
+function sumStationaryMoves({ moves }: PlanePlan): number {
+  return moves.reduce((sumMm, { support, moveMm }) => sumMm + (isStationarySupport(support) ? Math.abs(moveMm) : 0), 0);
+}
+
+/**
+ * Plans `plane` for every choice of locked feet, best first: those that reach tolerance, then those that move
+ * the stationary machine least. Requires `setup.stationaryDistances`.
+ */
+export function listLockOptions(request: PlanRequest, plane: Plane): PlanePlan[] {
+  return SUPPORT_PAIRS.map((supports) => planPlane(request, plane, supports)).sort(
+    (first, second) =>
+      Number(second.reachesTolerance) - Number(first.reachesTolerance) ||
+      sumStationaryMoves(first) - sumStationaryMoves(second),
+  );
+}

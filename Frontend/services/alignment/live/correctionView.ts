@@ -1,0 +1,77 @@
+import { type AlignmentResult, type AlignmentStatus, type Plane, PLANE_KEYS, type ValueGrade } from '../../domain';
+import {
+  adjustClearance,
+  computeMoveNoise,
+  computeTargetValues,
+  createSupportMove,
+  getPlaneLine,
+  getSupportLayout,
+  mapPair,
+  type Pair,
+  type PlaneLine,
+  replacePlaneLine,
+  solveMoves,
+  subtractLines,
+  type SupportMove,
+} from '../corrections';
+import { projectToFeet } from '../geometry';
+import { getPlaneStatus, gradeAlignment } from '../grading';
+import type { LiveReading } from './liveReading';
+import type { LiveMode, TrackerInputs, TrackerState } from './poseTracker';
+
+/** Everything that the Correct screen shows and speaks for one plane. */
+export interface CorrectionView {
+  plane: Plane;
+  mode: LiveMode;
+  reading: LiveReading | null;
+  /** Graded so that only live values of `plane` can be `ok`. */
+  result: AlignmentResult;
+  status: AlignmentStatus;
+  /** The shown values are within the tolerance, whether or not they are live or conclusive. */
+  isWithinTolerance: boolean;
+  /** The moves that remain. */
+  moves: Pair<SupportMove>;
+}
+
+function computeRemainingMoves(line: PlaneLine, { plan, plane, uncertainty }: TrackerInputs): Pair<SupportMove> {
+  const { supports, moves, ranges } = plan[plane];
+  const change = subtractLines(line, getPlaneLine(plan.request.pose, plane));
+  const madeMm = solveMoves(getSupportLayout(plan.request), supports, change);
+  const noiseMm = computeMoveNoise(uncertainty, plane);
+  return mapPair(moves, ({ support, moveMm }, index) => {
+    const minMm = -adjustClearance(-Math.min(ranges[index].minMm, moveMm), madeMm[index], noiseMm);
+    const maxMm = adjustClearance(ranges[index].maxMm, -madeMm[index], noiseMm);
+    const remainingMm = Math.min(Math.max(moveMm - madeMm[index], minMm), maxMm);
+    return createSupportMove(support, remainingMm, plane, plan.request.unit);
+  });
+}
+
+function withholdPass(grade: ValueGrade): ValueGrade {
+  return grade.status === 'ok' ? { ...grade, status: 'inconclusive' } : grade;
+}
+
+export function computeCorrectionView(
+  { mode, shownLines }: TrackerState,
+  reading: LiveReading | null,
+  inputs: TrackerInputs,
+): CorrectionView {
+  const { plane, uncertainty } = inputs;
+  const { pose, feet, setup, tolerance } = inputs.plan.request;
+  const line = shownLines[plane] ?? getPlaneLine(pose, plane);
+  const values = projectToFeet(replacePlaneLine(pose, plane, line), feet);
+  const graded = gradeAlignment({ values, uncertainty }, tolerance, computeTargetValues(setup, feet));
+  const grades = { ...graded.grades };
+  if (mode !== 'live') {
+    for (const key of [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle]) grades[key] = withholdPass(grades[key]);
+  }
+  const status = getPlaneStatus({ ...graded, grades }, plane);
+  return {
+    plane,
+    mode,
+    reading,
+    result: { ...graded, grades, status },
+    status,
+    isWithinTolerance: status === 'ok' || status === 'inconclusive',
+    moves: computeRemainingMoves(line, inputs),
+  };
+}
