@@ -7,6 +7,7 @@ import type { DistanceTexts, DistanceValidation } from '../../services/forms/dis
 import { getDistanceLabel } from '../../services/i18n/alignment';
 import { Column } from '../ui/Flex';
 import { QuantityField } from '../ui/QuantityField';
+import { useLayout } from '../ui/useLayout';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { radii, spacing } from '../ui/tokens';
@@ -43,9 +44,10 @@ export function DistanceFields({
 }: DistanceFieldsProps): ReactElement {
   const styles = useStyles();
   const inputsRef = useRef<(TextInput | null)[]>([]);
+  const { isShort } = useLayout();
   const keys = DISTANCE_KEYS[instrument];
   return (
-    <Column>
+    <Column gap={isShort ? 'xs' : 'md'}>
       {keys.map((key, index) => (
         <QuantityField
           key={key}

@@ -44,6 +44,7 @@ export function HomeScreen(): ReactElement {
   const { isTwoPane, isShort } = useLayout();
   const enterDemo = useEnterDemo();
   const machineDiagram = createMachineDiagram(instrument);
+  const showsInstrumentList = isTwoPane && !hasSeenFirstRun;
   const usesKit = instrument === 'laser' && !isDemoMode;
   return (
     <Screen
@@ -90,14 +91,14 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ResumableJobs />
-      {!hasSeenFirstRun && (
+      {showsInstrumentList && (
         <Section title={homeText.instrumentQuestion}>
           <InstrumentChoice />
         </Section>
       )}
-      {(hasSeenFirstRun || usesKit) && (
+      {(!showsInstrumentList || usesKit) && (
         <PanelList>
-          {hasSeenFirstRun && <DefaultInstrumentRow />}
+          {!showsInstrumentList && <DefaultInstrumentRow />}
           {usesKit && <KitStatusRow />}
         </PanelList>
       )}

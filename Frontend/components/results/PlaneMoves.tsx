@@ -43,7 +43,7 @@ export function PlaneMoves({ plane, measurement, result }: PlaneMovesProps): Rea
         tolerance={tolerance}
         feet={getFootPositions(measurement.distances)}
         moves={isInTolerance ? [] : moves}
-        maxHeight={240}
+        maxHeight={190}
       />
       {isInTolerance && (
         <Text variant="strong" color="ok">

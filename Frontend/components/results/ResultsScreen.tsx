@@ -20,30 +20,33 @@ import { Row } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { PanelList } from '../ui/Panel';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/useLayout';
 import { CouplingSummary } from './CouplingSummary';
 import { PlaneMoves } from './PlaneMoves';
 import { Verdict } from './Verdict';
 
-const ACTION_NAMES = ['measure', 'correct', 'finish'] as const;
+type ActionName = 'measure' | 'correct' | 'finish';
 
-const PRIMARY_ACTIONS: Record<AlignmentStatus, (typeof ACTION_NAMES)[number]> = {
-  ok: 'finish',
-  warn: 'correct',
-  fail: 'correct',
-  inconclusive: 'measure',
+/** The actions for each status, most likely first. */
+const ACTION_ORDER: Record<AlignmentStatus, [ActionName, ActionName, ActionName]> = {
+  ok: ['finish', 'measure', 'correct'],
+  warn: ['correct', 'measure', 'finish'],
+  fail: ['correct', 'measure', 'finish'],
+  inconclusive: ['measure', 'finish', 'correct'],
 };
 
 export function ResultsScreen({ measurement }: { measurement: Measurement }): ReactElement {
   const { session, dispatchEvent } = useSession();
   const { finishSession } = useSessionExit();
   const unit = useLengthUnit();
+  const { isTwoPane } = useLayout();
   const result = gradeMeasurement(session, measurement);
   const isOutdated = hasUnmeasuredCorrection(session);
   const distanceTexts = listDistances(measurement.distances).map(({ valueMm }) =>
     formatNumber(valueMm, 'distance', unit),
   );
 
-  const primaryName = PRIMARY_ACTIONS[result.status];
+  const [primaryName, secondaryName, tertiaryName] = ACTION_ORDER[result.status];
   const actions = {
     measure: {
       label: isOutdated ? resultsText.remeasure : resultsText.repeat,
@@ -53,32 +56,29 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
     finish: { label: flowText.finish, onPress: finishSession },
   };
 
+  const summary = (
+    <>
+      {isOutdated && <Banner title={resultsText.outdatedTitle} message={resultsText.outdatedMessage} />}
+      <Verdict status={result.status} message={resultsText.advice[result.status]} />
+      <MoveCheck measurement={measurement} result={result} />
+      <CouplingSummary result={result} />
+      <MeasurementQuality measurement={measurement} result={result} />
+    </>
+  );
+  const moves = PLANES.map((plane) => <PlaneMoves key={plane} plane={plane} measurement={measurement} result={result} />);
+
   return (
     <FlowScreen
       step="results"
-      aside={
-        <>
-          {isOutdated && <Banner title={resultsText.outdatedTitle} message={resultsText.outdatedMessage} />}
-          <Verdict status={result.status} message={resultsText.advice[result.status]} />
-          <MoveCheck measurement={measurement} result={result} />
-          <CouplingSummary result={result} />
-          <MeasurementQuality measurement={measurement} result={result} />
-        </>
-      }
+      aside={isTwoPane ? moves : summary}
       footer={
-        <>
-          <Row isWrapping>
-            {ACTION_NAMES.filter((name) => name !== primaryName).map((name) => (
-              <Button key={name} isFlexible {...actions[name]} />
-            ))}
-          </Row>
-          <Button variant="primary" {...actions[primaryName]} />
-        </>
+        <Row isWrapping>
+          <Button isFlexible {...actions[secondaryName]} />
+          <Button isFlexible variant="primary" {...actions[primaryName]} />
+        </Row>
       }
     >
-      {PLANES.map((plane) => (
-        <PlaneMoves key={plane} plane={plane} measurement={measurement} result={result} />
-      ))}
+      {isTwoPane ? summary : moves}
       <CorrectionTools measurement={measurement} result={result} />
       <PanelList>
         <ListRow
@@ -91,6 +91,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       <Text variant="caption" color="textMuted">
         {`${describeToleranceSource(session.tolerance, session.rpm)} ${alignmentText.viewpoint}`}
       </Text>
+      <Button {...actions[tertiaryName]} />
     </FlowScreen>
   );
 }

@@ -1,43 +1,38 @@
 import type { ReactElement } from 'react';
 
 import { useLengthUnit } from '../../hooks/useSettings';
-import { type AlignmentValues, type Plane, PLANE_KEYS } from '../../services/domain';
-import { alignmentText, describeSign, getCouplingQuantity } from '../../services/i18n/alignment';
-import { resultsText } from '../../services/i18n/results';
-import { formatNumber } from '../../services/units';
-import { Column } from '../ui/Flex';
-import { Grid } from '../ui/Grid';
+import type { AlignmentValues, CouplingKey } from '../../services/domain';
+import { alignmentText, describeCouplingValue } from '../../services/i18n/alignment';
+import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
+import { createStyles } from '../ui/theme';
+import { radii, spacing } from '../ui/tokens';
 
 interface TargetComparisonProps {
-  plane: Plane;
+  valueKey: CouplingKey;
   measured: AlignmentValues;
   target: AlignmentValues;
 }
 
-/** The measured values and cold targets whose difference is graded above them. */
-export function TargetComparison({ plane, ...values }: TargetComparisonProps): ReactElement {
+const useStyles = createStyles(({ colors }) => ({
+  box: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.control, backgroundColor: colors.background },
+  row: { rowGap: 0 },
+}));
+
+/** The measured value and the cold target, whose difference is the graded deviation. */
+export function TargetComparison({ valueKey, ...values }: TargetComparisonProps): ReactElement {
+  const styles = useStyles();
   const unit = useLengthUnit();
-  const keys = [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle];
   return (
-    <Grid>
-      {(['measured', 'target'] as const).flatMap((kind) =>
-        keys.map((key) => {
-          const quantity = getCouplingQuantity(key);
-          const value = values[kind][key];
-          return (
-            <Column key={`${kind}-${key}`} accessible testID={`${kind}-${key}`} gap="none">
-              <Text variant="caption" color="textMuted">
-                {resultsText.formatValueLabel(
-                  alignmentText[kind],
-                  quantity === 'length' ? alignmentText.offset : alignmentText.angularity,
-                )}
-              </Text>
-              <Text>{`${formatNumber(Math.abs(value), quantity, unit)} ${describeSign(key, value, unit).toLowerCase()}`}</Text>
-            </Column>
-          );
-        }),
-      )}
-    </Grid>
+    <Column gap="none" style={styles.box}>
+      {(['measured', 'target'] as const).map((kind) => (
+        <Row key={kind} testID={`${kind}-${valueKey}`} isWrapping justify="space-between" style={styles.row}>
+          <Text variant="caption" color="textMuted">
+            {alignmentText[kind]}
+          </Text>
+          <Text variant="caption">{describeCouplingValue(valueKey, values[kind][valueKey], unit)}</Text>
+        </Row>
+      ))}
+    </Column>
   );
 }

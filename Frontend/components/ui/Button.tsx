@@ -52,6 +52,7 @@ const useStyles = createStyles(({ colors }) => ({
   danger: { backgroundColor: colors.surface, borderColor: colors.fail },
   disabled: { backgroundColor: colors.surfaceMuted, borderColor: 'transparent' },
   pressed: { opacity: opacities.pressed },
+  dominant: { flexGrow: 6 },
   flexible: { flexGrow: 1, alignSelf: 'stretch' },
 }));
 
@@ -82,6 +83,7 @@ export function Button({
         styles.button,
         styles[variant],
         isFlexible && styles.flexible,
+        isFlexible && variant === 'primary' && styles.dominant,
         isDisabled && variant !== 'plain' && styles.disabled,
         (pressed || isPending) && styles.pressed,
         style,

@@ -37,6 +37,12 @@ export const alignmentText = {
     right: 'Move right',
     none: 'No change',
   } satisfies Record<MoveDirection, string>,
+  couplingValue: {
+    vOffsetMm: 'Vertical offset',
+    vAngle: 'Vertical angularity',
+    hOffsetMm: 'Horizontal offset',
+    hAngle: 'Horizontal angularity',
+  } satisfies Record<CouplingKey, string>,
   offset: 'Offset',
   angularity: 'Angularity',
   measured: 'Measured',

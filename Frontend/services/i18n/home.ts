@@ -9,9 +9,8 @@ export const homeText = {
   settings: 'Settings',
   resume: 'Resume',
   welcomeTitle: 'Align a motor to its pump',
-  welcomeMessage:
-    'A laser kit is two measuring units, S and M, that clamp on the shafts and send their readings by Bluetooth. Collinear turns three readings into shims and side moves.',
-  demoOffer: 'No kit at hand? Practise the whole job on a simulated machine.',
+  welcomeMessage: 'A laser kit is two units, S and M, that clamp on the shafts and send their readings by Bluetooth.',
+  demoOffer: 'No kit? Under Instrument, choose reverse dial, rim and face, or typed results.',
   instrumentQuestion: 'What do you measure with?',
   tryDemo: 'Try Demo mode',
   dismissWelcome: 'Hide introduction',

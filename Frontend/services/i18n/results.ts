@@ -1,4 +1,6 @@
-import type { AlignmentStatus, Plane } from '../domain';
+import { convertAngularityToGap } from '../alignment';
+import type { AlignmentStatus, LengthUnit, Plane } from '../domain';
+import { formatLength, roundToDisplay } from '../units';
 
 export const resultsText = {
   advice: {
@@ -11,12 +13,15 @@ export const resultsText = {
   noMoveNeeded: 'In tolerance: leave the feet as they are.',
   outdatedTitle: 'Measured before correcting',
   outdatedMessage: 'If you have moved the motor since, re-measure.',
+  deviationTitle: 'Deviation from the cold target',
   correct: 'Correct',
   repeat: 'Measure again',
   remeasure: 'Re-measure',
   distances: 'Distances',
   formatLimit: (limit: string): string => `limit ${limit}`,
-  formatDeviationLabel: (name: string): string => `${name} deviation`,
-  formatValueLabel: (kind: string, name: string): string => `${kind} ${name.toLowerCase()}`,
   formatViewNote: (view: string): string => `${view}, exaggerated`,
 } as const;
+
+export function describeGap(plane: Plane, angularity: number, diameterMm: number, unit: LengthUnit): string {
+  return `${plane}${formatLength(roundToDisplay(convertAngularityToGap(angularity, diameterMm), 'length', unit), unit)}`;
+}

@@ -164,8 +164,9 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
 
 /** Returns `session` itself when `event` does not apply in its state, which makes repeated events harmless. */
 export function reduceSession(session: AlignmentSession, event: SessionEvent, timeMs: number): AlignmentSession {
-  const canReport = session.state === 'abandoned' && event.type === 'finished';
-  if (!isSessionOpen(session) && !canReport) return session;
+  // An abandoned session keeps its time, so that its report is dated when the work was done.
+  if (session.state === 'abandoned' && event.type === 'finished') return { ...session, state: 'done' };
+  if (!isSessionOpen(session)) return session;
   const changes = getEventChanges(session, event, timeMs);
   return changes ? { ...session, ...changes, lastActivityAt: timeMs } : session;
 }
