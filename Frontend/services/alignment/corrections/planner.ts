@@ -11,7 +11,7 @@ import {
   type Tolerance,
 } from '../../domain';
 import { getDisplayUnit, roundToDisplay } from '../../units';
-import { computeFootMove, type FootMove } from '../footMoves';
+import { computeFootMove, type SupportMove } from '../footMoves';
 import type { FootPositions } from '../geometry';
 import { AIMED_TOLERANCE_USAGE, findSmallestMove, type MoveProblem, type MoveRange } from './boundedMove';
 import { listShimChanges } from './shimChanges';
@@ -45,16 +45,14 @@ export interface PlanRequest {
   fittedShimChanges?: readonly ShimChange[];
 }
 
-export interface SupportMove {
-  support: Support;
+export interface PlannedMove extends SupportMove {
   /** Positive is up or right. */
   moveMm: number;
-  move: FootMove;
 }
 
 export interface PlanePlan {
   supports: SupportPair;
-  moves: Pair<SupportMove>;
+  moves: Pair<PlannedMove>;
   ranges: Pair<MoveRange>;
   /** The shaft as it will measure after the moves. */
   goal: PlaneLine;
@@ -83,7 +81,7 @@ export function getSupportLayout({ feet, setup }: Pick<PlanRequest, 'feet' | 'se
   return { feet, stationaryDistances: setup.stationaryDistances };
 }
 
-export function createSupportMove(support: Support, moveMm: number, plane: Plane, unit: LengthUnit): SupportMove {
+export function createPlannedMove(support: Support, moveMm: number, plane: Plane, unit: LengthUnit): PlannedMove {
   return { support, moveMm, move: computeFootMove(-moveMm, plane, unit) };
 }
 
@@ -189,7 +187,7 @@ export function planPlane(request: PlanRequest, plane: Plane, supports = request
   const residual = computeResidual(problem, movesMm);
   return {
     supports,
-    moves: mapPair(supports, (support, index) => createSupportMove(support, movesMm[index], plane, unit)),
+    moves: mapPair(supports, (support, index) => createPlannedMove(support, movesMm[index], plane, unit)),
     ranges,
     goal: addLines(targetLine, residual),
     residual,

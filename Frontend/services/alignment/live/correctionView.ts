@@ -3,7 +3,7 @@ import {
   adjustClearance,
   computeMoveNoise,
   computeTargetValues,
-  createSupportMove,
+  createPlannedMove,
   getPlaneLine,
   getSupportLayout,
   mapPair,
@@ -12,7 +12,7 @@ import {
   replacePlaneLine,
   solveMoves,
   subtractLines,
-  type SupportMove,
+  type PlannedMove,
 } from '../corrections';
 import { projectToFeet } from '../geometry';
 import { getPlaneStatus, gradeAlignment } from '../grading';
@@ -30,10 +30,10 @@ export interface CorrectionView {
   /** The shown values are within the tolerance, whether or not they are live or conclusive. */
   isWithinTolerance: boolean;
   /** The moves that remain. */
-  moves: Pair<SupportMove>;
+  moves: Pair<PlannedMove>;
 }
 
-function computeRemainingMoves(line: PlaneLine, { plan, plane, uncertainty }: TrackerInputs): Pair<SupportMove> {
+function computeRemainingMoves(line: PlaneLine, { plan, plane, uncertainty }: TrackerInputs): Pair<PlannedMove> {
   const { supports, moves, ranges } = plan[plane];
   const change = subtractLines(line, getPlaneLine(plan.request.pose, plane));
   const madeMm = solveMoves(getSupportLayout(plan.request), supports, change);
@@ -42,7 +42,7 @@ function computeRemainingMoves(line: PlaneLine, { plan, plane, uncertainty }: Tr
     const minMm = -adjustClearance(-Math.min(ranges[index].minMm, moveMm), madeMm[index], noiseMm);
     const maxMm = adjustClearance(ranges[index].maxMm, -madeMm[index], noiseMm);
     const remainingMm = Math.min(Math.max(moveMm - madeMm[index], minMm), maxMm);
-    return createSupportMove(support, remainingMm, plane, plan.request.unit);
+    return createPlannedMove(support, remainingMm, plane, plan.request.unit);
   });
 }
 
