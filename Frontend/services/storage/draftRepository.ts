@@ -1,5 +1,5 @@
 import type { Database } from './database';
-import type { QueryBuilder } from './kysely';
+import { type QueryBuilder, upsertRows } from './kysely';
 import { replaceMediaReferences } from './mediaReferences';
 import type { DraftKey, DraftRepository } from './repositories';
 
@@ -32,13 +32,8 @@ export function createDraftRepository(database: Database): DraftRepository {
         // An autosave can arrive after its owner was deleted.
         if (key.ownerId !== null && !(await hasOwner(builder, key.ownerId))) return;
         const id = getDraftId(key);
-        const record = JSON.stringify(draft);
-        await builder
-          .insertInto('drafts')
-          .values({ id, owner_id: key.ownerId, record })
-          .onConflict((conflict) => conflict.column('id').doUpdateSet({ record }))
-          .execute();
-        await replaceMediaReferences(builder, id, mediaUris);
+        await upsertRows(builder, 'drafts', [{ id, owner_id: key.ownerId, record: JSON.stringify(draft) }]);
+        await replaceMediaReferences(builder, [{ id, mediaUris }]);
       }),
     async remove(key) {
       await database.runTransaction([], (builder) =>

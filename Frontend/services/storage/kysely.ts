@@ -1,7 +1,7 @@
 import type * as KyselyModule from 'kysely';
 
 import type { SqlConnection, SqlValue } from './backends';
-import type { Tables } from './tables';
+import { PRIMARY_KEYS, type Tables } from './tables';
 
 export type QueryBuilder = KyselyModule.Kysely<Tables>;
 
@@ -14,6 +14,25 @@ export function loadKysely(): typeof KyselyModule {
 /** A subquery over `values` with one parameter, so that the statement's text is the same for any count. */
 export function selectValues(values: readonly string[]): KyselyModule.RawBuilder<string> {
   return loadKysely().sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Inserts `rows` with one statement and one parameter. A row with the same primary key is updated. */
+export async function upsertRows<Table extends keyof Tables>(
+  builder: QueryBuilder,
+  table: Table,
+  rows: readonly KyselyModule.Insertable<Tables[Table]>[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const { sql } = loadKysely();
+  const names = Object.keys(rows[0]);
+  const keyNames: readonly string[] = PRIMARY_KEYS[table];
+  const assignments = names
+    .filter((name) => !keyNames.includes(name))
+    .map((name) => sql`${sql.id(name)} = excluded.${sql.id(name)}`);
+  await sql`insert into ${sql.table(table)} (${sql.join(names.map((name) => sql.id(name)))})
+    select ${sql.join(names.map((name) => sql`value ->> ${sql.lit(name)}`))} from json_each(${JSON.stringify(rows)}) where true
+    on conflict (${sql.join(keyNames.map((name) => sql.id(name)))})
+    do ${assignments.length > 0 ? sql`update set ${sql.join(assignments)}` : sql`nothing`}`.execute(builder);
 }
 
 function createDriver(connection: SqlConnection): KyselyModule.Driver {

@@ -1,7 +1,7 @@
 import type { Machine, Report, Settings } from '../domain';
 import type { FileStore } from './backends';
 import { deleteFileIfPresent } from './files';
-import { type QueryBuilder, selectValues } from './kysely';
+import { type QueryBuilder, selectValues, upsertRows } from './kysely';
 
 function omitNulls(mediaUris: (string | null)[]): string[] {
   return mediaUris.filter((mediaUri) => mediaUri !== null);
@@ -21,13 +21,14 @@ export function listSettingsMedia(settings: Settings): string[] {
 
 export async function replaceMediaReferences(
   builder: QueryBuilder,
-  ownerId: string,
-  mediaUris: readonly string[],
+  owners: readonly { id: string; mediaUris: readonly string[] }[],
 ): Promise<void> {
-  await builder.deleteFrom('media_references').where('owner_id', '=', ownerId).execute();
-  for (const mediaUri of new Set(mediaUris)) {
-    await builder.insertInto('media_references').values({ owner_id: ownerId, media_uri: mediaUri }).execute();
-  }
+  const ownerIds = owners.map((owner) => owner.id);
+  await builder.deleteFrom('media_references').where('owner_id', 'in', selectValues(ownerIds)).execute();
+  const rows = owners.flatMap(({ id, mediaUris }) =>
+    mediaUris.map((mediaUri) => ({ owner_id: id, media_uri: mediaUri })),
+  );
+  await upsertRows(builder, 'media_references', rows);
 }
 
 /** Deletes the unreferenced files, except those that `processId` added and has yet to save. */

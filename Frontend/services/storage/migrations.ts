@@ -3,24 +3,27 @@ import { NewerDatabaseError } from './errors';
 
 function getLastResultUpdate(row: 'new' | 'old'): string {
   return `
-    UPDATE machines SET (last_status, last_aligned_at) = (
-      SELECT status, created_at FROM reports WHERE machine_id = ${row}.machine_id AND status IS NOT NULL
-      ORDER BY created_at DESC, id DESC LIMIT 1
+    UPDATE machines SET (last_status, last_basis, last_aligned_at) = (
+      SELECT status, basis, aligned_at FROM reports WHERE machine_id = ${row}.machine_id AND status IS NOT NULL
+      ORDER BY started_at DESC, id DESC LIMIT 1
     ) WHERE id = ${row}.machine_id;`;
 }
 
 const INITIAL_SCHEMA = `
   CREATE TABLE machines (
     id TEXT PRIMARY KEY NOT NULL,
-    qr_key TEXT UNIQUE,
+    qr_value TEXT UNIQUE,
+    lowercase_qr_value TEXT,
     demo INTEGER NOT NULL,
     sort_key TEXT NOT NULL,
     search_text TEXT NOT NULL,
     last_status TEXT,
+    last_basis TEXT,
     last_aligned_at REAL,
     record TEXT NOT NULL
   );
-  CREATE INDEX machines_by_name ON machines (sort_key, id, demo, search_text);
+  CREATE INDEX machines_by_name ON machines (sort_key, id, demo, last_status, search_text);
+  CREATE INDEX machines_by_lowercase_qr_value ON machines (lowercase_qr_value);
 
   CREATE TABLE sessions (
     id TEXT PRIMARY KEY NOT NULL,
@@ -37,11 +40,13 @@ const INITIAL_SCHEMA = `
     id TEXT PRIMARY KEY NOT NULL,
     machine_id TEXT NOT NULL REFERENCES machines (id) ON DELETE CASCADE,
     session_id TEXT NOT NULL,
-    created_at REAL NOT NULL,
+    started_at REAL NOT NULL,
     status TEXT,
+    basis TEXT,
+    aligned_at REAL,
     record TEXT NOT NULL
   );
-  CREATE INDEX reports_by_machine ON reports (machine_id, created_at, id, status);
+  CREATE INDEX reports_by_machine ON reports (machine_id, started_at, id);
   CREATE INDEX reports_by_session ON reports (session_id);
 
   CREATE TABLE settings (id TEXT PRIMARY KEY, record TEXT NOT NULL) WITHOUT ROWID;

@@ -1,68 +1,70 @@
-import {
-  type AlignmentSession,
-  alignmentSessionSchema,
-  isSessionOpen,
-  type Machine,
-  machineSchema,
-  type Report,
-  reportSchema,
-} from '../domain';
+import { type AlignmentSession, isSessionOpen, type Machine, machineSchema, type Report } from '../domain';
 import { DuplicateQrValueError } from './errors';
-import type { QueryBuilder } from './kysely';
+import { type QueryBuilder, selectValues, upsertRows } from './kysely';
 import { listMachineMedia, listReportMedia, replaceMediaReferences } from './mediaReferences';
 import { parseRecord } from './tables';
-import { getQrKey, getSearchText, getSortKey, normalizeQrValue } from './textKeys';
+import { getSearchText, getSortKey, normalizeQrValue } from './textKeys';
 
-export async function writeMachine(builder: QueryBuilder, input: Machine): Promise<void> {
-  const machine = machineSchema.parse({ ...input, qrValue: normalizeQrValue(input.qrValue ?? '') });
-  const columns = {
-    qr_key: getQrKey(machine.qrValue),
+/** Writes validated machines whose QR values are normalised and unique. */
+export async function writeMachines(builder: QueryBuilder, machines: readonly Machine[]): Promise<void> {
+  const rows = machines.map((machine) => ({
+    id: machine.id,
+    qr_value: machine.qrValue,
+    lowercase_qr_value: machine.qrValue?.toLowerCase() ?? null,
     demo: Number(machine.demo),
     sort_key: getSortKey(machine.name),
     search_text: getSearchText(machine),
     record: JSON.stringify(machine),
-  };
+  }));
+  await upsertRows(builder, 'machines', rows);
+  const owners = machines.map((machine) => ({ id: machine.id, mediaUris: listMachineMedia(machine) }));
+  await replaceMediaReferences(builder, owners);
+}
+
+/** Validates and writes one machine. */
+export async function saveMachine(builder: QueryBuilder, input: Machine): Promise<void> {
+  const machine = machineSchema.parse({ ...input, qrValue: normalizeQrValue(input.qrValue ?? '') });
   const qrOwner = await builder
     .selectFrom('machines')
     .select('record')
-    .where('qr_key', '=', columns.qr_key)
+    .where('qr_value', '=', machine.qrValue)
     .where('id', '!=', machine.id)
     .executeTakeFirst();
   if (qrOwner) throw new DuplicateQrValueError(parseRecord(machineSchema, qrOwner));
-  await builder
-    .insertInto('machines')
-    .values({ id: machine.id, ...columns })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
-    .execute();
-  await replaceMediaReferences(builder, machine.id, listMachineMedia(machine));
+  await writeMachines(builder, [machine]);
 }
 
-export async function writeSession(builder: QueryBuilder, input: AlignmentSession): Promise<void> {
-  const session = alignmentSessionSchema.parse(input);
-  const columns = {
+/** Writes validated sessions with a single statement. */
+export function writeSessions(builder: QueryBuilder, sessions: readonly AlignmentSession[]): Promise<void> {
+  const rows = sessions.map((session) => ({
+    id: session.id,
+    machine_id: session.machineId,
+    demo: Number(session.demo),
     is_open: Number(isSessionOpen(session)),
     last_activity_at: session.lastActivityAt,
     record: JSON.stringify(session),
-  };
-  await builder
-    .insertInto('sessions')
-    .values({ id: session.id, machine_id: session.machineId, demo: Number(session.demo), ...columns })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
-    .execute();
+  }));
+  return upsertRows(builder, 'sessions', rows);
 }
 
-export async function writeReport(builder: QueryBuilder, input: Report): Promise<void> {
-  const report = reportSchema.parse(input);
-  const columns = {
-    created_at: report.createdAt,
-    status: report.snapshot.outcome?.asLeft.status ?? null,
-    record: JSON.stringify(report),
-  };
-  await builder
-    .insertInto('reports')
-    .values({ id: report.id, machine_id: report.machineId, session_id: report.sessionId, ...columns })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
-    .execute();
-  await replaceMediaReferences(builder, report.id, listReportMedia(report));
-  await builder.deleteFrom('sessions').where('id', '=', report.sessionId).execute();
+/** Writes validated reports, and removes the session rows that their snapshots replace. */
+export async function writeReports(builder: QueryBuilder, reports: readonly Report[]): Promise<void> {
+  const rows = reports.map((report) => {
+    const { session, outcome } = report.snapshot;
+    return {
+      id: report.id,
+      machine_id: report.machineId,
+      session_id: report.sessionId,
+      started_at: session.startedAt,
+      status: outcome?.asLeft.status ?? null,
+      basis: outcome?.asLeftBasis ?? null,
+      aligned_at: session.measurements.at(-1)?.takenAt ?? null,
+      record: JSON.stringify(report),
+    };
+  });
+  await upsertRows(builder, 'reports', rows);
+  const owners = reports.map((report) => ({ id: report.id, mediaUris: listReportMedia(report) }));
+  await replaceMediaReferences(builder, owners);
+  const sessionIds = reports.map((report) => report.sessionId);
+  await builder.deleteFrom('sessions').where('id', 'in', selectValues(sessionIds)).execute();
 }

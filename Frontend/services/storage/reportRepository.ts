@@ -1,6 +1,6 @@
 import { type Report, reportSchema } from '../domain';
 import { type Database, RECORD_TOPICS } from './database';
-import { writeReport } from './recordWriters';
+import { writeReports } from './recordWriters';
 import type { ReportRepository } from './repositories';
 import { parseRecord } from './tables';
 
@@ -21,7 +21,7 @@ export function createReportRepository(database: Database): ReportRepository {
           .selectFrom('reports')
           .select('record')
           .where('machine_id', '=', machineId)
-          .orderBy('created_at', 'desc')
+          .orderBy('started_at', 'desc')
           .orderBy('id', 'desc')
           .limit(page.limit)
           .offset(page.offset)
@@ -39,7 +39,8 @@ export function createReportRepository(database: Database): ReportRepository {
       );
       return row.report_count;
     },
-    save: (report) => database.runTransaction(RECORD_TOPICS, (builder) => writeReport(builder, report)),
+    save: (report) =>
+      database.runTransaction(RECORD_TOPICS, (builder) => writeReports(builder, [reportSchema.parse(report)])),
     async remove(id) {
       await database.runTransaction(RECORD_TOPICS, (builder) =>
         builder.deleteFrom('reports').where('id', '=', id).execute(),

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { Unsubscribe } from '../device/clock';
-import type { AlignmentSession, AlignmentStatus, Machine, Report, Settings } from '../domain';
+import type { AlignmentSession, AlignmentStatus, Machine, Report, SessionOutcome, Settings } from '../domain';
 
 export interface MachineFilter {
   /** Every word must occur in the name, tag, location or QR value, ignoring case and accents. */
@@ -11,8 +11,9 @@ export interface MachineFilter {
 }
 
 export interface MachineSummary extends Pick<Machine, 'id' | 'name' | 'tag' | 'location' | 'photoUri' | 'demo'> {
-  /** As-left status and date of the newest report that has a measurement. */
+  /** From the last-started session that has a report and a measurement. */
   lastStatus: AlignmentStatus | null;
+  lastBasis: SessionOutcome['asLeftBasis'] | null;
   lastAlignedAt: number | null;
 }
 
@@ -22,9 +23,12 @@ export interface PageRequest {
 }
 
 export interface MachineRepository {
+  /** Ordered by name, with numbers in numeric order. */
   list: (filter: MachineFilter, page: PageRequest) => Promise<MachineSummary[]>;
   findById: (id: string) => Promise<Machine | null>;
   findByQrValue: (qrValue: string) => Promise<Machine | null>;
+  /** For a typed QR value. */
+  listByQrValueIgnoringCase: (qrValue: string) => Promise<Machine[]>;
   /** Inserts or updates. Rejects with `DuplicateQrValueError` when another machine has the `qrValue`. */
   save: (machine: Machine) => Promise<void>;
   /** Also removes the machine's sessions, reports, drafts and media. */
@@ -44,7 +48,7 @@ export interface SessionRepository {
 export interface ReportRepository {
   findById: (id: string) => Promise<Report | null>;
   findBySessionId: (sessionId: string) => Promise<Report | null>;
-  /** Newest first. */
+  /** The last-started session first. */
   listByMachine: (machineId: string, page: PageRequest) => Promise<Report[]>;
   countByMachine: (machineId: string) => Promise<number>;
   save: (report: Report) => Promise<void>;
@@ -61,7 +65,7 @@ export interface SettingsRepository {
 /** Unsaved input that must survive a restart. Drafts are not part of a backup. */
 export interface DraftKey {
   kind: string;
-  /** The machine, session or report whose removal also removes the draft; null for none. */
+  /** The stored machine, session or report whose removal also removes the draft; null for none. */
   ownerId: string | null;
 }
 

@@ -1,7 +1,7 @@
-import { alignmentSessionSchema, isSessionOpen, machineSchema } from '../domain';
+import { alignmentSessionSchema, isSessionOpen, machineSchema, reportSchema } from '../domain';
 import { hasMeasuredData } from '../session/sessionResults';
 import { type Database, RECORD_TOPICS } from './database';
-import { writeMachine, writeReport, writeSession } from './recordWriters';
+import { saveMachine, writeReports, writeSessions } from './recordWriters';
 import type { ReportRepository, SessionRepository } from './repositories';
 import { parseRecord } from './tables';
 
@@ -45,14 +45,14 @@ export function createSessionRepository(database: Database, reports: ReportRepos
     },
     async save(session, { machine, report } = {}) {
       if (!machine && !report) {
-        await database.runExclusive((builder) => writeSession(builder, session));
+        await database.runExclusive((builder) => writeSessions(builder, [alignmentSessionSchema.parse(session)]));
         database.publishChanges(['sessions']);
         return;
       }
       await database.runTransaction(report ? RECORD_TOPICS : ['machines', 'sessions'], async (builder) => {
-        if (machine) await writeMachine(builder, machine);
-        await writeSession(builder, session);
-        if (report) await writeReport(builder, report);
+        if (machine) await saveMachine(builder, machine);
+        await writeSessions(builder, [alignmentSessionSchema.parse(session)]);
+        if (report) await writeReports(builder, [reportSchema.parse(report)]);
       });
     },
   };

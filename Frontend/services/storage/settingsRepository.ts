@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain';
 import type { Database } from './database';
-import type { QueryBuilder } from './kysely';
+import { type QueryBuilder, upsertRows } from './kysely';
 import { listSettingsMedia, replaceMediaReferences } from './mediaReferences';
 import type { SettingsRepository } from './repositories';
 import { parseRecord } from './tables';
@@ -14,12 +14,8 @@ export async function readSettings(builder: QueryBuilder): Promise<Settings> {
 
 export async function writeSettings(builder: QueryBuilder, settings: Settings): Promise<void> {
   const record = JSON.stringify(settingsSchema.parse(settings));
-  await builder
-    .insertInto('settings')
-    .values({ id: SETTINGS_ID, record })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ record }))
-    .execute();
-  await replaceMediaReferences(builder, SETTINGS_ID, listSettingsMedia(settings));
+  await upsertRows(builder, 'settings', [{ id: SETTINGS_ID, record }]);
+  await replaceMediaReferences(builder, [{ id: SETTINGS_ID, mediaUris: listSettingsMedia(settings) }]);
 }
 
 export interface SettingsCache extends SettingsRepository {

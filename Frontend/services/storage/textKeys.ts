@@ -59,8 +59,3 @@ export function normalizeQrValue(text: string): string | null {
       .trim() || null
   );
 }
-
-/** QR values with equal keys identify the same machine. */
-export function getQrKey(qrValue: string | null): string | null {
-  return normalizeQrValue(qrValue ?? '')?.toLowerCase() ?? null;
-}
