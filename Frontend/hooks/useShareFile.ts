@@ -1,7 +1,7 @@
 import { type RefObject, useRef } from 'react';
 import { Platform, type View } from 'react-native';
 
-import type { ShareAnchor } from '../services/device/shareTarget';
+import type { ShareAnchor, ShareRequest } from '../services/device/shareTarget';
 import { useServices } from './useServices';
 
 export interface SharedFile {
@@ -15,6 +15,8 @@ interface FileSharing {
   anchorRef: RefObject<View | null>;
   /** Return the promise from `onPress`: Android rejects a second call while one is pending. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Shares a file that is already written. */
+  shareStoredFile: (file: Omit<ShareRequest, 'anchor'>) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
 }
 
@@ -30,14 +32,17 @@ export function useShareFile(): FileSharing {
   const { storage, pdfRenderer, shareTarget } = useServices();
   const anchorRef = useRef<View>(null);
 
+  async function shareStoredFile(file: Omit<ShareRequest, 'anchor'>): Promise<void> {
+    await shareTarget.shareFile({ ...file, anchor: await measureAnchor(anchorRef.current) });
+  }
+
   async function shareFile({ fileName, mimeType, bytes }: SharedFile): Promise<void> {
-    const uri = await storage.writeExportFile(fileName, bytes);
-    await shareTarget.shareFile({ uri, fileName, mimeType, anchor: await measureAnchor(anchorRef.current) });
+    await shareStoredFile({ uri: await storage.writeExportFile(fileName, bytes), fileName, mimeType });
   }
 
   async function sharePdf(fileName: string, html: string): Promise<void> {
     await shareFile({ fileName, mimeType: 'application/pdf', bytes: await pdfRenderer.renderPdf(html) });
   }
 
-  return { anchorRef, shareFile, sharePdf };
+  return { anchorRef, shareFile, shareStoredFile, sharePdf };
 }

@@ -25,6 +25,8 @@ export const sessionOutcomeSchema = z.object({
 });
 export type SessionOutcome = z.infer<typeof sessionOutcomeSchema>;
 
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
 /** Everything that a report states, copied at Finish so that later edits cannot change it. */
 export const reportSnapshotSchema = z.object({
   machine: machineSchema.pick({ name: true, tag: true, location: true, qrValue: true }),
@@ -33,8 +35,12 @@ export const reportSnapshotSchema = z.object({
   outcome: sessionOutcomeSchema.nullable(),
   lengthUnit: lengthUnitSchema,
   company: companySchema,
+  /** Local time minus UTC at Finish. Every time in the report is stated with this offset. */
+  utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
 });
 export type ReportSnapshot = z.infer<typeof reportSnapshotSchema>;
+
+export const SIGNATURE_SIZE = { width: 600, height: 200 } as const;
 
 export const reportSchema = z.object({
   id: idSchema,
@@ -44,7 +50,7 @@ export const reportSchema = z.object({
   updatedAt: timestampSchema,
   notes: notesSchema,
   pictureUri: mediaUriSchema.nullable(),
-  /** SVG path data, without markup. */
+  /** SVG path data within `SIGNATURE_SIZE`, without markup. */
   signatureSvg: z
     .string()
     .regex(/^[MLQCZ\d\s.,-]+$/)
@@ -54,3 +60,13 @@ export const reportSchema = z.object({
   snapshot: reportSnapshotSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** The fields of a report that the user edits. */
+export const reportContentSchema = reportSchema.pick({
+  notes: true,
+  pictureUri: true,
+  technicianLabel: true,
+  signatureSvg: true,
+  signedAt: true,
+});
+export type ReportContent = z.infer<typeof reportContentSchema>;

@@ -1,5 +1,6 @@
 import type { AlignmentSession, Machine, Report, Settings } from '../domain';
 import { computeSessionOutcome } from '../session/sessionResults';
+import { getUtcOffsetMinutes } from './reportDates';
 
 /** Creates the unsigned report of a finished `session`, with a snapshot of everything that it states. */
 export function createReport(id: string, session: AlignmentSession, machine: Machine, settings: Settings): Report {
@@ -21,6 +22,7 @@ export function createReport(id: string, session: AlignmentSession, machine: Mac
       outcome: computeSessionOutcome(session),
       lengthUnit: settings.lengthUnit,
       company: settings.company,
+      utcOffsetMinutes: getUtcOffsetMinutes(session.lastActivityAt),
     },
   };
 }

@@ -9,7 +9,7 @@ export interface ReportTable {
   rows: readonly (readonly string[])[];
 }
 
-/** One titled block of the PDF, as plain text. It is printed in the order `table`, `rows`, `notes`. */
+/** One titled block of the PDF, as plain text. It is printed in the order `rows`, `table`, `notes`. */
 export interface ReportSection {
   title: string;
   table?: ReportTable;

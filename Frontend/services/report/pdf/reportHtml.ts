@@ -1,0 +1,116 @@
+import { createBrandMark } from '../../diagram/brandMark';
+import type { Report, SessionOutcome } from '../../domain';
+import { alignmentText } from '../../i18n/alignment';
+import { commonText } from '../../i18n/common';
+import { reportText } from '../../i18n/report';
+import { pdfText } from '../../i18n/reportPdf';
+import { html, type HtmlValue, type Markup, renderHtmlDocument } from '../html';
+import { describeJob, describeSignOff } from '../jobDescription';
+import { formatUtcOffset } from '../reportDates';
+import { createSignatureDiagram } from '../signature';
+import { describeVerdict } from '../verdict';
+import { renderBlock, renderColumns, renderDiagram, renderFootnote, renderSection, renderStatus } from './elements';
+import { describeMeasurementHistory, describeMeasurements } from './measurementSections';
+import { renderResultBlocks } from './resultBlocks';
+import { buildStyleSheet } from './styleSheet';
+
+/** Data URIs; null where the report has no such image or its file is missing. */
+export interface ReportImages {
+  picture: string | null;
+  logo: string | null;
+}
+
+function formatReportNumber({ id }: Report): string {
+  return `${pdfText.reportNumber} ${id.slice(-8).toUpperCase()}`;
+}
+
+function renderLetterhead(report: Report, logo: string | null): Markup {
+  return html`<header>
+    <div class="wordmark">${renderDiagram(createBrandMark())}${commonText.appName}</div>
+    <div class="company" dir="auto">${report.snapshot.company.name}</div>
+    ${logo && html`<img src="${logo}" alt="${pdfText.logoLabel}" />`}
+  </header>`;
+}
+
+function renderIdentity(report: Report): Markup {
+  const fields = [...describeJob(report), { label: reportText.field.technicianLabel, value: report.technicianLabel }];
+  return html`<div class="subject"><b>${pdfText.title}</b> <span>${formatReportNumber(report)}</span></div>
+    <h1><bdi>${report.snapshot.machine.name}</bdi></h1>
+    <dl>
+      ${fields.map(
+        ({ label, value }) =>
+          value &&
+          html`<div>
+            <dt>${label}</dt>
+            <dd><bdi>${value}</bdi></dd>
+          </div>`,
+      )}
+    </dl>`;
+}
+
+function renderVerdict(outcome: SessionOutcome | null): Markup {
+  const verdict = describeVerdict(outcome);
+  const asFoundStatus = outcome?.asFound.status;
+  const asFound = asFoundStatus && renderStatus({ tone: asFoundStatus, label: alignmentText.status[asFoundStatus] });
+  return html`<div class="verdict ${verdict.tone}">
+    <div class="as-left">
+      ${outcome && html`<h3>${alignmentText.asLeft}</h3>`} ${renderStatus(verdict)}
+      <p>${verdict.basis}</p>
+    </div>
+    ${
+      asFound &&
+      html`<div class="as-found">
+        <h3>${alignmentText.asFound}</h3>
+        ${asFound}
+      </div>`
+    }
+  </div>`;
+}
+
+function renderSignOff(report: Report): Markup {
+  const { signatureSvg, technicianLabel, snapshot } = report;
+  return renderBlock(
+    pdfText.signOffTitle,
+    html`<div class="signature">${signatureSvg && renderDiagram(createSignatureDiagram(signatureSvg))}</div>
+      <p><b>${technicianLabel}</b></p>
+      <p>${snapshot.company.name}</p>
+      <p>${describeSignOff(report)}</p>
+      ${renderFootnote([pdfText.formatTimeZoneNote(formatUtcOffset(snapshot.utcOffsetMinutes))])}`,
+  );
+}
+
+/** Notes, picture and signature share a page where they fit, so that the signature does not stand alone. */
+function renderClosing(report: Report, picture: string | null): HtmlValue {
+  // A long run of blank lines would otherwise print as a blank page.
+  const notes = report.notes.trim().replace(/\n\s*\n/g, '\n\n');
+  const pictureContent = picture
+    ? html`<img class="picture" src="${picture}" alt="${reportText.picture}" />`
+    : renderFootnote([pdfText.pictureMissing]);
+  const pictureBlocks = report.pictureUri ? [renderBlock(reportText.picture, pictureContent)] : [];
+  return html`<div class="closing">
+    ${notes && renderBlock(reportText.field.notes, html`<pre class="notes" dir="auto">${notes}</pre>`)}
+    ${renderColumns([...pictureBlocks, renderSignOff(report)])}
+  </div>`;
+}
+
+export function renderReportHtml(report: Report, images: ReportImages): string {
+  const { snapshot } = report;
+  const isDemo = snapshot.session.demo;
+  const history = describeMeasurementHistory(snapshot);
+  const blocks = [
+    isDemo && html`<p class="demo"><b>${commonText.demo}</b> ${pdfText.demoNotice}</p>`,
+    renderLetterhead(report, images.logo),
+    renderIdentity(report),
+    renderVerdict(snapshot.outcome),
+    renderResultBlocks(snapshot),
+    renderColumns(describeMeasurements(snapshot).map(renderSection)),
+    history && renderSection(history),
+    renderClosing(report, images.picture),
+  ];
+  const footerParts = [isDemo && commonText.demo, commonText.appName, pdfText.title, formatReportNumber(report)];
+  return renderHtmlDocument({
+    title: `${pdfText.title}: ${snapshot.machine.name}`,
+    styleSheet: buildStyleSheet({ footerText: footerParts.filter(Boolean).join(' · '), isDemo }),
+    body: html`${blocks}`,
+  });
+}
