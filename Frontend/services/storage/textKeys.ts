@@ -50,12 +50,15 @@ export function getSortKey(name: string): string {
     .replace(/\d+/g, (digits) => digits.padStart(SORTED_NUMBER_LENGTH, '0'));
 }
 
+/** Composes accents, and reduces white space and control characters to single inner spaces. */
+export function normalizeLine(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\s\u0000-\u001f\u200b]+/g, ' ')
+    .trim();
+}
+
 /** The form in which a scanned or typed QR value is stored; null when it is blank. */
 export function normalizeQrValue(text: string): string | null {
-  return (
-    text
-      .normalize('NFC')
-      .replace(/[\s\u0000-\u001f\u200b]+/g, ' ')
-      .trim() || null
-  );
+  return normalizeLine(text) || null;
 }
