@@ -1,0 +1,1 @@
+export { MachinePickerScreen as default } from '../../components/machines/MachinePickerScreen';

@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { alignmentText } from '../../services/i18n/alignment';
+import { commonText } from '../../services/i18n/common';
+import { formatDate } from '../../services/i18n/dates';
+import { describeMachineIdentity, machinesText } from '../../services/i18n/machines';
+import type { MachineSummary } from '../../services/storage/repositories';
+import { Column, Row } from '../ui/Flex';
+import { Badge, StatusBadge } from '../ui/StatusBadge';
+import { Text } from '../ui/Text';
+import { createStyles } from '../ui/theme';
+import { spacing } from '../ui/tokens';
+import { MachineThumbnail } from './MachineThumbnail';
+
+interface MachineRowProps {
+  machine: MachineSummary;
+  isSelected: boolean;
+  onPress: (machine: MachineSummary) => void;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accentSoft },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  result: { marginTop: spacing.xs, rowGap: spacing.xs },
+}));
+
+export const MachineRow = memo(function MachineRowElement({
+  machine,
+  isSelected,
+  onPress,
+}: MachineRowProps): ReactElement {
+  const styles = useStyles();
+  const { name, demo, lastStatus, lastAlignedAt } = machine;
+  const identity = describeMachineIdentity(machine);
+  const date = lastAlignedAt === null ? machinesText.neverAligned : formatDate(lastAlignedAt);
+  const labelParts = [name, identity, demo && commonText.demo, lastStatus && alignmentText.status[lastStatus], date];
+  return (
+    <Pressable
+      role="button"
+      testID="machine-row"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(machine)}
+      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && styles.pressed]}
+    >
+      <MachineThumbnail machine={machine} />
+      <Column gap="none" isFlexible>
+        <Text variant="strong">{name}</Text>
+        {identity ? (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {identity}
+          </Text>
+        ) : null}
+        <Row isWrapping style={styles.result}>
+          {demo && <Badge label={commonText.demo} tone="accent" />}
+          {lastStatus && <StatusBadge status={lastStatus} />}
+          <Text variant="caption" color="textMuted">
+            {date}
+          </Text>
+        </Row>
+      </Column>
+    </Pressable>
+  );
+});

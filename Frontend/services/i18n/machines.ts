@@ -1,0 +1,92 @@
+import type { LengthUnit, Machine, Tolerance } from '../domain';
+import { formatLimit, getUnitLabel, type Quantity } from '../units';
+
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export const machinesText = {
+  libraryTitle: 'Machine library',
+  pickerTitle: 'Choose machine',
+  detailTitle: 'Machine',
+  create: 'Create machine',
+  scan: 'Scan QR',
+  search: 'Search machines',
+  searchPlaceholder: 'Name, tag, location or code',
+  clearSearch: 'Clear search',
+  outOfToleranceFilter: 'Out of tolerance',
+  hideDemoFilter: 'Hide demo',
+  demoMachines: 'Demo machines',
+  neverAligned: 'Not aligned yet',
+  empty: {
+    noMachines: {
+      title: 'No machines yet',
+      message: 'Each machine keeps its distances, photo and reports for the next job.',
+    },
+    noSearchMatch: { title: 'No machine matches', message: 'Check the spelling, or use fewer words.' },
+    noFilterMatch: { title: 'No machine matches', message: 'Turn off a filter to see more machines.' },
+  },
+  startAlignment: 'Start alignment',
+  edit: 'Edit',
+  view: 'Show',
+  details: 'Details',
+  remembered: 'Remembered for corrections',
+  noDistances: 'None yet. The first job saves them here.',
+  formatRpm: (rpm: number): string => `${rpm} rpm`,
+  formatPhotoLabel: (name: string): string => `Photo of ${name}`,
+} as const;
+
+export const machineFormText = {
+  newTitle: 'New machine',
+  editTitle: 'Edit machine',
+  field: {
+    name: 'Name',
+    tag: 'Tag or asset ID',
+    location: 'Location',
+    rpm: 'Speed',
+    qrValue: 'QR value',
+    photoUri: 'Photo',
+    notes: 'Notes',
+    distances: 'Distances',
+    toleranceOverride: 'Tolerance',
+  },
+  rpmUnit: 'rpm',
+  rpmHint: 'The speed sets the tolerance.',
+  nameHint: 'Everything else is optional.',
+  nameRequired: 'Name required',
+  scanQrValue: 'Scan QR value',
+  ownTolerance: 'Own tolerance',
+  ownToleranceHint: 'Replaces the table in Settings for this machine.',
+  offsetLimit: 'Offset limit',
+  angularityLimit: 'Angularity limit',
+  restoredTitle: 'Unsaved changes restored',
+  discardRestored: 'Discard changes',
+  draftFailed: 'Your changes would be lost if Collinear closed now. Free some storage, then save.',
+  delete: 'Delete machine',
+  formatDistancesHint: (instrument: string): string => `${instrument}. Leave them all empty to enter them on the job.`,
+  formatTooLong: (maxLength: number): string => `Too long. Use ${maxLength} characters or fewer.`,
+  formatDuplicateQrValue: (name: string): string => `Already used by “${name}”`,
+  formatInvalidFields: (labels: readonly string[]): string => `Not saved. Check: ${labels.join(', ')}`,
+  formatDeleteTitle: (name: string): string => `Delete “${name}”?`,
+  formatDeleteMessage(reportCount: number, unfinishedCount: number): string {
+    const losses = [
+      reportCount > 0 && formatCount(reportCount, 'report'),
+      unfinishedCount > 0 && formatCount(unfinishedCount, 'unfinished job'),
+    ].filter(Boolean);
+    const summary = losses.length > 0 ? `Its ${losses.join(' and ')} will be deleted too.` : 'It has no reports.';
+    return `${summary} This cannot be undone.`;
+  },
+} as const;
+
+/** "P-101 · Boiler house"; empty when the machine has neither. */
+export function describeMachineIdentity({ tag, location }: Pick<Machine, 'tag' | 'location'>): string {
+  return [tag, location].filter(Boolean).join(' · ');
+}
+
+export function describeLimit(limit: number, quantity: Quantity, unit: LengthUnit): string {
+  return `${formatLimit(limit, quantity, unit)} ${getUnitLabel(quantity, unit)}`;
+}
+
+export function describeTableTolerance({ offsetMm, angleMmPer100 }: Tolerance, unit: LengthUnit): string {
+  return `The table gives ${describeLimit(offsetMm, 'length', unit)} and ${describeLimit(angleMmPer100, 'angularity', unit)}.`;
+}

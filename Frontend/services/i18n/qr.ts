@@ -1,0 +1,27 @@
+export const qrText = {
+  title: 'Scan QR',
+  aimHint: 'Point the camera at the machine’s label.',
+  torchOn: 'Turn torch on',
+  torchOff: 'Turn torch off',
+  deniedTitle: 'Camera access is off',
+  deniedMessage: 'Type the code from the label, or allow the camera to scan it.',
+  failedTitle: 'The camera did not start',
+  failedMessage: 'Type the code from the label, or try again.',
+  allowCamera: 'Allow camera',
+  code: 'Code on the label',
+  codePlaceholder: 'Or type it here',
+  find: 'Find machine',
+  codeRequired: 'Type the code first',
+  unknownTitle: 'No machine has this code',
+  create: 'Create machine with this code',
+  tooLongTitle: 'This code is too long',
+  printLabel: 'Print QR label',
+  printLabelHint: 'A PDF to print and stick on the machine.',
+  generateLabelHint: 'Gives this machine a code, on a PDF to print.',
+  labelTitle: 'QR label',
+  labelCaption: 'Scan with Collinear',
+  labelInstruction:
+    'Cut along a dashed line. Fix the label to a part that stays with the machine, such as the baseplate.',
+  formatTooLong: (maxLength: number): string =>
+    `A machine’s code has ${maxLength} characters at most. Use another label.`,
+} as const;
