@@ -7,10 +7,10 @@ import type { DistanceTexts, DistanceValidation } from '../../services/forms/dis
 import { getDistanceLabel } from '../../services/i18n/alignment';
 import { Column } from '../ui/Flex';
 import { QuantityField } from '../ui/QuantityField';
-import { useLayout } from '../ui/useLayout';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { radii, spacing } from '../ui/tokens';
+import { useLayout } from '../ui/useLayout';
 
 interface DistanceFieldsProps {
   instrument: Instrument;

@@ -12,7 +12,13 @@ export function CouplingSummary({ result }: { result: AlignmentResult }): ReactE
   const values = (
     <PanelList>
       {COUPLING_KEYS.map((key) => (
-        <CouplingValue key={key} valueKey={key} result={result} tolerance={tolerance} couplingDiameterMm={correctionSetup.couplingDiameterMm} />
+        <CouplingValue
+          key={key}
+          valueKey={key}
+          result={result}
+          tolerance={tolerance}
+          couplingDiameterMm={correctionSetup.couplingDiameterMm}
+        />
       ))}
     </PanelList>
   );

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useLengthUnit } from '../../hooks/useSettings';
 import { getToleranceLimit } from '../../services/alignment';
 import type { AlignmentResult, CouplingKey, Tolerance } from '../../services/domain';
-import { alignmentText, describeSign, getCouplingQuantity } from '../../services/i18n/alignment';
-import { describeGap, resultsText } from '../../services/i18n/results';
+import { alignmentText, describeGap, describeSign, getCouplingQuantity } from '../../services/i18n/alignment';
+import { resultsText } from '../../services/i18n/results';
 import { formatLimit, formatNumber, formatUncertainty, getUnitLabel } from '../../services/units';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -22,7 +22,12 @@ interface CouplingValueProps {
   couplingDiameterMm?: number | null;
 }
 
-const styles = StyleSheet.create({ container: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm }, compactRow: { rowGap: 0 }, description: { maxWidth: '100%' }, figures: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  compactRow: { rowGap: 0 },
+  description: { maxWidth: '100%' },
+  figures: { flexGrow: 1, maxWidth: '100%' },
+});
 
 /** One graded deviation at the coupling, with its direction in words, its ± and its limit. */
 export function CouplingValue({ valueKey, result, tolerance, couplingDiameterMm }: CouplingValueProps): ReactElement {
@@ -66,8 +71,8 @@ export function CouplingValue({ valueKey, result, tolerance, couplingDiameterMm 
         </Column>
       </Row>
       {result.target && <TargetComparison valueKey={valueKey} measured={result.measured} target={result.target} />}
-      {quantity === 'angularity' && couplingDiameterMm ? (
-        <Text variant="caption">{describeGap(valueKey === 'vAngle' ? 'vertical' : 'horizontal', result.measured[valueKey], couplingDiameterMm, unit)}</Text>
+      {(valueKey === 'vAngle' || valueKey === 'hAngle') && couplingDiameterMm ? (
+        <Text variant="caption">{describeGap(valueKey, result.measured[valueKey], couplingDiameterMm, unit)}</Text>
       ) : null}
     </Column>
   );

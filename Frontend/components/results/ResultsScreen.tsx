@@ -65,7 +65,9 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       <MeasurementQuality measurement={measurement} result={result} />
     </>
   );
-  const moves = PLANES.map((plane) => <PlaneMoves key={plane} plane={plane} measurement={measurement} result={result} />);
+  const moves = PLANES.map((plane) => (
+    <PlaneMoves key={plane} plane={plane} measurement={measurement} result={result} />
+  ));
 
   return (
     <FlowScreen

@@ -15,7 +15,12 @@ interface TargetComparisonProps {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  box: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.control, backgroundColor: colors.background },
+  box: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
   row: { rowGap: 0 },
 }));
 

@@ -1,4 +1,4 @@
-import type { FootMove, MoveDirection } from '../alignment';
+import { convertAngularityToGap, type FootMove, type MoveDirection } from '../alignment';
 import {
   type AlignmentStatus,
   type AppliedTolerance,
@@ -43,6 +43,10 @@ export const alignmentText = {
     hOffsetMm: 'Horizontal offset',
     hAngle: 'Horizontal angularity',
   } satisfies Record<CouplingKey, string>,
+  gapOpening: {
+    vAngle: { positive: 'Gap open at the bottom', negative: 'Gap open at the top' },
+    hAngle: { positive: 'Gap open at 9 o’clock', negative: 'Gap open at 3 o’clock' },
+  },
   offset: 'Offset',
   angularity: 'Angularity',
   measured: 'Measured',
@@ -130,6 +134,18 @@ export function describeCouplingValue(
 ): string {
   const magnitude = formatQuantity(Math.abs(value), getCouplingQuantity(key), unit, options);
   return `${magnitude}, ${describeSign(key, value, unit).toLowerCase()}`;
+}
+
+/** "Gap open at the bottom by 0.08 mm". */
+export function describeGap(
+  key: 'vAngle' | 'hAngle',
+  angularity: number,
+  diameterMm: number,
+  unit: LengthUnit,
+): string {
+  const gapMm = roundToDisplay(Math.abs(convertAngularityToGap(angularity, diameterMm)), 'length', unit);
+  if (gapMm === 0) return 'Gap even';
+  return `${alignmentText.gapOpening[key][angularity > 0 ? 'positive' : 'negative']} by ${formatLength(gapMm, unit)}`;
 }
 
 export function describeToleranceSource({ source }: AppliedTolerance, rpm: number | null): string {

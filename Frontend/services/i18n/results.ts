@@ -1,6 +1,4 @@
-import { convertAngularityToGap } from '../alignment';
-import type { AlignmentStatus, LengthUnit, Plane } from '../domain';
-import { formatLength, roundToDisplay } from '../units';
+import type { AlignmentStatus, Plane } from '../domain';
 
 export const resultsText = {
   advice: {
@@ -21,7 +19,3 @@ export const resultsText = {
   formatLimit: (limit: string): string => `limit ${limit}`,
   formatViewNote: (view: string): string => `${view}, exaggerated`,
 } as const;
-
-export function describeGap(plane: Plane, angularity: number, diameterMm: number, unit: LengthUnit): string {
-  return `${plane}${formatLength(roundToDisplay(convertAngularityToGap(angularity, diameterMm), 'length', unit), unit)}`;
-}
