@@ -8,6 +8,7 @@ import SquarePlay from 'lucide-react-native/icons/square-play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useInterruptedPickRecovery } from '../../hooks/useInterruptedPickRecovery';
 import { useFlags, useSettings } from '../../hooks/useSettings';
 import { createBrandMark } from '../../services/diagram/brandMark';
 import { createMachineDiagram } from '../../services/diagram/distanceDiagram';
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
   const { instrument } = useSettings();
   const { isTwoPane, isShort } = useLayout();
   const enterDemo = useEnterDemo();
+  useInterruptedPickRecovery();
   const machineDiagram = createMachineDiagram(instrument);
   const showsInstrumentList = isTwoPane && !hasSeenFirstRun;
   const usesKit = instrument === 'laser' && !isDemoMode;

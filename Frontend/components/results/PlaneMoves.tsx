@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
-import { useLengthUnit } from '../../hooks/useSettings';
-import { getFootPositions, getPlaneStatus, listFootMoves } from '../../services/alignment';
+import { getFootPositions, getPlaneStatus, type SupportMove } from '../../services/alignment';
 import { type AlignmentResult, type Measurement, type Plane } from '../../services/domain';
 import { alignmentText } from '../../services/i18n/alignment';
 import { resultsText } from '../../services/i18n/results';
@@ -18,15 +17,14 @@ interface PlaneMovesProps {
   plane: Plane;
   measurement: Measurement;
   result: AlignmentResult;
+  moves: readonly SupportMove[];
 }
 
 const styles = StyleSheet.create({ panel: { padding: spacing.md } });
 
-export function PlaneMoves({ plane, measurement, result }: PlaneMovesProps): ReactElement {
+export function PlaneMoves({ plane, measurement, result, moves }: PlaneMovesProps): ReactElement {
   const { tolerance } = useSession().session;
-  const unit = useLengthUnit();
   const isInTolerance = getPlaneStatus(result, plane) === 'ok';
-  const moves = listFootMoves(result.deviation, plane, unit);
   return (
     <Panel testID={`result-${plane}`} style={styles.panel}>
       <Row isWrapping justify="space-between" align="baseline">

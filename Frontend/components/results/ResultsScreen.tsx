@@ -1,6 +1,7 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
+import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import { type AlignmentStatus, listDistances, type Measurement, PLANES } from '../../services/domain';
@@ -41,6 +42,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   const unit = useLengthUnit();
   const { isTwoPane } = useLayout();
   const result = gradeMeasurement(session, measurement);
+  const plan = useCorrectionPlan(measurement);
   const isOutdated = hasUnmeasuredCorrection(session);
   const distanceTexts = listDistances(measurement.distances).map(({ valueMm }) =>
     formatNumber(valueMm, 'distance', unit),
@@ -66,7 +68,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
     </>
   );
   const moves = PLANES.map((plane) => (
-    <PlaneMoves key={plane} plane={plane} measurement={measurement} result={result} />
+    <PlaneMoves key={plane} plane={plane} moves={plan[plane].moves} measurement={measurement} result={result} />
   ));
 
   return (

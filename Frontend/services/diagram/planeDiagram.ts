@@ -86,7 +86,7 @@ export function computeDrawnLine(
 }
 
 /** Both machines with the movable one displaced; positive values are toward negative y. */
-function drawMachines({ plane, result, tolerance, feet, fullScaleMm, isNeutral }: PlaneDiagramOptions): Shape[] {
+export function drawMachines({ plane, result, tolerance, feet, fullScaleMm, isNeutral }: PlaneDiagramOptions): Shape[] {
   const keys = PLANE_KEYS[plane];
   const line = computeDrawnLine(result.deviation[keys.offset], result.deviation[keys.rear], feet);
   const scaleMm = fullScaleMm ?? computeFullScale([result], tolerance, feet);

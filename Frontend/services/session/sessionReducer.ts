@@ -14,6 +14,7 @@ import {
   type Plane,
   type Reading,
 } from '../domain';
+import { carryCorrectionData } from './correctionProgress';
 
 export type SessionEvent =
   /** `distances` are the machine's stored distances for `instrument`. */
@@ -168,5 +169,5 @@ export function reduceSession(session: AlignmentSession, event: SessionEvent, ti
   if (session.state === 'abandoned' && event.type === 'finished') return { ...session, state: 'done' };
   if (!isSessionOpen(session)) return session;
   const changes = getEventChanges(session, event, timeMs);
-  return changes ? { ...session, ...changes, lastActivityAt: timeMs } : session;
+  return changes ? carryCorrectionData(session, { ...session, ...changes, lastActivityAt: timeMs }) : session;
 }
