@@ -1,5 +1,6 @@
 export * from './limitTracking';
 export * from './lockedFeet';
+export * from './moveCheck';
 export * from './planner';
 export { replaceShims } from './shimChanges';
 export { selectShimPack, sortShims, sumShims } from './shimPacks';
