@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { MAX_NOTES_LENGTH } from '../../services/domain';
 import { reportText } from '../../services/i18n/report';
 import { type ReportEditor, type TextFieldKey, validateTextField } from '../../services/report/reportEditor';
+import { PhotoField } from '../media/PhotoField';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
@@ -37,6 +38,13 @@ export function ReportForm({ editor }: { editor: ReportEditor }): ReactElement {
         placeholder={reportText.notesPlaceholder}
         hint={reportText.formatCharacterCount(content.notes.trim().length, MAX_NOTES_LENGTH)}
         {...bindTextField('notes')}
+      />
+      <PhotoField
+        label={reportText.picture}
+        mediaUri={content.pictureUri}
+        returnHref={`/reports/${report.id}`}
+        onBeforePick={editor.flushDraft}
+        onChange={(pictureUri) => editor.updateContent({ pictureUri })}
       />
       <TextField
         autoCapitalize="words"

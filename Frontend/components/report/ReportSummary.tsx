@@ -40,7 +40,7 @@ function ComparisonRow({ valueKey, stages, snapshot }: ComparisonProps & { value
     <Column testID={`report-${valueKey}`} gap="none" style={styles.row}>
       <Row isWrapping justify="space-between" style={styles.line}>
         <Text variant="caption" color="textMuted">
-          {outcomeText.valueName[valueKey]}
+          {alignmentText.couplingValue[valueKey]}
         </Text>
         <Text variant="caption" color="textMuted">
           {resultsText.formatLimit(describeToleranceLimit(valueKey, session.tolerance, lengthUnit))}
@@ -87,7 +87,7 @@ function Comparison({ stages, snapshot }: ComparisonProps): ReactElement {
           {outcomeText.deviationTitle}
         </Text>
       )}
-      <Row align="flex-end" style={styles.row}>
+      <Row align="flex-start" style={styles.row}>
         {stages.map((stage) => (
           <Column key={stage.title} isFlexible gap="none">
             <Text variant="strong">{stage.title}</Text>

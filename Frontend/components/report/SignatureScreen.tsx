@@ -14,6 +14,7 @@ import { Column, Row } from '../ui/Flex';
 import { RecordGate } from '../ui/RecordGate';
 import { Screen } from '../ui/Screen';
 import { Badge, STATUS_ICONS } from '../ui/StatusBadge';
+import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { SignaturePad } from './SignaturePad';
@@ -63,7 +64,8 @@ function SignatureView({ editor }: { editor: ReportEditor }): ReactElement {
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
       <Column isFlexible gap="sm" justify="center" style={styles.content}>
-        <Row justify="center">
+        <Row isWrapping justify="center">
+          <Text color="textMuted">{reportText.signingResult}</Text>
           <Badge tone={tone} icon={STATUS_ICONS[tone]} label={label} />
         </Row>
         <SignaturePad strokes={strokes} setStrokes={setStrokes} />

@@ -1,4 +1,4 @@
-import type { CouplingKey, SessionOutcome } from '../domain';
+import type { SessionOutcome } from '../domain';
 
 type AsLeftBasis = SessionOutcome['asLeftBasis'];
 
@@ -17,12 +17,6 @@ export const outcomeText = {
   inconclusiveCaution: 'The measurement is too uncertain to pass.',
   closeCallCaution: 'At least one value is too close to its limit to call.',
   lastMeasured: 'Before the last correction',
-  valueName: {
-    vOffsetMm: 'Vertical offset',
-    vAngle: 'Vertical angularity',
-    hOffsetMm: 'Horizontal offset',
-    hAngle: 'Horizontal angularity',
-  } satisfies Record<CouplingKey, string>,
   diagramNote:
     'Side and top views, exaggerated on one scale. The thick line is the motor’s centreline; the band is the tolerance.',
   deviationTitle: 'Deviation from the cold target',
@@ -44,6 +38,7 @@ export const reportText = {
   remove: 'Remove',
   removeSignature: 'Remove signature',
   formatSigned: (dateTime: string): string => `Signed ${dateTime}`,
+  signingResult: 'You are signing for',
   signHere: 'Sign here',
   signaturePad: 'Signature pad',
   clearSignature: 'Clear',

@@ -30,6 +30,7 @@ export interface ReportEditor {
   state: StoreApi<ReportEditorState>;
   /** Updates `state` at once. The promise resolves when the draft write has ended, and never rejects. */
   updateContent: (changes: Partial<ReportContent>) => Promise<void>;
+  flushDraft: () => Promise<void>;
   /** Null removes the signature. */
   setSignature: (signatureSvg: string | null) => Promise<void>;
   discardChanges: () => Promise<void>;
@@ -111,11 +112,13 @@ export async function openReportEditor(
     }
   }
 
+  const flushDraft = (): Promise<void> => mutex.runExclusive(writeDraft);
+
   function updateContent(changes: Partial<ReportContent>): Promise<void> {
     state.setState((current) => ({
       content: { ...current.content, ...(isReportSigned(current) && NO_SIGNATURE), ...changes },
     }));
-    return mutex.runExclusive(writeDraft);
+    return flushDraft();
   }
 
   function resetContent(): void {
@@ -150,6 +153,7 @@ export async function openReportEditor(
   return {
     state,
     updateContent,
+    flushDraft,
     setSignature: (signatureSvg) =>
       updateContent(signatureSvg === null ? NO_SIGNATURE : { signatureSvg, signedAt: clock.getTimeMs() }),
     discardChanges: () => mutex.runExclusive(() => storage.drafts.remove(draftKey).then(resetContent)),

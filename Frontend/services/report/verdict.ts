@@ -30,7 +30,10 @@ export interface ValueDescription extends StatusDescription {
   direction: string;
 }
 
-export function getStageTone(status: AlignmentStatus, { isMeasured }: ReportStage): AlignmentStatus {
+export function getStageTone(
+  status: AlignmentStatus,
+  { isMeasured }: Pick<ReportStage, 'isMeasured'>,
+): AlignmentStatus {
   return status === 'ok' && !isMeasured ? 'inconclusive' : status;
 }
 
@@ -54,18 +57,22 @@ function findCaution({ status, grades }: AlignmentResult): string | null {
   return isCloseCall ? outcomeText.closeCallCaution : null;
 }
 
+export function describeAsLeftStatus(status: AlignmentStatus, basis: SessionOutcome['asLeftBasis']): StatusDescription {
+  if (basis === 'unverified') return { tone: 'inconclusive', label: outcomeText.notRemeasured };
+  const label = alignmentText.status[status];
+  if (basis !== 'live') return { tone: status, label };
+  return { tone: getStageTone(status, { isMeasured: false }), label: outcomeText.formatNotRemeasured(label) };
+}
+
 /** Describes the state in which the machine was left. */
 export function describeVerdict(outcome: SessionOutcome | null): ReportVerdict {
   if (!outcome)
     return { tone: 'inconclusive', label: outcomeText.noMeasurement, basis: outcomeText.noMeasurementBasis };
-  const basis = outcomeText.basis[outcome.asLeftBasis];
-  if (outcome.asLeftBasis === 'unverified') return { tone: 'inconclusive', label: outcomeText.notRemeasured, basis };
-  const [, stage] = listStages(outcome);
-  const label = alignmentText.status[stage.result.status];
+  const { asLeft, asLeftBasis } = outcome;
+  const caution = asLeftBasis !== 'unverified' && findCaution(asLeft);
   return {
-    tone: getStageTone(stage.result.status, stage),
-    label: stage.isMeasured ? label : outcomeText.formatNotRemeasured(label),
-    basis: [basis, findCaution(stage.result)].filter(Boolean).join(' '),
+    ...describeAsLeftStatus(asLeft.status, asLeftBasis),
+    basis: [outcomeText.basis[asLeftBasis], caution].filter(Boolean).join(' '),
   };
 }
 

@@ -1,7 +1,6 @@
 import { normalizeAngle } from '../../alignment';
 import { COUPLING_KEYS, type LengthUnit, type Measurement, type Reading, type ReportSnapshot } from '../../domain';
 import { alignmentText, describeSign, getCouplingQuantity } from '../../i18n/alignment';
-import { outcomeText } from '../../i18n/report';
 import { pdfText } from '../../i18n/reportPdf';
 import { findAsFoundMeasurement } from '../../session/sessionResults';
 import { formatNumber, getUnitLabel } from '../../units';
@@ -95,7 +94,7 @@ export function describeMeasurementHistory({
   });
   return {
     title: pdfText.historyTitle,
-    table: { columns: ['', pdfText.takenAt, ...COUPLING_KEYS.map((key) => outcomeText.valueName[key])], rows },
+    table: { columns: ['', pdfText.takenAt, ...COUPLING_KEYS.map((key) => alignmentText.couplingValue[key])], rows },
     notes: [pdfText.formatHistoryNote(getUnitLabel('length', lengthUnit), getUnitLabel('angularity', lengthUnit))],
   };
 }

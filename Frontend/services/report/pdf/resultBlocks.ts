@@ -35,7 +35,7 @@ function renderCouplingBlock(stages: readonly ReportStage[], snapshot: ReportSna
   const hasTarget = stages.some(({ result }) => result.target);
   const columns = stages.map(({ title }) => (hasTarget ? pdfText.formatDeviationColumn(title) : title));
   const rows = COUPLING_KEYS.map((key) => [
-    outcomeText.valueName[key],
+    alignmentText.couplingValue[key],
     describeToleranceLimit(key, session.tolerance, lengthUnit),
     ...stages.map((stage) => renderGradedValue(stage, key, snapshot)),
   ]);
@@ -72,7 +72,7 @@ function renderTargetBlock(
   const columns = ['', alignmentText.target, ...stages.map(({ title }) => pdfText.formatMeasuredColumn(title))];
   const valueSets = [target, ...stages.map(({ result }) => result.measured)];
   const rows = COUPLING_KEYS.map((key) => [
-    outcomeText.valueName[key],
+    alignmentText.couplingValue[key],
     ...valueSets.map((values) => describeCouplingValue(key, values[key], lengthUnit)),
   ]);
   return renderBlock(pdfText.targetTitle, [

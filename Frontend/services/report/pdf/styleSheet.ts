@@ -71,13 +71,14 @@ figure svg { width: 205pt; max-width: 100%; margin: 0 auto 3pt }
 .signature { height: 76pt; margin-bottom: 4pt; padding-top: 8pt; border-bottom: 0.5pt solid ${colors.borderStrong} }
 .signature svg { width: 192pt; height: 64pt }`;
 
-const WATERMARK_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="500" height="330"><text x="250" y="200"
- transform="rotate(-24 250 165)" font-family="Arial, sans-serif" font-size="110" font-weight="700" text-anchor="middle"
+const WATERMARK_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="500" height="560"><text x="250" y="500"
+ transform="rotate(-12 250 460)" font-family="Arial, sans-serif" font-size="110" font-weight="700" text-anchor="middle"
  fill="${colors.background}">${commonText.demo}</text></svg>`;
 
-// WebKit repeats neither fixed elements nor page margin boxes. A tiled background and the headings reach every page.
+// WebKit repeats neither fixed elements nor page margin boxes. Instead, every heading is marked, and a
+// section tall enough to fill a page without a heading reaches the text of its tiled background.
 const DEMO_RULES = `
-body { background: url("data:image/svg+xml,${encodeURIComponent(WATERMARK_SVG)}") top / 500pt 330pt repeat-y }
+section { background: url("data:image/svg+xml,${encodeURIComponent(WATERMARK_SVG)}") top / 500pt 560pt repeat-y }
 h2::after { content: '${commonText.demo}'; float: right; font-size: 8pt; line-height: 14pt; color: ${colors.accent} }
 .demo { margin-bottom: 7pt; padding: 3pt 8pt; border: 1pt solid ${colors.accent}; background: ${colors.accentSoft} }
 .demo b { margin-right: 5pt; color: ${colors.accent} }`;
