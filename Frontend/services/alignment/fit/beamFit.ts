@@ -1,0 +1,86 @@
+import type {
+  AlignmentEstimate,
+  AlignmentValues,
+  BacklashState,
+  BeamFit,
+  BeamReading,
+  Distances,
+  FitCovariance,
+  PairCovariance,
+} from '../../domain';
+import { toRadians } from '../angles';
+import { computeTwoPlaneValues } from '../geometry';
+import { addCovariances, createJointCovariance } from './covariance';
+import { createSinusoidDesign, fitSinusoidPair } from './sinusoidFit';
+import { propagateUncertainty } from './uncertainty';
+
+export const BEAM_KEYS = ['sMm', 'mMm'] as const;
+export type BeamKey = (typeof BEAM_KEYS)[number];
+
+/** Limit on the change in the squared angle between the units within one measurement, in deg². */
+const MAX_SQUARED_DIFFERENCE_CHANGE = 0.25;
+
+export interface BeamObservation extends BeamReading, Partial<BacklashState> {
+  covariance?: PairCovariance;
+}
+
+export interface UncertainBeamFit {
+  fit: BeamFit;
+  covariance: FitCovariance;
+  degreesOfFreedom: number;
+}
+
+export interface LaserEstimate extends AlignmentEstimate {
+  uncertainty: AlignmentValues;
+}
+
+export function computeBacklashShift(unitAngleDifferenceDeg: number, bracketHeightMm: number): number {
+  return (bracketHeightMm * toRadians(unitAngleDifferenceDeg) ** 2) / 2;
+}
+
+/** Whether values taken at these two angles between the units may be combined. */
+export function isBacklashTakenUp(unitAngleDifferenceDeg: number, referenceDifferenceDeg: number): boolean {
+  return Math.abs(unitAngleDifferenceDeg ** 2 - referenceDifferenceDeg ** 2) <= MAX_SQUARED_DIFFERENCE_CHANGE;
+}
+
+/**
+ * Fits both beams. The effect of backlash counts as one standard error and is not subtracted, because the
+ * bracket height is only nominal.
+ */
+export function fitBeams(observations: readonly BeamObservation[]): Omit<UncertainBeamFit, 'degreesOfFreedom'> {
+  const { first, second, covariance } = fitSinusoidPair(
+    observations.map((row) => ({
+      angleDeg: row.angleDeg,
+      firstMm: row.sMm,
+      secondMm: row.mMm,
+      covariance: row.covariance,
+    })),
+  );
+  const { verticalMm, horizontalMm } = createSinusoidDesign(observations.map(({ angleDeg }) => angleDeg)).fitValues(
+    observations.map(({ backlashShiftMm = 0 }) => backlashShiftMm),
+  );
+  // A rise on both detectors lowers `sMm` and raises `mMm`.
+  return {
+    fit: { s: first, m: second },
+    covariance: {
+      vertical: addCovariances(covariance.vertical, createJointCovariance(-verticalMm, verticalMm)),
+      horizontal: addCovariances(covariance.horizontal, createJointCovariance(-horizontalMm, horizontalMm)),
+    },
+  };
+}
+
+export function evaluateBeamFit(
+  { fit, covariance, degreesOfFreedom }: UncertainBeamFit,
+  distances: Distances,
+): LaserEstimate {
+  return {
+    values: computeTwoPlaneValues(fit.s, fit.m, distances),
+    uncertainty: propagateUncertainty(covariance, (s, m) => computeTwoPlaneValues(s, m, distances), degreesOfFreedom),
+  };
+}
+
+/** The eight unrounded values from three or more readings. Throws `SingularFitError`. */
+export function computeAlignment(readings: readonly BeamReading[], distances: Distances): AlignmentValues {
+  const { fit } = fitBeams(readings);
+  return computeTwoPlaneValues(fit.s, fit.m, distances);
+}
