@@ -75,7 +75,7 @@ export interface BleTransport {
   readDescriptor: (deviceId: string, address: CharacteristicAddress, descriptorUuid: string) => Promise<Uint8Array>;
   /** Writes without response. */
   writeCharacteristic: (deviceId: string, address: CharacteristicAddress, bytes: Uint8Array) => Promise<void>;
-  /** `observer` is not called after unsubscription. */
+  /** Unsubscribing only requests cancellation: further values, and then a `cancelled` error, may follow. */
   monitorCharacteristic: (
     deviceId: string,
     address: CharacteristicAddress,
