@@ -1,7 +1,6 @@
 import type { ConnectionStatus, DeviceScan } from '../bluetooth/bluetoothStatus';
 import type { Unsubscribe } from '../device/clock';
-
-export type DialSlot = 'stationaryDial' | 'movableDial' | 'rimDial' | 'faceDial';
+import type { DialRole } from '../domain';
 
 /** Age of the last answered poll from which a value must be neither captured nor shown as live. */
 export const MAX_REPLY_AGE_MS = 1000;
@@ -17,14 +16,14 @@ export interface IndicatorStatus extends ConnectionStatus {
   deviceId: string;
   label: string;
   batteryPct: number | null;
-  slot: DialSlot | null;
+  slot: DialRole | null;
 }
 
 export interface IndicatorLinkState {
   /** The indicators passed to `connectIndicator`, including those that failed to connect. */
   indicators: readonly IndicatorStatus[];
   /** The slot that waits for a plunger to be pressed and released. */
-  pendingSlot: DialSlot | null;
+  pendingSlot: DialRole | null;
 }
 
 /** In the three modes, the instrument's value is not the plunger's position. */
@@ -46,12 +45,13 @@ export interface IndicatorLink {
   /** Starts another reconnection period for every `lost` indicator. */
   reconnect: () => void;
   /** Gives `slot` to the next indicator whose plunger is pressed and released, and takes its counting direction from that. */
-  startAssignment: (slot: DialSlot) => void;
+  startAssignment: (slot: DialRole) => void;
   cancelAssignment: () => void;
+  clearAssignments: () => void;
   /** Checks freshness at the time of the call. Returns the same object while the reading is unchanged. */
-  getReading: (slot: DialSlot) => IndicatorReading;
+  getReading: (slot: DialRole) => IndicatorReading;
   /** Calls `listener` on every value, poll reply (four a second) and expiry. */
   subscribeToReadings: (listener: () => void) => Unsubscribe;
   /** Reports a press of the data button of an assigned indicator. */
-  subscribeToButton: (listener: (slot: DialSlot) => void) => Unsubscribe;
+  subscribeToButton: (listener: (slot: DialRole) => void) => Unsubscribe;
 }

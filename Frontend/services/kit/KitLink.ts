@@ -1,3 +1,4 @@
+import type { ConnectionPhase } from '../bluetooth/bluetoothStatus';
 import type { Unsubscribe } from '../device/clock';
 
 export const UNIT_ROLES = ['S', 'M'] as const;
@@ -13,7 +14,7 @@ export interface UnitSample {
 
 /** One sample of each unit, taken at the same time. */
 export interface KitSample {
-  /** When the samples were taken, on the app's `Clock`. */
+  /** When the samples were taken, on the app's `Clock`. It errs on the early side, so late delivery never looks fresh. */
   timeMs: number;
   stationary: UnitSample;
   movable: UnitSample;
@@ -27,8 +28,7 @@ export interface UnitModel {
   maxDistanceMm: number;
 }
 
-/** `reconnecting`: a unit dropped or went silent. `lost`: automatic reconnection has timed out. */
-export type ConnectionPhase = 'disconnected' | 'connecting' | 'connected' | 'reconnecting' | 'lost';
+export type { ConnectionPhase };
 
 export interface UnitStatus {
   role: UnitRole;
