@@ -33,3 +33,16 @@ export interface DeviceScan<Device> {
   startScan: () => void;
   stopScan: () => void;
 }
+
+/** What stands between the user and any Bluetooth device. */
+export type BluetoothProblem = 'off' | 'denied' | 'blocked' | 'unsupported' | 'locationOff' | 'scanFailed';
+
+export function findBluetoothProblem(
+  availability: BluetoothAvailability,
+  scanPhase: ScanPhase,
+): BluetoothProblem | null {
+  if (availability === 'inactive' || availability === 'pending') return null;
+  if (availability !== 'ready') return availability;
+  if (scanPhase === 'locationOff') return 'locationOff';
+  return scanPhase === 'failed' ? 'scanFailed' : null;
+}

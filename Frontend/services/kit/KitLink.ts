@@ -49,6 +49,21 @@ export interface KitState {
 /** Age from which a sample must be neither captured nor shown as live. */
 export const MAX_SAMPLE_AGE_MS = 500;
 
+/**
+ * Re-aiming a laser or remounting a unit invalidates earlier readings. Only the user knows whether that happened,
+ * so once the samples suggest it, the aim stays in doubt until `confirmAim`.
+ */
+export interface AimStatus {
+  isAimInDoubt: () => boolean;
+  subscribeToDoubt: (listener: () => void) => Unsubscribe;
+  /** Accepts the beams' present positions. */
+  confirmAim: () => void;
+  /** Treats the beams as interrupted until the returned function is called. */
+  startAdjustment: () => Unsubscribe;
+  /** Samples as measured, for showing the beams' positions. Readings must not be taken from them. */
+  subscribeToRawSamples: (listener: (sample: KitSample) => void) => Unsubscribe;
+}
+
 /** A source of paired samples: the Bluetooth kit, or the simulator in Demo mode. */
 export interface KitLink {
   /** Returns the same object until the state changes. */
@@ -57,4 +72,9 @@ export interface KitLink {
   subscribeToSamples: (listener: (sample: KitSample) => void) => Unsubscribe;
   /** Starts another reconnection period after `lost`. */
   reconnect: () => void;
+  /**
+   * While the aim is being adjusted or in doubt, `subscribeToSamples` reports both beams as out of range.
+   * Absent in Demo mode, whose lasers cannot be re-aimed.
+   */
+  aim?: AimStatus;
 }

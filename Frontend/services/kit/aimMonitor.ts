@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { computeAngleDifference, toRadians } from '../alignment/angles';
-import type { Unsubscribe } from '../device/clock';
-import type { KitSample } from './KitLink';
+import type { AimStatus, KitSample } from './KitLink';
 
 /** A beam within this distance of its earlier position, at the same shaft angle, has not moved. */
 const POSITION_TOLERANCE_MM = 0.02;
@@ -16,20 +15,7 @@ const MAX_AMPLITUDE_MM = 2;
 /** Moving the machine moves both beams, so one beam that travels this far alone was re-aimed. */
 const MIN_SINGLE_BEAM_SHIFT_MM = 0.5;
 
-/**
- * Detects that a laser may have been re-aimed or a unit remounted, which invalidates earlier readings.
- * Only the user can tell, so the aim stays in doubt until `confirmAim`.
- */
-export interface AimStatus {
-  isAimInDoubt: () => boolean;
-  subscribeToDoubt: (listener: () => void) => Unsubscribe;
-  /** Accepts the beams' present positions. */
-  confirmAim: () => void;
-  /** Treats the beams as interrupted until the returned function is called. */
-  startAdjustment: () => Unsubscribe;
-}
-
-export interface AimMonitor extends AimStatus {
+export interface AimMonitor extends Omit<AimStatus, 'subscribeToRawSamples'> {
   /** Returns whether `sample` can be combined with the samples before it. */
   checkSample: (sample: KitSample) => boolean;
   /** A unit was out of contact, and may have been taken off its bracket meanwhile. */

@@ -5,8 +5,9 @@ import type { Central } from '../bluetooth/central';
 import { createDeviceConnection, type DeviceConnection } from '../bluetooth/deviceConnection';
 import { createDeviceScan } from '../bluetooth/deviceScan';
 import { createEmitter } from '../bluetooth/emitter';
-import { type AimStatus, createAimMonitor } from './aimMonitor';
+import { createAimMonitor } from './aimMonitor';
 import {
+  type AimStatus,
   type KitLink,
   type KitSample,
   type KitState,
@@ -25,13 +26,10 @@ export interface BluetoothKitState extends KitState {
   units: Record<UnitRole, BluetoothUnitStatus | null>;
 }
 
-/** While the lasers' aim is being adjusted or in doubt, `subscribeToSamples` reports both beams as out of range. */
 export interface BluetoothKitLink extends KitLink {
   getState: () => BluetoothKitState;
   scan: DeviceScan<DiscoveredUnit>;
   aim: AimStatus;
-  /** Samples as measured, whatever the aim status. They are for showing beam positions, not for readings. */
-  subscribeToRawSamples: KitLink['subscribeToSamples'];
   /** Replaces the unit of the same role, and any unit of another kit, which may be on another machine. */
   connectUnit: (unit: UnitIdentity) => void;
   /** Connects units by id, without scanning or asking for permission. Does nothing once a unit is selected. */
@@ -139,9 +137,8 @@ export function createBluetoothKitLink(central: Central): BluetoothKitLink {
     getState: state.getState,
     subscribeToState: state.subscribe,
     subscribeToSamples: samples.subscribe,
-    subscribeToRawSamples: rawSamples.subscribe,
     scan,
-    aim,
+    aim: { ...aim, subscribeToRawSamples: rawSamples.subscribe },
     connectUnit,
     restoreUnits(units) {
       if (selectedUnits.size > 0) return;
