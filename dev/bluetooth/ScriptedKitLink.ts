@@ -63,7 +63,7 @@ export function createScriptedKitLink(link: BluetoothKitLink, clock: Clock): Scr
     getState: () => (stopScript ? SCRIPTED_STATE : link.getState()),
     subscribeToState: mergeSources<() => void>(link.subscribeToState, stateChanges.subscribe),
     subscribeToSamples: mergeSources(link.subscribeToSamples, samples.subscribe),
-    subscribeToRawSamples: mergeSources(link.subscribeToRawSamples, samples.subscribe),
+    aim: { ...link.aim, subscribeToRawSamples: mergeSources(link.aim.subscribeToRawSamples, samples.subscribe) },
     setScriptedReading(reading) {
       if (stopScript) stopScript();
       else if (reading) link.disconnect();
