@@ -1,0 +1,21 @@
+/** Surface colours of the model. They are mid-tones, so that one model suits both themes. */
+export const PALETTE = {
+  pump: '#2F62AE',
+  motor: '#8794A6',
+  motorCover: '#667385',
+  baseplate: '#515B69',
+  pad: '#737E8C',
+  concrete: '#A9AEB4',
+  pipe: '#98A2AE',
+  steel: '#C3CAD3',
+  darkSteel: '#8A939E',
+  graphite: '#353D48',
+  black: '#14171B',
+  white: '#F7F9FB',
+  accent: '#2B7DFA',
+  accentLight: '#8DBBFF',
+  safetyYellow: '#F0B91E',
+  brass: '#C9A24A',
+  laser: '#FF2B22',
+  shadow: '#000000',
+} as const;
