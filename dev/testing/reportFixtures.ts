@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { computeTwoPlaneValues, toRadians } from '../../Frontend/services/alignment';
 import {
   type AlignmentValues,
@@ -67,7 +65,7 @@ export interface TestJob {
 export function createTestReport(job: TestJob = {}): { machine: Machine; report: Report } {
   const settings = { ...DEFAULT_SETTINGS, ...job.settings };
   const machine = createMachine({
-    id: randomUUID(),
+    id: crypto.randomUUID(),
     name: 'Feed pump 2',
     rpm: 2950,
     distances: JOB_DISTANCES,
@@ -75,7 +73,7 @@ export function createTestReport(job: TestJob = {}): { machine: Machine; report:
     createdAt: JOB_START_MS,
     ...job.machine,
   });
-  const started = createSession(randomUUID(), machine, settings, JOB_START_MS);
+  const started = createSession(crypto.randomUUID(), machine, settings, JOB_START_MS);
   if (!started.distances) throw new Error(`machine has no distances for instrument = ${settings.instrument}`);
   const events: SessionEvent[] = [
     { type: 'lockoutConfirmed' },
@@ -87,5 +85,5 @@ export function createTestReport(job: TestJob = {}): { machine: Machine; report:
     (current, event, index) => reduceSession(current, event, JOB_START_MS + index * EVENT_INTERVAL_MS),
     started,
   );
-  return { machine, report: { ...createReport(randomUUID(), session, machine, settings), ...job.content } };
+  return { machine, report: { ...createReport(crypto.randomUUID(), session, machine, settings), ...job.content } };
 }
