@@ -52,13 +52,6 @@ export function hasEnoughReadings(readings: ClockReadings): boolean {
   return listClockReadings(readings).length >= MIN_DIAL_READING_COUNT;
 }
 
-const indicatorAssignmentSchema = z.object({
-  deviceId: z.string(),
-  /** The sign with which the instrument counts a plunger that is pushed in. */
-  direction: z.literal([1, -1]),
-});
-export type IndicatorAssignment = z.infer<typeof indicatorAssignmentSchema>;
-
 const dialSetupSchema = z.object({
   /** `opposite`: the second dial is 180° from the first. */
   mounting: z.enum(['together', 'opposite']),
@@ -68,8 +61,6 @@ const dialSetupSchema = z.object({
   /** How much sag lowers the bottom reading; null when not entered. Only a face dial's can be negative. */
   sagMm: z.record(dialSlotSchema, z.number().nullable()),
   input: z.enum(['keyboard', 'indicators']),
-  /** The Bluetooth indicator that serves as each dial. */
-  assignments: z.record(dialSlotSchema, indicatorAssignmentSchema).nullish(),
 });
 export type DialSetup = z.infer<typeof dialSetupSchema>;
 

@@ -1,2 +1,4 @@
 export * from './clockPositions';
+export * from './dialAlignment';
+export * from './dialModel';
 export * from './validity';
