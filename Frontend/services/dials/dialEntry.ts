@@ -36,7 +36,7 @@ export function createDialEntry(session: AlignmentSession, method: DialMethod, u
   return { method, unit, setup: getInitialDialSetup(session, method, unit), ...NO_READINGS };
 }
 
-function hasTypedReadings({ texts }: DialEntry): boolean {
+export function hasTypedReadings({ texts }: DialEntry): boolean {
   return DIAL_SLOTS.some((slot) => CLOCK_POSITIONS.some((position) => !isBlankText(texts[slot][position])));
 }
 
@@ -55,10 +55,10 @@ export function setReadingText(entry: DialEntry, slot: DialSlot, position: Clock
   return { ...entry, texts: { ...entry.texts, [slot]: { ...entry.texts[slot], [position]: text } } };
 }
 
-/** Captures are filed by assignment and mounting, so a change of either discards them. */
+/** A change of `mounting` or `input` discards the captures, whose positions and assignment depend on them. */
 export function changeDialSetup(entry: DialEntry, changes: Partial<DialSetup>): DialEntry {
   const setup = { ...entry.setup, ...changes };
-  const keepsCaptures = setup.mounting === entry.setup.mounting && setup.assignments === entry.setup.assignments;
+  const keepsCaptures = setup.mounting === entry.setup.mounting && setup.input === entry.setup.input;
   return { ...entry, setup, captures: keepsCaptures ? entry.captures : NO_READINGS.captures };
 }
 

@@ -6,6 +6,12 @@ export function getDialName(method: DialMethod, slot: DialSlot): string {
   return dialText.dial[DIAL_ROLES[method][slot]];
 }
 
+/** The dial's name within a sentence. */
+export function getDialNoun(method: DialMethod, slot: DialSlot): string {
+  const name = getDialName(method, slot);
+  return method === 'rimFace' ? name.toLowerCase() : name;
+}
+
 /** Formats a signed reading without its unit, with one more decimal for a dial finer than the display step. */
 export function formatDialReading(valueMm: number, unit: LengthUnit, resolutionMm: number): string {
   const { scale, decimalCount } = getDisplayUnit('length', unit);

@@ -18,19 +18,24 @@ import { formatSetupLength } from './dialFormatting';
 import { isBlankText, validateDirectedText, validateReading } from './readingInput';
 
 /** The smallest divisions on offer; the first of each unit is the default. */
-export const RESOLUTIONS_MM = {
+const RESOLUTIONS_MM = {
   mm: [0.01, 0.002, 0.001],
   mil: [MM_PER_MIL, 0.5 * MM_PER_MIL, 0.1 * MM_PER_MIL],
 } as const satisfies Record<LengthUnit, readonly number[]>;
 
 const MAX_SAG_MM = 2;
 
+/** The resolutions of `unit`, and `selectedMm` if it was chosen in the other unit. */
+export function listResolutions(unit: LengthUnit, selectedMm: number): number[] {
+  return [...new Set([...RESOLUTIONS_MM[unit], selectedMm])];
+}
+
 /** The setup of the session's last measurement by `method`, or the default one. */
 export function getInitialDialSetup(session: AlignmentSession, method: DialMethod, unit: LengthUnit): DialSetup {
   const source = session.measurements.at(-1)?.source;
   if (source?.method === method) {
-    // Remounted indicators may have changed places.
-    return session.isReferenceLost ? { ...source.setup, assignments: null } : source.setup;
+    // Remounted indicators may have changed places; choosing them again starts a new assignment.
+    return session.isReferenceLost ? { ...source.setup, input: 'keyboard' } : source.setup;
   }
   return {
     ...DEFAULT_DIAL_MOUNTING,

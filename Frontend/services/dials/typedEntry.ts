@@ -43,6 +43,7 @@ export function getTypedQuantity({ angularityForm }: TypedEntry, key: CouplingKe
 
 export interface TypedEntryValidation {
   errors: Partial<Record<CouplingKey | 'gapDiameter', string>>;
+  gapDiameterMm: number | null;
   /** Null while any input has an error. */
   source: TypedSource | null;
 }
@@ -67,6 +68,7 @@ export function validateTypedEntry(entry: TypedEntry): TypedEntryValidation {
   const isValid = Object.values(errors).every((error) => error === undefined);
   return {
     errors,
+    gapDiameterMm,
     source: isValid ? { method: 'typed', values: couplingValuesSchema.parse(values), gapDiameterMm } : null,
   };
 }

@@ -1,4 +1,4 @@
-import type { ClockFace, CouplingKey, DialMethod, DialRole, DialSetup, Instrument } from '../domain';
+import type { ClockFace, DialMethod, DialRole, DialSetup, Instrument } from '../domain';
 
 export const instrumentText = {
   title: 'Instrument',
@@ -55,11 +55,14 @@ export const dialText = {
   side: { top: 'top', right: 'right', bottom: 'bottom', left: 'left' } satisfies ClockFace<string>,
   convention: 'Seen from behind the motor, facing the pump. Plunger pushed in is plus.',
   positionHint: 'Any three positions will do. The fourth checks them.',
-  oppositeHint: 'Enter each reading at that dial’s own position.',
+  endFloatHint: 'End float spoils face readings: hold both shafts against the same stop at every position.',
+  inputTitle: 'Source of the readings',
+  input: { keyboard: 'Type readings', indicators: 'Bluetooth indicators' } satisfies Record<DialSetup['input'], string>,
   calculate: 'Calculate',
   clear: 'Clear readings',
   clearTitle: 'Clear the readings?',
   clearMessage: 'The dial setup is kept.',
+  clearConfirm: 'Clear',
   notSaved: 'Your last change is not saved. Free some storage on this device; keep this screen open until then.',
 
   setup: 'Dial setup',
@@ -82,6 +85,7 @@ export const dialText = {
   ],
   faceSagDirection: 'Face dial at 6 o’clock in the sag test',
   faceSagWords: { negative: 'Read minus', positive: 'Read plus' },
+  invalidSag: 'Correct the sag, or leave it empty.',
   noSagTitle: 'No bracket sag entered',
   noSagMessage: 'Every bracket bends under the weight of its dial. Left out, that sag ends up in the shims.',
   enterSag: 'Enter sag',
@@ -89,7 +93,6 @@ export const dialText = {
 
   tooFewReadings: 'Enter at least three positions, including the 0 where you zeroed the dial.',
   checkSign: 'Check this sign',
-  valid: 'Readings add up',
   invalidTitle: 'The readings do not add up',
   invalidCauses: {
     reverseDial: 'Look for a loose bracket, a sticking plunger or a misread dial.',
@@ -105,8 +108,10 @@ export const dialText = {
   expectedTitle: 'Dial readings when aligned',
   expectedHint: 'Zero each dial where it shows 0, then turn the shafts. Bracket sag is included.',
   watchTitle: 'Move by the dials',
-  watchColumns: ['Dial', 'Measured', 'Move until'],
-  dialColumn: 'Dial',
+  watchMeasured: 'Measured',
+  watchDemo: 'Simulated now',
+  watchGoal: 'Move until',
+  readingColumn: 'Reading',
 
   mountingDiagram: 'Close-up of the coupling with both dials mounted',
   sagDiagram: 'The bracket on a pipe: zero at 12 o’clock, the sag at 6 o’clock',
@@ -132,26 +137,43 @@ export const dialText = {
     `A wrong sign at ${positions.join(' or ')} would explain it.`,
   formatWatchHint: (dial: string, position: string): string =>
     `Turn the ${dial} to ${position} and leave both dials as you measured, without zeroing.`,
-  formatDemoReadings: (readings: readonly string[]): string => readings.join(' · '),
+  formatPositionLabel: (hour: string, side: string): string => `${hour} · ${side}`,
+  formatContact: (contact: string, unitLabel: string): string => `${contact}, in ${unitLabel}`,
+  formatOppositeHint: (firstDial: string): string =>
+    `Enter each reading where this dial is: at 6 while the ${firstDial} is at 12.`,
+  formatValid: (dial: string): string => `${dial} readings add up`,
+  formatInvalid: (dial: string): string => `${dial} readings do not add up`,
+  formatColumn: (dial: string, unitLabel: string): string => `${dial} (${unitLabel})`,
+  formatDemoTurn: (hour: string): string => `To ${hour}`,
   formatDemoReading: (dial: string, hour: string, value: string): string => `${dial} at ${hour}: ${value}`,
   formatDemoSag: (amount: string): string => `The simulated sag test reads ${amount}.`,
+} as const;
+
+export const dialReportText = {
+  notRead: 'Not read',
+  input: { keyboard: 'Typed from the dials', indicators: 'Captured from Bluetooth indicators' },
+  inputLabel: 'Readings',
+  sagNotEntered: 'Not entered',
+  validityLabel: 'Validity check',
+  validityUnchecked: 'None: three readings',
+  conventionNote:
+    'Readings are as taken, at each dial’s own position, seen from behind the motor. Plunger pushed in is plus. Sag is the 6 o’clock reading on a straight bar.',
+  invalidNote: 'The readings failed the validity check, top + bottom = left + right, and were used all the same.',
+  typedNote: 'Offset and angularity were typed from another alignment system, whose uncertainty is not known.',
+  formatContact: (contact: string): string => `Plunger ${contact}`,
+  formatValidity: (isValid: boolean, residual: string): string => `${isValid ? 'Passed' : 'Failed'}, ${residual} apart`,
 } as const;
 
 export const typedText = {
   intro: 'Type each amount without its sign, then choose where the motor is now.',
   angularityForm: 'Angularity is given as',
   gapForm: 'Coupling gap',
-  gap: 'Gap',
   gapDiameter: 'Diameter for the gap',
   gapDiameterHint: 'The coupling diameter set in the other system.',
-  gapOpening: {
-    vAngle: { positive: 'Gap open at the bottom', negative: 'Gap open at the top' },
-    hAngle: { positive: 'Gap open at 9 o’clock', negative: 'Gap open at 3 o’clock' },
-  } satisfies Partial<Record<CouplingKey, unknown>>,
   chooseDirection: 'Choose the direction below',
   omitSign: 'Leave out the sign, and choose the direction below',
   remeasureHint: 'After the moves, measure again with your own system and tap Re-measure to type its new results.',
-  formatValueLabel: (plane: string, quantity: string): string => `${plane} ${quantity.toLowerCase()}`,
+  formatGapLabel: (plane: string): string => `${plane} gap`,
   formatDirectionLabel: (label: string): string => `Direction of ${label.toLowerCase()}`,
-  formatDemoValue: (value: string): string => `The simulated system shows ${value}.`,
+  formatDemoValue: (value: string): string => `Simulated system: ${value}`,
 } as const;
