@@ -1,0 +1,86 @@
+import { useSession } from '../../hooks/useSession';
+import { checkDialValidity, evaluateManualSource } from '../../services/alignment';
+import { changeDialSetup, describeValidityFailure, hasDivisionCounts } from '../../services/dials/dialEntry';
+import { getDialName } from '../../services/dials/dialFormatting';
+import { isSagMissing } from '../../services/dials/dialSetup';
+import { listCaptures } from '../../services/dials/indicatorCapture';
+import { DIAL_SLOTS, type DialDistances, type DialEntry, type DialSetup, type DialSource } from '../../services/domain';
+import { dialText } from '../../services/i18n/dials';
+import { useDialog } from '../ui/useDialog';
+import type { DialEntryProps } from './dialScreenProps';
+
+export function useClearConfirmation(): () => Promise<boolean> {
+  const { askConfirmation } = useDialog();
+  return () =>
+    askConfirmation({
+      title: dialText.clearTitle,
+      message: dialText.clearMessage,
+      confirmLabel: dialText.clearConfirm,
+      isDestructive: true,
+    });
+}
+
+/** Returns the action that changes the setup, after asking if that would discard captures. */
+export function useSetupChange({ entry, onChange }: DialEntryProps): (changes: Partial<DialSetup>) => Promise<void> {
+  const confirmClear = useClearConfirmation();
+  return async (changes) => {
+    const changed = changeDialSetup(entry, changes);
+    if (listCaptures(changed).length === listCaptures(entry).length || (await confirmClear())) onChange(changed);
+  };
+}
+
+/** Returns the action that completes a dial measurement, after asking about each likely mistake in it. */
+export function useDialSubmission(
+  entry: DialEntry,
+  distances: DialDistances,
+  openSetup: () => void,
+): (source: DialSource) => Promise<void> {
+  const { session, dispatchEvent } = useSession();
+  const { askChoice } = useDialog();
+
+  function askToProceed(
+    title: string,
+    message: string,
+    proceedLabel: string,
+    fixLabel: string,
+  ): Promise<boolean | null> {
+    const choices = [
+      { label: fixLabel, value: false, variant: 'primary' },
+      { label: proceedLabel, value: true },
+    ] as const;
+    return askChoice({ title, message, choices });
+  }
+
+  return async (source) => {
+    const { method, setup, readings } = source;
+    const { checkReadings } = dialText;
+    if (hasDivisionCounts(source, entry.unit)) {
+      const { divisionsTitle, divisionsMessage, divisionsConfirm } = dialText;
+      if (!(await askToProceed(divisionsTitle, divisionsMessage, divisionsConfirm, checkReadings))) return;
+    }
+
+    const failures = DIAL_SLOTS.flatMap((slot) => {
+      const validity = checkDialValidity(readings[slot], setup.resolutionMm);
+      if (!validity || validity.isValid) return [];
+      return [`${getDialName(method, slot)}: ${describeValidityFailure(validity, entry)}`];
+    });
+    if (failures.length > 0) {
+      const message = [...failures, dialText.invalidConsequence].join('\n\n');
+      if (!(await askToProceed(dialText.invalidTitle, message, dialText.useReadings, checkReadings))) return;
+    }
+
+    const isFirstMeasurement = session.measurements.at(-1)?.source.method !== method;
+    if (isFirstMeasurement && isSagMissing(method, setup)) {
+      const answer = await askToProceed(
+        dialText.noSagTitle,
+        dialText.noSagMessage,
+        dialText.ignoreSag,
+        dialText.enterSag,
+      );
+      if (answer === false) openSetup();
+      if (!answer) return;
+    }
+
+    await dispatchEvent({ type: 'measurementCompleted', source, estimate: evaluateManualSource(source, distances) });
+  };
+}
