@@ -1,5 +1,4 @@
-import type { LengthUnit, Machine, Tolerance } from '../domain';
-import { formatLimit, getUnitLabel, type Quantity } from '../units';
+import type { Machine } from '../domain';
 
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -32,6 +31,7 @@ export const machinesText = {
   details: 'Details',
   remembered: 'Remembered for corrections',
   noDistances: 'None yet. The first job saves them here.',
+  formatDistancesTitle: (instrument: string): string => `Distances: ${instrument.toLowerCase()}`,
   formatRpm: (rpm: number): string => `${rpm} rpm`,
   formatPhotoLabel: (name: string): string => `Photo of ${name}`,
 } as const;
@@ -64,6 +64,7 @@ export const machineFormText = {
   draftFailed: 'Your changes would be lost if Collinear closed now. Free some storage, then save.',
   delete: 'Delete machine',
   formatDistancesHint: (instrument: string): string => `${instrument}. Leave them all empty to enter them on the job.`,
+  formatTableTolerance: (offset: string, angularity: string): string => `The table gives ${offset} and ${angularity}.`,
   formatTooLong: (maxLength: number): string => `Too long. Use ${maxLength} characters or fewer.`,
   formatDuplicateQrValue: (name: string): string => `Already used by “${name}”`,
   formatInvalidFields: (labels: readonly string[]): string => `Not saved. Check: ${labels.join(', ')}`,
@@ -81,12 +82,4 @@ export const machineFormText = {
 /** "P-101 · Boiler house"; empty when the machine has neither. */
 export function describeMachineIdentity({ tag, location }: Pick<Machine, 'tag' | 'location'>): string {
   return [tag, location].filter(Boolean).join(' · ');
-}
-
-export function describeLimit(limit: number, quantity: Quantity, unit: LengthUnit): string {
-  return `${formatLimit(limit, quantity, unit)} ${getUnitLabel(quantity, unit)}`;
-}
-
-export function describeTableTolerance({ offsetMm, angleMmPer100 }: Tolerance, unit: LengthUnit): string {
-  return `The table gives ${describeLimit(offsetMm, 'length', unit)} and ${describeLimit(angleMmPer100, 'angularity', unit)}.`;
 }

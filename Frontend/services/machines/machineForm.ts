@@ -7,7 +7,6 @@ import {
   type LengthUnit,
   type Machine,
   MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
   MAX_QR_VALUE_LENGTH,
   mediaUriSchema,
 } from '../domain';
@@ -17,9 +16,9 @@ import {
   formatDistanceTexts,
   validateDistances,
 } from '../forms/distanceForm';
+import { createLineSchema, notesTextSchema } from '../forms/textFields';
 import { createToleranceTextsSchema, optionalRpmTextSchema } from '../forms/toleranceFields';
 import { machineFormText } from '../i18n/machines';
-import { normalizeQrValue } from '../storage/textKeys';
 import { formatInputText } from '../units';
 
 const distanceTextsSchema: z.ZodType<DistanceTexts, DistanceTexts> = z.record(z.string(), z.string());
@@ -96,13 +95,6 @@ export function validateOptionalDistances(
   return validateDistances(texts, instrument, unit, machine && getMachineDistances(machine, instrument));
 }
 
-function createLineSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite((text) => normalizeQrValue(text) ?? '')
-    .max(maxLength, machineFormText.formatTooLong(maxLength));
-}
-
 export function createMachineFormSchema(formContext: MachineFormContext): z.ZodType<MachineFields, MachineFormValues> {
   const { machine, unit } = formContext;
   return machineFormValuesSchema.extend({
@@ -111,7 +103,7 @@ export function createMachineFormSchema(formContext: MachineFormContext): z.ZodT
     location: createLineSchema(MAX_NAME_LENGTH),
     rpm: optionalRpmTextSchema,
     qrValue: createLineSchema(MAX_QR_VALUE_LENGTH).transform((text) => text || null),
-    notes: z.string().trim().max(MAX_NOTES_LENGTH, machineFormText.formatTooLong(MAX_NOTES_LENGTH)),
+    notes: notesTextSchema,
     distances: distanceTextsSchema.transform((texts, context) => {
       const { distances, errors } = validateOptionalDistances(texts, formContext);
       for (const message of Object.values(errors)) context.addIssue(message);

@@ -38,10 +38,10 @@ function ErrorSummary({ control }: Pick<MachineFormApi, 'control'>): ReactElemen
 export function MachineForm({ title, seed, startsAlignment }: MachineFormProps): ReactElement {
   const { context, restoredValues, prefilledValues } = seed;
   const { machine } = context;
-  const { form, hasChanges, hasDraftFailed, saveMachine, resetForm } = useMachineForm(seed);
+  const { form, hasChanges, hasDraftFailed, saveMachine, resetForm, removeDraft } = useMachineForm(seed);
   const { control } = form;
   const [isRestored, setIsRestored] = useState(Object.keys(restoredValues).length > 0);
-  const releaseGuard = useDiscardGuard(hasChanges);
+  const releaseGuard = useDiscardGuard(hasChanges, removeDraft);
   const removePicker = useRemovePicker();
   const startAlignment = useStartAlignment('replace');
   const returnHref = machine

@@ -6,7 +6,8 @@ import type { MachineFormApi } from '../../../hooks/useMachineForm';
 import { useSettings } from '../../../hooks/useSettings';
 import { findToleranceRow } from '../../../services/alignment';
 import { optionalRpmTextSchema } from '../../../services/forms/toleranceFields';
-import { describeTableTolerance, machineFormText } from '../../../services/i18n/machines';
+import { machineFormText } from '../../../services/i18n/machines';
+import { describeToleranceLimit } from '../../../services/report/verdict';
 import { Column } from '../../ui/Flex';
 import { FormQuantityField } from '../../ui/FormFields';
 import { SwitchRow } from '../../ui/ListRow';
@@ -23,16 +24,17 @@ export function ToleranceSection({ control }: Pick<MachineFormApi, 'control'>): 
     rules: { deps: ['toleranceOverride.offsetMm', 'toleranceOverride.angleMmPer100'] },
   });
   const rpm = optionalRpmTextSchema.safeParse(useWatch({ control, name: 'rpm' })).data ?? null;
+  const tableRow = findToleranceRow(tolerances, rpm);
+  const tableHint = machineFormText.formatTableTolerance(
+    describeToleranceLimit('vOffsetMm', tableRow, lengthUnit),
+    describeToleranceLimit('vAngle', tableRow, lengthUnit),
+  );
   return (
     <Section title={machineFormText.field.toleranceOverride}>
       <PanelList>
         <SwitchRow
           title={machineFormText.ownTolerance}
-          subtitle={
-            field.value
-              ? machineFormText.ownToleranceHint
-              : describeTableTolerance(findToleranceRow(tolerances, rpm), lengthUnit)
-          }
+          subtitle={field.value ? machineFormText.ownToleranceHint : tableHint}
           isChecked={field.value}
           onChange={field.onChange}
         />
