@@ -17,8 +17,10 @@ export const outcomeText = {
   inconclusiveCaution: 'The measurement is too uncertain to pass.',
   closeCallCaution: 'At least one value is too close to its limit to call.',
   lastMeasured: 'Before the last correction',
+  high: 'High',
+  low: 'Low',
   diagramNote:
-    'Side and top views, exaggerated on one scale. The thick line is the motor’s centreline; the band is the tolerance.',
+    'Deviations are exaggerated, on one scale in all four views. The thick line is the motor’s centreline; the band is the tolerance.',
   deviationTitle: 'Deviation from the cold target',
 } as const;
 

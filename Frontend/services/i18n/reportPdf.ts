@@ -22,7 +22,7 @@ export const pdfText = {
   liveUncertaintyNote: 'Live values carry the ± of the last measurement.',
   targetTitle: 'Measured values and cold target',
   targetNote: 'The shafts are set to the cold target so that they line up in operation. Deviation = measured − target.',
-  formatGapTitle: (diameter: string): string => `Gap at the ${diameter} coupling diameter`,
+  formatGapTitle: (diameter: string): string => `Measured gap across the ${diameter} coupling`,
 
   footTitle: 'Foot corrections',
   moveKind: { vertical: 'shims', horizontal: 'sideways' },

@@ -1,3 +1,4 @@
+import { describeCorrections } from '../../corrections/summary';
 import { createBrandMark } from '../../diagram/brandMark';
 import type { Report, SessionOutcome } from '../../domain';
 import { alignmentText } from '../../i18n/alignment';
@@ -104,6 +105,7 @@ export function renderReportHtml(report: Report, images: ReportImages): string {
     renderVerdict(snapshot.outcome),
     renderResultBlocks(snapshot),
     renderColumns(describeMeasurements(snapshot).map(renderSection)),
+    renderColumns(describeCorrections(snapshot.session, snapshot.lengthUnit).map(renderSection)),
     history && renderSection(history),
     renderClosing(report, images.picture),
   ];

@@ -3,17 +3,21 @@ import {
   type AlignmentValues,
   COUPLING_KEYS,
   type CouplingKey,
+  type LengthUnit,
+  PLANE_KEYS,
+  PLANES,
   type ReportSnapshot,
 } from '../../domain';
 import {
   alignmentText,
   describeCouplingValue,
+  describeGap,
   describeToleranceSource,
   getCouplingQuantity,
 } from '../../i18n/alignment';
 import { outcomeText } from '../../i18n/report';
 import { pdfText } from '../../i18n/reportPdf';
-import { getUnitLabel } from '../../units';
+import { formatDistance, getUnitLabel } from '../../units';
 import { html, type HtmlValue, type Markup } from '../html';
 import { describeFootCorrections } from '../jobDescription';
 import type { ReportRow } from '../reportSection';
@@ -91,6 +95,15 @@ function renderStageTable(
   return renderTable('comparison', ['', ...stages.map(({ title }) => title)], rows ?? []);
 }
 
+function renderGapBlock(stages: readonly ReportStage[], diameterMm: number, unit: LengthUnit): Markup {
+  const describeGaps = ({ measured }: AlignmentResult): ReportRow[] =>
+    PLANES.map((plane) => {
+      const key = PLANE_KEYS[plane].angle;
+      return { label: alignmentText.plane[plane], value: describeGap(key, measured[key], diameterMm, unit) };
+    });
+  return renderBlock(pdfText.formatGapTitle(formatDistance(diameterMm, unit)), renderStageTable(stages, describeGaps));
+}
+
 function renderFootBlock(stages: readonly ReportStage[], { lengthUnit }: ReportSnapshot): Markup {
   return renderBlock(pdfText.footTitle, [
     renderStageTable(stages, (result) => describeFootCorrections(result, lengthUnit)),
@@ -100,13 +113,15 @@ function renderFootBlock(stages: readonly ReportStage[], { lengthUnit }: ReportS
 
 /** The as-found and as-left comparison. Renders nothing for a job without a measurement. */
 export function renderResultBlocks(snapshot: ReportSnapshot): HtmlValue {
-  const { outcome } = snapshot;
+  const { outcome, session, lengthUnit } = snapshot;
   if (!outcome) return null;
   const stages = listStages(outcome);
+  const { couplingDiameterMm } = session.correctionSetup;
   return [
     renderCouplingBlock(stages, snapshot),
-    renderDiagramBlock(snapshot),
     outcome.asLeft.target && renderTargetBlock(stages, outcome.asLeft.target, snapshot),
+    renderDiagramBlock(snapshot),
     renderFootBlock(stages, snapshot),
+    couplingDiameterMm && renderGapBlock(stages, couplingDiameterMm, lengthUnit),
   ];
 }

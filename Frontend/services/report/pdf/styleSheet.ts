@@ -57,7 +57,7 @@ th:first-child { padding-left: 0 }
 thead th, figcaption { font-weight: 600 }
 thead th { vertical-align: bottom }
 .comparison { table-layout: fixed }
-.comparison thead th:nth-last-child(-n + 2) { width: 31% }
+.comparison thead th:nth-last-child(-n + 2) { width: 32% }
 .number { font-size: 11pt; line-height: 1.1 }
 .grade { display: flex; flex-wrap: wrap }
 .grade > :first-child { min-width: 52pt }
@@ -65,7 +65,7 @@ thead th { vertical-align: bottom }
 .rows + .data { margin-top: 5pt }
 
 figcaption { padding-top: 3pt }
-figure svg { width: 205pt; max-width: 100%; margin: 0 auto 3pt }
+figure svg { width: 225pt; max-width: 100% }
 .notes { padding-top: 5pt; font: inherit; font-size: 9.5pt; white-space: pre-wrap }
 .picture { display: block; max-width: 100%; max-height: 190pt; margin-top: 6pt }
 .signature { height: 76pt; margin-bottom: 4pt; padding-top: 8pt; border-bottom: 0.5pt solid ${colors.borderStrong} }
