@@ -10,3 +10,7 @@ export {
   type SinusoidPairFit,
 } from './sinusoidFit';
 export { propagateUncertainty } from './uncertainty';
+export * from './angleRules';
+export * from './quality';
+export { countSwings } from './series';
+export { computeSweepAlignment, createSweepSource, hasSlipBetweenReadings, type SweepAlignment } from './sweepFit';
