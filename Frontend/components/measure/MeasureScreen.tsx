@@ -1,6 +1,89 @@
-import type { Distances } from '../../services/domain';
+import Target from 'lucide-react-native/icons/circle-dot';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-// STUB
-export function MeasureScreen(_props: { distances: Distances }): null {
-  return null;
+import { useLaserCapture } from '../../hooks/useLaserCapture';
+import { useSession } from '../../hooks/useSession';
+import { suggestReadingAngle } from '../../services/capture/measurementAssessment';
+import type { Distances } from '../../services/domain';
+import { measureText } from '../../services/i18n/measure';
+import { DemoTrainer } from '../demo/DemoTrainer';
+import { FlowScreen } from '../flow/FlowScreen';
+import { GuideButton } from '../guide/GuideButton';
+import { KitAlerts } from '../kit/KitAlerts';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
+import { PanelList } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import { useLayout } from '../ui/useLayout';
+import { CaptureButton } from './CaptureButton';
+import { CaptureOptions } from './CaptureOptions';
+import { HandsFreeSwitch } from './HandsFreeSwitch';
+import { LiveReadout } from './LiveReadout';
+import { ShaftDial } from './ShaftDial';
+
+const COMPACT_DIAL_SIZE = 160;
+
+const styles = StyleSheet.create({ compactReadout: { flexGrow: 1, flexBasis: 150 } });
+
+function useDialSize(isDemo: boolean): number {
+  const { isTwoPane, isShort } = useLayout();
+  const { width, height } = useWindowDimensions();
+  if (isTwoPane) return Math.min(0.4 * width, 0.55 * height);
+  return isShort ? COMPACT_DIAL_SIZE : Math.min(0.8 * width, (isDemo ? 0.25 : 0.34) * height);
+}
+
+export function MeasureScreen({ distances }: { distances: Distances }): ReactElement {
+  const { session } = useSession();
+  const { isTwoPane, isShort } = useLayout();
+  const dialSize = useDialSize(session.demo);
+  const capture = useLaserCapture(distances);
+  const suggestedAngleDeg = useMemo(() => {
+    const measurement = session.measurements.at(-1);
+    return measurement && session.isExtendingMeasurement ? suggestReadingAngle(session, measurement) : null;
+  }, [session]);
+
+  const isCompact = isShort && !isTwoPane;
+  const readout = <LiveReadout sampleWindow={capture.sampleWindow} />;
+  const dial = (
+    <Column gap="xs">
+      <Row isWrapping justify="center" gap="md">
+        <ShaftDial capture={capture} suggestedAngleDeg={suggestedAngleDeg} size={dialSize} />
+        {isCompact && <View style={styles.compactReadout}>{readout}</View>}
+      </Row>
+      <Text variant="caption" color="textMuted" align={isCompact ? undefined : 'center'}>
+        {measureText.viewpoint}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <FlowScreen
+      step="measuring"
+      actions={<GuideButton step="measure" />}
+      aside={isTwoPane && dial}
+      isAsidePinned={isTwoPane}
+      footer={
+        <>
+          <DemoTrainer task={capture.context.task === 'reading' ? 'measure' : 'sweep'} />
+          {capture.refusal ? (
+            <Button variant="primary" label={measureText.measureAgain} onPress={capture.dismissRefusal} />
+          ) : (
+            <CaptureButton capture={capture} />
+          )}
+        </>
+      }
+    >
+      <KitAlerts />
+      {capture.refusal && <Banner tone="fail" {...measureText.refusal[capture.refusal]} />}
+      {suggestedAngleDeg !== null && <Banner icon={Target} message={measureText.formatSuggestion(suggestedAngleDeg)} />}
+      {!isTwoPane && dial}
+      {!isCompact && readout}
+      <CaptureOptions capture={capture} />
+      <PanelList>
+        <HandsFreeSwitch />
+      </PanelList>
+    </FlowScreen>
+  );
 }

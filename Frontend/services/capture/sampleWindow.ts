@@ -8,7 +8,7 @@ import { analyzeWindow, type WindowAnalysis } from './stability';
 const MIN_NOTIFICATION_INTERVAL_MS = 35;
 
 export type WindowSnapshot =
-  /** `angleDeg` is that of the newest sample, without the lag of the moving mean. */
+  /** `angleDeg` is the angle to display: the mean at rest, and the newest sample's while the shaft turns. */
   | (WindowAnalysis & { angleDeg: number })
   | { state: 'outOfRange'; angleDeg: number; live: null; stableReading: null }
   | { state: 'disconnected' | 'stale'; angleDeg: null; live: null; stableReading: null };
@@ -25,6 +25,15 @@ export interface SampleWindow {
 
 const STALE: WindowSnapshot = { state: 'stale', angleDeg: null, live: null, stableReading: null };
 const DISCONNECTED: WindowSnapshot = { ...STALE, state: 'disconnected' };
+
+function createSnapshot(bins: readonly SampleBin[], { angleDeg, isOutOfRange }: BeamSample): WindowSnapshot {
+  if (isOutOfRange) return { state: 'outOfRange', angleDeg, live: null, stableReading: null };
+  const analysis = analyzeWindow(bins);
+  return {
+    ...analysis,
+    angleDeg: analysis.state === 'turning' ? angleDeg : (analysis.stableReading ?? analysis.live).angleDeg,
+  };
+}
 
 export function createSampleWindow({ kitLink, clock }: { kitLink: KitLink; clock: Clock }): SampleWindow {
   const listeners = new Set<() => void>();
@@ -83,10 +92,7 @@ export function createSampleWindow({ kitLink, clock }: { kitLink: KitLink; clock
       if (kitLink.getState().phase !== 'connected') return DISCONNECTED;
       // The age is negative after the system time is set back.
       if (!newestSample || Math.abs(clock.getTimeMs() - newestSample.timeMs) >= MAX_SAMPLE_AGE_MS) return STALE;
-      const { angleDeg, isOutOfRange } = newestSample;
-      cachedSnapshot ??= isOutOfRange
-        ? { state: 'outOfRange', angleDeg, live: null, stableReading: null }
-        : { ...analyzeWindow(bins), angleDeg };
+      cachedSnapshot ??= createSnapshot(bins, newestSample);
       return cachedSnapshot;
     },
     subscribe(listener) {

@@ -1,6 +1,6 @@
 import { extent } from 'simple-statistics';
 
-import { BEAM_KEYS, type BeamKey, estimateMeanCovariance, normalizeAngle } from '../alignment';
+import { BEAM_KEYS, type BeamKey, countSwings, estimateMeanCovariance, normalizeAngle } from '../alignment';
 import type { PairCovariance } from '../domain';
 import {
   averageBins,
@@ -93,29 +93,11 @@ function listMovingMeans(bins: readonly SampleBin[], key: BeamKey, averagingMs: 
   return meansMm;
 }
 
-/** Counts the alternating rises and falls of at least `VIBRATION_SWING_MM`. */
-function countSwings(valuesMm: readonly number[]): number {
-  let swingCount = 0;
-  let direction = 0;
-  let minMm = Infinity;
-  let maxMm = -Infinity;
-  for (const valueMm of valuesMm) {
-    minMm = Math.min(minMm, valueMm);
-    maxMm = Math.max(maxMm, valueMm);
-    const hasRisen = direction <= 0 && valueMm - minMm >= VIBRATION_SWING_MM;
-    const hasFallen = direction >= 0 && maxMm - valueMm >= VIBRATION_SWING_MM;
-    if (!hasRisen && !hasFallen) continue;
-    swingCount += 1;
-    direction = hasRisen ? 1 : -1;
-    minMm = valueMm;
-    maxMm = valueMm;
-  }
-  return swingCount;
-}
-
 function selectAveragingLevel(restingBins: readonly SampleBin[]): AveragingLevel {
   const isCalm = ({ averagingMs }: AveragingLevel): boolean =>
-    BEAM_KEYS.every((key) => countSwings(listMovingMeans(restingBins, key, averagingMs)) < VIBRATION_SWING_COUNT);
+    BEAM_KEYS.every(
+      (key) => countSwings(listMovingMeans(restingBins, key, averagingMs), VIBRATION_SWING_MM) < VIBRATION_SWING_COUNT,
+    );
   return AVERAGING_LEVELS.find(isCalm) ?? LONGEST_LEVEL;
 }
 

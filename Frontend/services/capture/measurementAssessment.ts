@@ -1,0 +1,32 @@
+import {
+  findMostHelpfulAngle,
+  listRunDifferences,
+  type MeasurementRating,
+  rateMeasurement,
+  type RunDifference,
+} from '../alignment';
+import type { AlignmentSession, Measurement } from '../domain';
+import { gradeMeasurement, listRuns } from '../session/sessionResults';
+
+export interface MeasurementAssessment extends MeasurementRating {
+  /** Comparison with the run before; null when `measurement` is the first since the machine was last moved. */
+  runDifferences: RunDifference[] | null;
+}
+
+export function assessMeasurement(session: AlignmentSession, measurement: Measurement): MeasurementAssessment {
+  const runs = listRuns(session, measurement.correctionCount);
+  const previousRun = runs[runs.indexOf(measurement) - 1];
+  return {
+    ...rateMeasurement(gradeMeasurement(session, measurement), session.tolerance),
+    runDifferences: previousRun ? listRunDifferences(previousRun.values, measurement.values, session.tolerance) : null,
+  };
+}
+
+/** Where to add a reading to `measurement`; null unless it consists of laser readings. */
+export function suggestReadingAngle(session: AlignmentSession, measurement: Measurement): number | null {
+  if (measurement.source.method !== 'laserReadings') return null;
+  return findMostHelpfulAngle(
+    measurement.source.readings.map(({ angleDeg }) => angleDeg),
+    assessMeasurement(session, measurement).undecidedKeys,
+  );
+}

@@ -1,0 +1,50 @@
+import { expect, type Page } from '@playwright/test';
+
+import { expectScreen, getButton, pressButton } from './app';
+
+/** Calls a method of the simulator behind the open session: Demo mode's, or the fake kit's. */
+export function callSimulator(page: Page, method: string, ...parameters: unknown[]) {
+  return page.evaluate(
+    ([name, values]) => {
+      const { services, bluetooth } = window.collinear;
+      const { simulator } = services.sessionStore.state.getState().active.session.demo ? services.demo : bluetooth;
+      return simulator[name](...values);
+    },
+    [method, parameters] as const,
+  );
+}
+
+export async function expectShaftAngle(page: Page, angleDeg: number) {
+  await expect(page.getByTestId('live-angle')).toHaveText(`${(((angleDeg % 360) + 360) % 360).toFixed(1)}°`);
+}
+
+/** Turns the shaft, and waits until Measure shows the angle. */
+export async function turnShaftTo(page: Page, angleDeg: number) {
+  await callSimulator(page, 'turnShaftTo', angleDeg);
+  await expectShaftAngle(page, angleDeg);
+}
+
+/** Takes the next reading at the present angle, and waits until it is saved. */
+export async function takeReading(page: Page) {
+  const label = await getButton(page, /^Take reading \d+$/).getAttribute('aria-label');
+  // A stall of the browser restarts the stability window, and a press that coincides with it is ignored.
+  await expect(async () => {
+    if (await getButton(page, label).isVisible()) await getButton(page, label).click({ timeout: 15_000 });
+    await expect(getButton(page, label)).toBeHidden({ timeout: 3000 });
+  }).toPass({ timeout: 60_000 });
+}
+
+/** Goes from Measure to Results, in a demo session or with the fake kit connected. */
+export async function takeReadings(page: Page, anglesDeg = [0, 90, 180]) {
+  for (const angleDeg of anglesDeg) {
+    await turnShaftTo(page, angleDeg);
+    await takeReading(page);
+  }
+  await expectScreen(page, 'Results');
+}
+
+export async function startSweep(page: Page) {
+  await page.getByRole('radio', { name: 'Sweep' }).click();
+  await pressButton(page, 'Start sweep');
+  await expect(getButton(page, 'Finish sweep')).toBeDisabled();
+}
