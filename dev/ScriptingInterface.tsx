@@ -15,6 +15,8 @@ interface StandInControls {
 interface Scripting extends StandInControls {
   services: Services;
   navigate: (href: string) => void;
+  /** Stores the sample plant and returns its machine ids by tag. */
+  loadSampleData: () => Promise<Record<string, string>>;
   /** Stores a machine and returns its id. */
   seedMachine: (fields: Partial<Machine>) => Promise<string>;
 }
@@ -34,6 +36,7 @@ export function ScriptingInterface({ bluetooth, storageFaults }: StandInControls
       bluetooth,
       storageFaults,
       navigate: (href) => router.navigate(href),
+      loadSampleData: async () => (await import('./sampleData/loadSampleData')).loadSampleData(services),
       async seedMachine(fields) {
         const createdAt = services.clock.getTimeMs();
         const machine = createMachine({

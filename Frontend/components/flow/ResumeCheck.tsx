@@ -2,19 +2,11 @@ import Move from 'lucide-react-native/icons/move';
 import { type ReactNode, useState } from 'react';
 
 import { useSession } from '../../hooks/useSession';
-import type { AlignmentSession } from '../../services/domain';
 import { flowText } from '../../services/i18n/flow';
+import { dependsOnMounting } from '../../services/session/sessionResults';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
-
-/** Whether the session would combine earlier readings with new ones from the same mounting. */
-function dependsOnMounting(session: AlignmentSession): boolean {
-  if (session.instrument === 'typed') return false;
-  const hasLiveReference =
-    session.instrument === 'laser' && session.measurements.length > 0 && !session.isReferenceLost;
-  return session.readings.length > 0 || session.manualEntry !== null || hasLiveReference;
-}
 
 /** On resuming a session that depends on the mounting, asks whether it changed before showing `children`. */
 export function ResumeCheck({ children }: { children: ReactNode }): ReactNode {

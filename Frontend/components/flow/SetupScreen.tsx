@@ -8,6 +8,7 @@ import { ScenarioBriefing } from '../corrections/ScenarioBriefing';
 import { InstrumentSetup } from '../dials/InstrumentSetup';
 import { SessionInstrumentRow } from '../dials/SessionInstrumentRow';
 import { SetupGuide } from '../guide/SetupGuide';
+import { AdjustLaserRow } from '../kit/AdjustLaserRow';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { FlowScreen } from './FlowScreen';
@@ -29,6 +30,7 @@ export function SetupScreen(): ReactElement {
     >
       <ScenarioBriefing />
       <SessionInstrumentRow />
+      {!session.demo && session.instrument === 'laser' && <AdjustLaserRow />}
       <PreparationTools />
       <Text variant="caption" color="textMuted">
         {flowText.lockoutMessage}

@@ -12,6 +12,7 @@ import { gradeMeasurement, hasUnmeasuredCorrection } from '../../services/sessio
 import { formatNumber, getUnitLabel } from '../../services/units';
 import { CorrectionTools } from '../corrections/CorrectionTools';
 import { MoveCheck } from '../corrections/MoveCheck';
+import { PlanNotice } from '../corrections/PlanNotice';
 import { FlowScreen } from '../flow/FlowScreen';
 import { useSessionExit } from '../flow/useSessionExit';
 import { MeasurementQuality } from '../measure/MeasurementQuality';
@@ -67,9 +68,14 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       <MeasurementQuality measurement={measurement} result={result} />
     </>
   );
-  const moves = PLANES.map((plane) => (
-    <PlaneMoves key={plane} plane={plane} moves={plan[plane].moves} measurement={measurement} result={result} />
-  ));
+  const moves = (
+    <>
+      <PlanNotice plan={plan} />
+      {PLANES.map((plane) => (
+        <PlaneMoves key={plane} plane={plane} moves={plan[plane].moves} measurement={measurement} result={result} />
+      ))}
+    </>
+  );
 
   return (
     <FlowScreen

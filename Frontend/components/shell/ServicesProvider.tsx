@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState, useSyncExternalStore } fro
 import { ServicesContext } from '../../hooks/useServices';
 import { createStorageQueryClient } from '../../hooks/useStorageQuery';
 import type { Services } from '../../services/createServices';
+import { KitAutoConnect } from '../kit/KitAutoConnect';
 import { ThemedRoot } from './ThemedRoot';
 
 export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }): ReactElement {
@@ -13,7 +14,10 @@ export function ServicesProvider({ services, children }: { services: Services; c
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <ThemedRoot preference={theme}>{children}</ThemedRoot>
+        <ThemedRoot preference={theme}>
+          <KitAutoConnect />
+          {children}
+        </ThemedRoot>
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -1,3 +1,4 @@
+import { evaluateLaserSource, evaluateManualSource } from '../alignment';
 import {
   type AlignmentEstimate,
   areDistancesEqual,
@@ -6,9 +7,11 @@ import {
   type MeasurementSource,
 } from '../domain';
 
-// STUB
 function evaluateSource(source: MeasurementSource, distances: InstrumentDistances): AlignmentEstimate {
-  throw new Error(`Cannot evaluate source.method = ${source.method} for instrument = ${distances.instrument}`);
+  if (source.method !== 'laserReadings' && source.method !== 'laserSweep')
+    return evaluateManualSource(source, distances);
+  if (distances.instrument === 'laser') return evaluateLaserSource(source, distances);
+  throw new TypeError(`source.method = ${source.method} does not match distances.instrument = ${distances.instrument}`);
 }
 
 /** Evaluates again, with `corrected`, every measurement that used the `mistyped` distances. */

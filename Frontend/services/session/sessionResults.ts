@@ -45,3 +45,11 @@ export function computeSessionOutcome(session: AlignmentSession): SessionOutcome
   if (hasUnmeasuredCorrection(session)) return { asFound, asLeft, asLeftBasis: 'unverified' };
   return { asFound, asLeft, asLeftBasis: lastMeasurement === asFoundMeasurement ? 'unchanged' : 'remeasured' };
 }
+
+/** Whether the session would combine earlier readings with new ones from the same mounting. */
+export function dependsOnMounting(session: AlignmentSession): boolean {
+  if (session.instrument === 'typed') return false;
+  const hasLiveReference =
+    session.instrument === 'laser' && session.measurements.length > 0 && !session.isReferenceLost;
+  return session.readings.length > 0 || session.manualEntry !== null || hasLiveReference;
+}
