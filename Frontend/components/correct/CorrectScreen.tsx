@@ -1,6 +1,141 @@
-import type { Measurement } from '../../services/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-// STUB
-export function CorrectScreen(_props: { measurement: Measurement }): null {
-  return null;
+import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
+import { useLaserLiveSource } from '../../hooks/useLaserLiveSource';
+import { useLiveCorrection } from '../../hooks/useLiveCorrection';
+import { useSession } from '../../hooks/useSession';
+import { movesStationaryMachine } from '../../services/alignment';
+import { computeFullScale } from '../../services/diagram/planeDiagram';
+import type { Measurement, Plane } from '../../services/domain';
+import { alignmentText } from '../../services/i18n/alignment';
+import { commonText } from '../../services/i18n/common';
+import { correctText } from '../../services/i18n/correct';
+import { flowText } from '../../services/i18n/flow';
+import { resultsText } from '../../services/i18n/results';
+import { shimText } from '../../services/i18n/shims';
+import { gradeMeasurement } from '../../services/session/sessionResults';
+import { CorrectionTools } from '../corrections/CorrectionTools';
+import { PlanNotice } from '../corrections/PlanNotice';
+import { ShimAdvice } from '../corrections/ShimAdvice';
+import { DemoTrainer } from '../demo/DemoTrainer';
+import { FlowScreen } from '../flow/FlowScreen';
+import { useSessionExit } from '../flow/useSessionExit';
+import { GuideButton } from '../guide/GuideButton';
+import { KitAlerts } from '../kit/KitAlerts';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
+import { CheckboxRow } from '../ui/ListRow';
+import { Divider, Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import { spacing } from '../ui/tokens';
+import { useDialog } from '../ui/useDialog';
+import { useLayout } from '../ui/useLayout';
+import { LiveCoupling, LiveDiagram, LiveGuidance, LiveMoves } from './LiveValues';
+import { useShimConfirmation } from './useShimConfirmation';
+
+const SHORT_DIAGRAM_HEIGHT = 120;
+const DIAGRAM_HEIGHT = 200;
+
+const styles = StyleSheet.create({ panel: { padding: spacing.md, gap: spacing.sm } });
+
+export function CorrectScreen({ measurement }: { measurement: Measurement }): ReactElement {
+  const { session, dispatchEvent } = useSession();
+  const { finishSession } = useSessionExit();
+  const { showError } = useDialog();
+  const { isTwoPane, isShort } = useLayout();
+  const plane = session.correctionPlane;
+  const plan = useCorrectionPlan(measurement);
+  const source = useLaserLiveSource(measurement);
+  const { view, saveProgress } = useLiveCorrection({ measurement, plan, source, onSaveError: showError });
+  const shims = useShimConfirmation(plan);
+
+  const { supports, moves, shimChanges } = plan[plane];
+  const isLaser = measurement.distances.instrument === 'laser';
+  const isVertical = plane === 'vertical';
+  const fullScaleMm = computeFullScale([gradeMeasurement(session, measurement)], session.tolerance, plan.request.feet);
+
+  async function leavePlane(proceed: () => Promise<void>): Promise<void> {
+    if (isVertical && !(await shims.askIfFitted())) return;
+    await saveProgress();
+    await proceed();
+  }
+  const selectPlane = (nextPlane: Plane): Promise<void> =>
+    leavePlane(() => dispatchEvent({ type: 'correctionPlaneSelected', plane: nextPlane }));
+
+  const maxDiagramHeight = isShort ? SHORT_DIAGRAM_HEIGHT : DIAGRAM_HEIGHT;
+  const machineView = (
+    <>
+      <LiveDiagram
+        store={view}
+        request={plan.request}
+        fullScaleMm={fullScaleMm}
+        maxHeight={isTwoPane ? undefined : maxDiagramHeight}
+      />
+      <Divider />
+      <LiveCoupling store={view} tolerance={session.tolerance} />
+    </>
+  );
+
+  return (
+    <FlowScreen
+      key={plane}
+      step="correcting"
+      actions={
+        <GuideButton
+          step={isVertical ? 'shim' : 'moveSideways'}
+          moves={movesStationaryMachine(plan[plane]) ? undefined : { front: moves[0].move, rear: moves[1].move }}
+        />
+      }
+      aside={isTwoPane && <Panel>{machineView}</Panel>}
+      footer={
+        <>
+          <DemoTrainer task={plane} supports={supports} />
+          <Row isWrapping>
+            <Button isFlexible label={flowText.finish} onPress={() => leavePlane(finishSession)} />
+            <Button
+              isFlexible
+              variant={isVertical ? 'secondary' : 'primary'}
+              label={resultsText.remeasure}
+              onPress={() => leavePlane(() => dispatchEvent({ type: 'measurementRequested' }))}
+            />
+            {isVertical && (
+              <Button
+                isFlexible
+                variant="primary"
+                label={commonText.next}
+                accessibilityLabel={correctText.nextPlane}
+                onPress={() => selectPlane('horizontal')}
+              />
+            )}
+          </Row>
+        </>
+      }
+    >
+      {isLaser && <KitAlerts />}
+      <Column gap="sm">
+        <LiveGuidance store={view} isReferenceLost={isLaser && session.isReferenceLost} />
+        {shimChanges && shims.hasChanges && (
+          <ShimAdvice changes={shimChanges}>
+            <CheckboxRow
+              title={shimText.fitted}
+              subtitle={shimText.fittedHint}
+              isChecked={shims.isFitted}
+              onChange={shims.setFitted}
+            />
+          </ShimAdvice>
+        )}
+        <Panel style={styles.panel}>
+          <LiveMoves store={view} />
+          {!isTwoPane && machineView}
+        </Panel>
+      </Column>
+      <PlanNotice plan={plan} planes={[plane]} />
+      <Text variant="caption" color="textMuted">
+        {isVertical ? correctText.tightenReminder : `${alignmentText.viewpoint} ${correctText.tightenReminder}`}
+      </Text>
+      {!isVertical && <Button label={correctText.previousPlane} onPress={() => selectPlane('vertical')} />}
+      <CorrectionTools />
+    </FlowScreen>
+  );
 }

@@ -1,6 +1,13 @@
-import type { AlignmentResult, Measurement } from '../../services/domain';
+import type { ReactElement } from 'react';
 
-// STUB
-export function CorrectionTools(_props: { measurement: Measurement; result: AlignmentResult }): null {
-  return null;
+import { toolsText } from '../../services/i18n/corrections';
+import { Section } from '../ui/Panel';
+import { ToolList } from './ToolList';
+
+export function CorrectionTools(_props: { measurement?: unknown; result?: unknown }): ReactElement {
+  return (
+    <Section title={toolsText.correctionTitle}>
+      <ToolList tools={['shims', 'limits', 'lockedFeet', 'whatIf', 'targets', 'softFoot', 'preChecks']} />
+    </Section>
+  );
 }

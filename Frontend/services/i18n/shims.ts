@@ -22,9 +22,6 @@ export const shimText = {
   forgetStack: 'I do not know',
   presentTitle: 'Shims there now',
   presentHint: 'Optional. With the sizes known, the advice names the shims to take out.',
-  adviceTitle: 'Under each foot',
-  unknownRemovalHint: 'If those sizes are not there, swap a shim for a thinner one to take out the same amount.',
-  unknownAdditionHint: `Keep to ${MAX_SHIMS_PER_FOOT} shims under a foot: swap thin ones for one thick one.`,
   usePacks: 'Use these packs',
   useExact: 'Use exact amounts',
   fitted: 'I fitted these shims',
@@ -41,7 +38,7 @@ export const shimText = {
   formatAdd: (size: string): string => `Add ${size}`,
   formatRemove: (size: string): string => `Remove ${size}`,
   formatTotalOnly: (total: string): string => `${total}, sizes not known`,
-  formatResultingStack: (shims: string): string => `Leaves ${shims.toLowerCase()}`,
+  formatEachFoot: (support: string): string => `${support}, each`,
 } as const;
 
 /** "1.00 + 0.25 mm", with a further decimal for a size such as 0.025. */
@@ -58,4 +55,11 @@ export function describeShimChange({ removedMm, removedStackMm, addedMm }: ShimC
     addedMm.length > 0 && `Put in ${describeShims(addedMm, unit)}`,
   ].filter((step) => step !== false);
   return steps.length > 0 ? steps : [shimText.noChange];
+}
+
+/** The stack that `change` leaves or, where that is unknown, how to adapt the advice to what is there. */
+export function describeShimOutcome({ stackMm, changeMm }: ShimChange, unit: LengthUnit): string | null {
+  if (stackMm) return `Leaves ${describeShims(stackMm, unit).toLowerCase()}`;
+  if (changeMm < 0) return 'If that is not there, swap a shim for one that is thinner by the same amount.';
+  return changeMm > 0 ? `If that makes more than ${MAX_SHIMS_PER_FOOT} shims, swap thin ones for a thick one.` : null;
 }

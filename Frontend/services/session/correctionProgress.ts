@@ -98,7 +98,8 @@ function findPresentPose(
 function closeCorrection(session: AlignmentSession): CorrectionData {
   const { trackedPose, movedSupports, pendingShimChanges } = session.correctionLog;
   const present = getPresentCorrectionData(session);
-  if (trackedPose?.basis.vertical !== 'unobserved' || pendingShimChanges.length > 0) return present;
+  const isVerticalKnown = trackedPose !== null && trackedPose.basis.vertical !== 'unobserved';
+  if (isVerticalKnown || pendingShimChanges.length > 0) return present;
   // Shims were advised, and nothing shows what was fitted.
   const setup = movedSupports.vertical.reduce(
     (current, support) => replaceShims(current, support, current.limits[support].shimsMm),

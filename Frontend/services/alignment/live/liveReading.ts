@@ -11,7 +11,10 @@ export interface ShaftProjection {
 
 export type LiveFault = 'stale' | 'turning' | 'outOfRange' | 'backlash' | 'invalid';
 
-export type LiveReading = ({ state: 'ready' } & ShaftProjection) | { state: 'unavailable'; reason: LiveFault };
+export type LiveReading =
+  | ({ state: 'ready' } & ShaftProjection)
+  /** `angleDeg` lets the screen guide a turning shaft to its clock position. */
+  | { state: 'unavailable'; reason: LiveFault; angleDeg?: number };
 
 /** An instrument that follows the shaft during a correction. */
 export interface LiveSource {

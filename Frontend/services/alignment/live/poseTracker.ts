@@ -69,7 +69,7 @@ function computeMismatch(
   return computeToleranceUsage(subtractLines(projection.line, projectPose(pose, projection.angleDeg)), band);
 }
 
-function needsMove(pose: CouplingValues, { plan, plane }: TrackerInputs): boolean {
+function needsMove(pose: CouplingValues, { plan, plane }: Pick<TrackerInputs, 'plan' | 'plane'>): boolean {
   const { goal, residual } = plan[plane];
   return !isLineInTolerance(addLines(subtractLines(getPlaneLine(pose, plane), goal), residual), plan.request.tolerance);
 }
@@ -132,7 +132,7 @@ export function updateTracker(
       : trackBetweenPositions(state, reading, inputs);
   }
   // The screen is advising a move that nothing would register.
-  if (state.basis[plane] === 'measured' && needsMove(state.pose, inputs)) {
+  if ((state.basis[plane] === 'measured' || !reading) && needsMove(state.pose, inputs)) {
     return { ...state, basis: { ...state.basis, [plane]: 'unobserved' } };
   }
   return state;
@@ -146,4 +146,9 @@ export function getReportableValues(
   const bases = Object.values(basis);
   if (unexplained || bases.includes('unobserved') || !bases.includes('live')) return null;
   return projectToFeet(pose, plan.request.feet);
+}
+
+/** The planes whose last live values were in tolerance. */
+export function listConfirmedPlanes({ pose, basis }: TrackedPose, plan: CorrectionPlan): Plane[] {
+  return PLANES.filter((plane) => basis[plane] === 'live' && !needsMove(pose, { plan, plane }));
 }

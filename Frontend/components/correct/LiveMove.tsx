@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+
+import type { MoveDirection } from '../../services/alignment';
+import { alignmentText } from '../../services/i18n/alignment';
+import { MOVE_ICONS } from '../results/FootMoves';
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface LiveMoveProps {
+  testID: string;
+  label: string;
+  direction: MoveDirection;
+  amount: string;
+  /** The unit and the ±. */
+  note: string;
+  /** `ok`: no further move is needed. `textMuted`: the value no longer follows the machine. */
+  color: 'text' | 'textMuted' | 'ok';
+}
+
+/** The remaining move of one foot pair, legible from two metres. */
+export const LiveMove = memo(function LiveMoveView({
+  testID,
+  label,
+  direction,
+  amount,
+  note,
+  color,
+}: LiveMoveProps): ReactElement {
+  const actionColor = color === 'text' ? 'accent' : 'textMuted';
+  return (
+    <Column accessible testID={testID} gap="none">
+      <Text variant="label">{label}</Text>
+      <Text testID={`${testID}-action`} variant="title" color={actionColor}>
+        {alignmentText.moveAction[direction]}
+      </Text>
+      <Row gap="none">
+        <Icon glyph={MOVE_ICONS[direction]} color={actionColor} size={36} />
+        <Text testID={`${testID}-amount`} variant="live" color={color}>
+          {amount}
+        </Text>
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {note}
+      </Text>
+    </Column>
+  );
+});
