@@ -1,9 +1,15 @@
-import { computeTwoPlaneValues, toRadians } from '../../Frontend/services/alignment';
+import {
+  computeTwoPlaneValues,
+  createReadingsSource,
+  evaluateLaserSource,
+  toRadians,
+} from '../../Frontend/services/alignment';
 import {
   type AlignmentValues,
   type BeamFit,
   createMachine,
   DEFAULT_SETTINGS,
+  type LaserSweepSource,
   type Machine,
   type Report,
   type Settings,
@@ -15,6 +21,7 @@ import { reduceSession, type SessionEvent } from '../../Frontend/services/sessio
 
 export const JOB_START_MS = Date.UTC(2026, 2, 12, 9, 0);
 const EVENT_INTERVAL_MS = 5 * 60_000;
+const NOISE_COVARIANCE = { first: 0.002 ** 2, second: 0.002 ** 2, cross: 0 };
 export const JOB_DISTANCES = { sToM: 300, couplingToM: 150, mToFrontFeet: 200, frontToRearFeet: 400 };
 
 /** Vertical and horizontal components in mm of the S beam, then of the M beam. */
@@ -44,8 +51,23 @@ export function createLaserEvent(beams: BeamComponents, anglesDeg: readonly numb
       constantMm + verticalMm * Math.cos(toRadians(angleDeg)) + horizontalMm * Math.sin(toRadians(angleDeg));
     return { index: index + 1, takenAt: JOB_START_MS, angleDeg, sMm: readBeam(fit.s), mMm: readBeam(fit.m) };
   });
-  const estimate = { values: computeBeamValues(beams), uncertainty: computeBeamValues([0.012, 0.012, 0.004, 0.004]) };
-  return { type: 'measurementCompleted', source: { method: 'laserReadings', readings, fit }, estimate };
+  const source = createReadingsSource(readings.map((reading) => ({ ...reading, covariance: NOISE_COVARIANCE })));
+  return { type: 'measurementCompleted', source, estimate: evaluateLaserSource(source, JOB_DISTANCES) };
+}
+
+export function createSweepEvent(beams: BeamComponents, fields: Partial<LaserSweepSource> = {}): SessionEvent {
+  const source: LaserSweepSource = {
+    method: 'laserSweep',
+    sampleCount: 184,
+    arcDeg: 126.4,
+    unitAngleDifferenceDeg: 0,
+    fit: createBeamFit(beams),
+    covariance: { vertical: NOISE_COVARIANCE, horizontal: NOISE_COVARIANCE },
+    degreesOfFreedom: 60,
+    warnings: [],
+    ...fields,
+  };
+  return { type: 'measurementCompleted', source, estimate: evaluateLaserSource(source, JOB_DISTANCES) };
 }
 
 export const CORRECTION_EVENTS: readonly SessionEvent[] = [

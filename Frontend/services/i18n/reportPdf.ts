@@ -51,8 +51,11 @@ export const pdfText = {
   formatRepeat: (stage: string): string => `${stage}, repeat`,
 
   signOffTitle: 'Sign-off',
+  machine: 'Machine',
+  result: 'Result',
+  company: 'Company',
   notSigned: 'Not signed',
   pictureMissing: 'The picture of this report is missing from the device.',
   logoLabel: 'Company logo',
-  formatTimeZoneNote: (utcOffset: string): string => `Times are ${utcOffset}.`,
+  formatTimeZoneNote: (utcOffset: string): string => `All times are ${utcOffset}.`,
 } as const;

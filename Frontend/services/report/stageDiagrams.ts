@@ -15,7 +15,7 @@ interface StageDiagrams {
   diagrams: Diagram[];
 }
 
-const AXIS_Y = 70;
+const AXIS_Y = 72;
 const CAPTION: TextStyle = { fill: 'textMuted', fontSize: 13 };
 
 /** Both views run from left to right, so that they have the same size on the page. */
@@ -26,7 +26,7 @@ function createLengthwiseView(options: PlaneDiagramOptions): Diagram {
     options.plane === 'vertical' ? [outcomeText.high, outcomeText.low] : [diagramText.right, diagramText.left];
   const shapes = [
     ...drawMachines(options),
-    drawText(label, 0, 12 - AXIS_Y, { ...CAPTION, anchor: 'start', isBold: true }),
+    drawText(label, 0, 12 - AXIS_Y, { ...CAPTION, anchor: 'start' }),
     drawText(upperLabel, STATIONS.coupling, -40, CAPTION),
     drawText(lowerLabel, STATIONS.coupling, 50, CAPTION),
   ];

@@ -2,8 +2,12 @@ import { type Diagram, drawCircle, drawPath, type PathStyle, type Shape } from '
 import { renderSvgMarkup } from '../../diagram/svgMarkup';
 import type { AlignmentStatus } from '../../domain';
 import { html, type HtmlValue, type Markup, trustMarkup } from '../html';
-import type { ReportRow, ReportSection } from '../reportSection';
+import type { ReportRow, ReportSection, ReportTable } from '../reportSection';
 import type { StatusDescription } from '../verdict';
+
+const MAX_NARROW_COLUMN_COUNT = 4;
+/** Characters that fit on two lines in half the page. */
+const MAX_NARROW_VALUE_LENGTH = 52;
 
 const GLYPH: PathStyle = { stroke: 'surface', strokeWidth: 2.8 };
 
@@ -42,18 +46,9 @@ export function renderBlock(title: string, content: HtmlValue): Markup {
   </section>`;
 }
 
-/** Lays `blocks` out two to a row. */
-export function renderColumns(blocks: readonly HtmlValue[]): Markup[] {
-  return blocks.flatMap((block, index) =>
-    index % 2 === 0
-      ? [
-          html`<div class="columns">
-            <div>${block}</div>
-            <div>${blocks[index + 1]}</div>
-          </div>`,
-        ]
-      : [],
-  );
+/** Lays `columns` out side by side, on one page. */
+export function renderColumns(columns: readonly HtmlValue[]): Markup {
+  return html`<div class="columns">${columns.map((column) => html`<div>${column}</div>`)}</div>`;
 }
 
 /** The first cell of each of `rows` is its heading. */
@@ -98,10 +93,23 @@ export function renderFootnote(sentences: readonly (string | false | null)[] = [
   return text && html`<p class="footnote">${text}</p>`;
 }
 
-export function renderSection({ title, table, rows, notes }: ReportSection): Markup {
-  return renderBlock(title, [
-    renderRows(rows),
-    table && renderTable('data', table.columns, table.rows),
-    renderFootnote(notes),
-  ]);
+function renderDataTable(table: ReportTable | undefined): HtmlValue {
+  return table && renderTable('data', table.columns, table.rows);
+}
+
+export function renderStackedSection({ title, table, rows, notes }: ReportSection): Markup {
+  return renderBlock(title, [renderRows(rows), renderDataTable(table), renderFootnote(notes)]);
+}
+
+/** Uses the width of the page: a narrow table goes beside the rows, and short rows fill two columns. */
+export function renderWideSection(section: ReportSection): Markup {
+  const { title, table, rows = [], notes } = section;
+  if (table && table.columns.length <= MAX_NARROW_COLUMN_COUNT) {
+    return renderBlock(title, renderColumns([renderRows(rows), [renderDataTable(table), renderFootnote(notes)]]));
+  }
+  if (table || rows.length < 2 || rows.some(({ value }) => value.length > MAX_NARROW_VALUE_LENGTH))
+    return renderStackedSection(section);
+  const splitIndex = Math.ceil(rows.length / 2);
+  const columns = renderColumns([renderRows(rows.slice(0, splitIndex)), renderRows(rows.slice(splitIndex))]);
+  return renderBlock(title, [columns, renderFootnote(notes)]);
 }

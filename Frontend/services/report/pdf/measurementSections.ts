@@ -1,4 +1,5 @@
 import { normalizeAngle } from '../../alignment';
+import { describeManualMeasurement } from '../../dials/readingTables';
 import { COUPLING_KEYS, type LengthUnit, type Measurement, type Reading, type ReportSnapshot } from '../../domain';
 import { alignmentText, describeSign, getCouplingQuantity } from '../../i18n/alignment';
 import { pdfText } from '../../i18n/reportPdf';
@@ -39,7 +40,7 @@ function describeMethod(measurement: Measurement, unit: LengthUnit): ReportSecti
         ],
       };
     default:
-      return { title: alignmentText.instrument[source.method] };
+      return describeManualMeasurement(measurement, unit);
   }
 }
 

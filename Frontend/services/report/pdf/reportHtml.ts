@@ -8,9 +8,19 @@ import { pdfText } from '../../i18n/reportPdf';
 import { html, type HtmlValue, type Markup, renderHtmlDocument } from '../html';
 import { describeJob, describeSignOff } from '../jobDescription';
 import { formatUtcOffset } from '../reportDates';
+import type { ReportRow } from '../reportSection';
 import { createSignatureDiagram } from '../signature';
 import { describeVerdict } from '../verdict';
-import { renderBlock, renderColumns, renderDiagram, renderFootnote, renderSection, renderStatus } from './elements';
+import {
+  renderBlock,
+  renderColumns,
+  renderDiagram,
+  renderFootnote,
+  renderRows,
+  renderStackedSection,
+  renderStatus,
+  renderWideSection,
+} from './elements';
 import { describeMeasurementHistory, describeMeasurements } from './measurementSections';
 import { renderResultBlocks } from './resultBlocks';
 import { buildStyleSheet } from './styleSheet';
@@ -20,6 +30,10 @@ export interface ReportImages {
   picture: string | null;
   logo: string | null;
 }
+
+/** Longer notes may continue on the next page. */
+const MAX_UNBROKEN_NOTES_LENGTH = 800;
+const MAX_UNBROKEN_LINE_COUNT = 10;
 
 function formatReportNumber({ id }: Report): string {
   return `${pdfText.reportNumber} ${id.slice(-8).toUpperCase()}`;
@@ -68,35 +82,43 @@ function renderVerdict(outcome: SessionOutcome | null): Markup {
   </div>`;
 }
 
-function renderSignOff(report: Report): Markup {
-  const { signatureSvg, technicianLabel, snapshot } = report;
-  return renderBlock(
-    pdfText.signOffTitle,
-    html`<div class="signature">${signatureSvg && renderDiagram(createSignatureDiagram(signatureSvg))}</div>
-      <p><b>${technicianLabel}</b></p>
-      <p>${snapshot.company.name}</p>
-      <p>${describeSignOff(report)}</p>
-      ${renderFootnote([pdfText.formatTimeZoneNote(formatUtcOffset(snapshot.utcOffsetMinutes))])}`,
-  );
+/** Restates what is signed, because the sign-off can fall on a page of its own. */
+function describeSignedRecord({ technicianLabel, snapshot }: Report): ReportRow[] {
+  return [
+    { label: pdfText.machine, value: snapshot.machine.name },
+    { label: pdfText.result, value: describeVerdict(snapshot.outcome).label },
+    { label: reportText.field.technicianLabel, value: technicianLabel },
+    { label: pdfText.company, value: snapshot.company.name },
+  ].filter(({ value }) => value !== '');
 }
 
-/** Notes, picture and signature share a page where they fit, so that the signature does not stand alone. */
-function renderClosing(report: Report, picture: string | null): HtmlValue {
-  // A long run of blank lines would otherwise print as a blank page.
-  const notes = report.notes.trim().replace(/\n\s*\n/g, '\n\n');
+function renderPictureAndSignOff(report: Report, picture: string | null): Markup {
+  const { signatureSvg, snapshot } = report;
+  const signOff = [
+    html`<div class="user-text">${renderRows(describeSignedRecord(report))}</div>`,
+    html`<div class="signature">${signatureSvg && renderDiagram(createSignatureDiagram(signatureSvg))}</div>
+      <p>${describeSignOff(report)}</p>
+      ${renderFootnote([pdfText.formatTimeZoneNote(formatUtcOffset(snapshot.utcOffsetMinutes))])}`,
+  ];
+  if (!report.pictureUri) return renderBlock(pdfText.signOffTitle, renderColumns(signOff));
   const pictureContent = picture
     ? html`<img class="picture" src="${picture}" alt="${reportText.picture}" />`
     : renderFootnote([pdfText.pictureMissing]);
-  const pictureBlocks = report.pictureUri ? [renderBlock(reportText.picture, pictureContent)] : [];
-  return html`<div class="closing">
-    ${notes && renderBlock(reportText.field.notes, html`<pre class="notes" dir="auto">${notes}</pre>`)}
-    ${renderColumns([...pictureBlocks, renderSignOff(report)])}
-  </div>`;
+  return renderColumns([renderBlock(reportText.picture, pictureContent), renderBlock(pdfText.signOffTitle, signOff)]);
+}
+
+function renderNotes(notes: string): HtmlValue {
+  // A long run of blank lines would otherwise print as a blank page.
+  const text = notes.trim().replace(/\n\s*\n/g, '\n\n');
+  const isLong = text.length > MAX_UNBROKEN_NOTES_LENGTH || text.split('\n').length > MAX_UNBROKEN_LINE_COUNT;
+  const block = renderBlock(reportText.field.notes, html`<pre class="notes" dir="auto">${text}</pre>`);
+  return text && html`<div class="${isLong && 'breakable'}">${block}</div>`;
 }
 
 export function renderReportHtml(report: Report, images: ReportImages): string {
   const { snapshot } = report;
   const isDemo = snapshot.session.demo;
+  const measurements = describeMeasurements(snapshot);
   const history = describeMeasurementHistory(snapshot);
   const blocks = [
     isDemo && html`<p class="demo"><b>${commonText.demo}</b> ${pdfText.demoNotice}</p>`,
@@ -104,10 +126,13 @@ export function renderReportHtml(report: Report, images: ReportImages): string {
     renderIdentity(report),
     renderVerdict(snapshot.outcome),
     renderResultBlocks(snapshot),
-    renderColumns(describeMeasurements(snapshot).map(renderSection)),
-    renderColumns(describeCorrections(snapshot.session, snapshot.lengthUnit).map(renderSection)),
-    history && renderSection(history),
-    renderClosing(report, images.picture),
+    measurements.length > 1
+      ? renderColumns(measurements.map(renderStackedSection))
+      : measurements.map(renderWideSection),
+    history && renderWideSection(history),
+    describeCorrections(snapshot.session, snapshot.lengthUnit).map(renderWideSection),
+    renderNotes(report.notes),
+    renderPictureAndSignOff(report, images.picture),
   ];
   const footerParts = [isDemo && commonText.demo, commonText.appName, pdfText.title, formatReportNumber(report)];
   return renderHtmlDocument({

@@ -79,10 +79,7 @@ function renderTargetBlock(
     alignmentText.couplingValue[key],
     ...valueSets.map((values) => describeCouplingValue(key, values[key], lengthUnit)),
   ]);
-  return renderBlock(pdfText.targetTitle, [
-    renderTable('comparison', columns, rows),
-    renderFootnote([pdfText.targetNote]),
-  ]);
+  return renderBlock(pdfText.targetTitle, [renderTable('data', columns, rows), renderFootnote([pdfText.targetNote])]);
 }
 
 /** One column for each stage. `describeResult` must return the same labels for every result. */
@@ -119,8 +116,8 @@ export function renderResultBlocks(snapshot: ReportSnapshot): HtmlValue {
   const { couplingDiameterMm } = session.correctionSetup;
   return [
     renderCouplingBlock(stages, snapshot),
-    outcome.asLeft.target && renderTargetBlock(stages, outcome.asLeft.target, snapshot),
     renderDiagramBlock(snapshot),
+    outcome.asLeft.target && renderTargetBlock(stages, outcome.asLeft.target, snapshot),
     renderFootBlock(stages, snapshot),
     couplingDiameterMm && renderGapBlock(stages, couplingDiameterMm, lengthUnit),
   ];

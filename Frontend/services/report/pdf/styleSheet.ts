@@ -44,7 +44,8 @@ dt, h3, .footnote { font-size: 8pt }
 ${STATUS_RULES.join('')}
 
 section { padding-top: 13pt }
-section, .columns, .closing, tr { break-inside: avoid }
+section, .columns, tr { break-inside: avoid }
+.breakable section { break-inside: auto }
 h2 { padding-bottom: 3pt; border-bottom: 0.75pt solid ${colors.text}; font-size: 11pt; font-weight: 600; break-after: avoid }
 .columns { display: flex; gap: 18pt }
 .columns > div { flex: 1; min-width: 0 }
@@ -61,10 +62,12 @@ thead th { vertical-align: bottom }
 .number { font-size: 11pt; line-height: 1.1 }
 .grade { display: flex; flex-wrap: wrap }
 .grade > :first-child { min-width: 52pt }
-.rows th { width: 125pt; color: ${colors.textMuted} }
+.rows th { width: 120pt; color: ${colors.textMuted} }
+.user-text th { width: 60pt }
+.user-text td { overflow-wrap: anywhere }
 .rows + .data { margin-top: 5pt }
 
-figcaption { padding-top: 3pt }
+figcaption { padding: 4pt 0 2pt }
 figure svg { width: 225pt; max-width: 100% }
 .notes { padding-top: 5pt; font: inherit; font-size: 9.5pt; white-space: pre-wrap }
 .picture { display: block; max-width: 100%; max-height: 190pt; margin-top: 6pt }
