@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { alignmentText } from '../../services/i18n/alignment';
 import { commonText } from '../../services/i18n/common';
 import { formatDate } from '../../services/i18n/dates';
 import { describeMachineIdentity, machinesText } from '../../services/i18n/machines';
+import { describeAsLeftStatus } from '../../services/report/verdict';
 import type { MachineSummary } from '../../services/storage/repositories';
 import { Column, Row } from '../ui/Flex';
-import { Badge, StatusBadge } from '../ui/StatusBadge';
+import { Badge, STATUS_ICONS } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { spacing } from '../ui/tokens';
@@ -41,10 +41,11 @@ export const MachineRow = memo(function MachineRowElement({
   onPress,
 }: MachineRowProps): ReactElement {
   const styles = useStyles();
-  const { name, demo, lastStatus, lastAlignedAt } = machine;
+  const { name, demo, lastStatus, lastBasis, lastAlignedAt } = machine;
   const identity = describeMachineIdentity(machine);
   const date = lastAlignedAt === null ? machinesText.neverAligned : formatDate(lastAlignedAt);
-  const labelParts = [name, identity, demo && commonText.demo, lastStatus && alignmentText.status[lastStatus], date];
+  const status = lastStatus && lastBasis && describeAsLeftStatus(lastStatus, lastBasis);
+  const labelParts = [name, identity, demo && commonText.demo, status?.label, date];
   return (
     <Pressable
       role="button"
@@ -63,7 +64,7 @@ export const MachineRow = memo(function MachineRowElement({
         ) : null}
         <Row isWrapping style={styles.result}>
           {demo && <Badge label={commonText.demo} tone="accent" />}
-          {lastStatus && <StatusBadge status={lastStatus} />}
+          {status && <Badge {...status} icon={STATUS_ICONS[status.tone]} />}
           <Text variant="caption" color="textMuted">
             {date}
           </Text>
