@@ -1,9 +1,18 @@
-import { computeSupportGrowth, findMaterial, isStationarySupport, needsStationaryDistances } from '../alignment';
+import {
+  computeSupportGrowth,
+  computeTargetValues,
+  findMaterial,
+  getFootPositions,
+  isStationarySupport,
+  needsStationaryDistances,
+} from '../alignment';
 import {
   type AlignmentSession,
   type CorrectionSetup,
   COUPLING_KEYS,
+  type CouplingValues,
   FEET,
+  type InstrumentDistances,
   type LengthUnit,
   LIMIT_KEYS,
   type MoveLimits,
@@ -40,48 +49,65 @@ export function describeGrowth(growthMm: number, unit: LengthUnit): string {
   return targetText.formatGrowth(formatLength(Math.abs(growthMm), unit), growthMm >= 0);
 }
 
-function describeThermalSpec(spec: ThermalSpec, unit: LengthUnit): string {
+export function describeThermalSpec(role: 'movable' | 'stationary', spec: ThermalSpec, unit: LengthUnit): ReportRow {
   const material = findMaterial(spec.expansionPpmPerK);
   const formatTemperature = (celsius: number): string => formatLinearValue(celsius, TEMPERATURE_UNITS[unit]);
-  return targetText.formatThermalSpec(
+  const value = targetText.formatThermalSpec(
     material ? targetText.material[material] : formatLinearValue(spec.expansionPpmPerK, EXPANSION_UNITS[unit]),
     formatDistance(spec.heightMm, unit),
     formatTemperature(spec.coldCelsius),
     formatTemperature(spec.frontHotCelsius),
     formatTemperature(spec.rearHotCelsius),
   );
+  return { label: alignmentText[`${role}Machine`], value };
 }
 
-export function describeTemperatures(
-  target: Record<'movable' | 'stationary', ThermalSpec>,
-  unit: LengthUnit,
-): ReportRow[] {
-  return [
-    { label: alignmentText.stationaryMachine, value: describeThermalSpec(target.stationary, unit) },
-    { label: alignmentText.movableMachine, value: describeThermalSpec(target.movable, unit) },
-  ];
+function describeCouplingTarget(values: CouplingValues, unit: LengthUnit): ReportRow[] {
+  return COUPLING_KEYS.map((key) => ({
+    label: alignmentText.couplingValue[key],
+    value: describeCouplingValue(key, values[key], unit),
+  }));
+}
+
+function describeSupportGrowth(growthMm: Record<Support, number>, unit: LengthUnit): ReportRow[] {
+  return SUPPORTS.map((support) => ({
+    label: getFullSupportLabel(support),
+    value: describeGrowth(growthMm[support], unit),
+  }));
+}
+
+function prefixLabels(prefix: string, rows: ReportRow[]): ReportRow[] {
+  return rows.map(({ label, value }) => ({ label: toolsText.formatFieldLabel(prefix, label), value }));
 }
 
 function describeTarget(target: TargetSpec | null, unit: LengthUnit): ReportRow[] {
   if (!target) return [];
-  const kindRow = { label: targetText.kindLabel, value: targetText.kind[target.kind] };
-  if (target.kind === 'coupling') {
-    return [
-      kindRow,
-      ...COUPLING_KEYS.map((key) => ({
-        label: toolsText.formatFieldLabel(alignmentText.target, alignmentText.couplingValue[key]),
-        value: describeCouplingValue(key, target.values[key], unit),
-      })),
-    ];
+  const rows: ReportRow[] = [{ label: targetText.kindLabel, value: targetText.kind[target.kind] }];
+  if (target.kind === 'coupling')
+    return [...rows, ...prefixLabels(alignmentText.target, describeCouplingTarget(target.values, unit))];
+  if (target.kind === 'temperature') {
+    rows.push(
+      describeThermalSpec('stationary', target.stationary, unit),
+      describeThermalSpec('movable', target.movable, unit),
+    );
   }
-  const growthMm = computeSupportGrowth(target);
+  return [...rows, ...prefixLabels(targetText.growth, describeSupportGrowth(computeSupportGrowth(target), unit))];
+}
+
+/** What follows from a target's input: the growth and, once `distances` are known, the cold target. */
+export function describeTargetPreview(
+  setup: Pick<CorrectionSetup, 'target' | 'stationaryDistances'>,
+  distances: InstrumentDistances | null,
+  unit: LengthUnit,
+): ReportSection[] {
+  const { target } = setup;
+  if (!target || target.kind === 'coupling') return [];
+  const values = distances && computeTargetValues(setup, getFootPositions(distances));
   return [
-    kindRow,
-    ...(target.kind === 'temperature' ? describeTemperatures(target, unit) : []),
-    ...SUPPORTS.map((support) => ({
-      label: toolsText.formatFieldLabel(getFullSupportLabel(support), targetText.growth),
-      value: describeGrowth(growthMm[support], unit),
-    })),
+    ...(target.kind === 'temperature'
+      ? [{ title: targetText.growth, rows: describeSupportGrowth(computeSupportGrowth(target), unit) }]
+      : []),
+    ...(values ? [{ title: targetText.resultTitle, rows: describeCouplingTarget(values, unit) }] : []),
   ];
 }
 

@@ -3,20 +3,22 @@ import type { LengthUnit } from '../domain';
 /** A displayed value is `stored * factor + offset`. */
 export interface LinearUnit {
   label: string;
+  /** The unit as users may type it after a number. */
+  suffixPattern: RegExp;
   factor: number;
   offset: number;
 }
 
 /** Stored in °C; inch users work in °F. */
 export const TEMPERATURE_UNITS: Record<LengthUnit, LinearUnit> = {
-  mm: { label: '°C', factor: 1, offset: 0 },
-  mil: { label: '°F', factor: 1.8, offset: 32 },
+  mm: { label: '°C', suffixPattern: /[°º]? ?c? *$/i, factor: 1, offset: 0 },
+  mil: { label: '°F', suffixPattern: /[°º]? ?f? *$/i, factor: 1.8, offset: 32 },
 };
 
 /** Stored in 10⁻⁶/K. */
 export const EXPANSION_UNITS: Record<LengthUnit, LinearUnit> = {
-  mm: { label: 'ppm/°C', factor: 1, offset: 0 },
-  mil: { label: 'ppm/°F', factor: 1 / 1.8, offset: 0 },
+  mm: { label: 'ppm/°C', suffixPattern: /ppm(\/°?[ck])? *$/i, factor: 1, offset: 0 },
+  mil: { label: 'ppm/°F', suffixPattern: /ppm(\/°?f)? *$/i, factor: 1 / 1.8, offset: 0 },
 };
 
 /** Formats to one decimal at most, without the unit label. */

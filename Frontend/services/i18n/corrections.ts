@@ -1,4 +1,4 @@
-import type { Material, MoveCause } from '../alignment';
+import type { Material, MoveCause, MoveDirection } from '../alignment';
 import type { Plane, PreCheck, SupportLimits, TargetSpec } from '../domain';
 
 export const toolsText = {
@@ -21,6 +21,7 @@ export const toolsText = {
   shimsSet: 'The moves use your shim sizes',
   whatIf: 'What if',
   whatIfHint: 'Try a move before you touch a bolt',
+  plane: 'Plane',
   notMeasuredTitle: 'Nothing measured yet',
   notMeasuredMessage: 'This tool works from a result. Measure first, then open it from Results.',
   formatProgress: (doneCount: number, totalCount: number): string => `${doneCount} of ${totalCount} checked`,
@@ -79,6 +80,7 @@ export const targetText = {
   frontHot: 'Front feet running',
   rearHot: 'Rear feet running',
   resultTitle: 'Set the cold motor to',
+  tiltHint: 'The pump grows unevenly, so its distances are needed.',
   gapTitle: 'Angularity as a gap',
   couplingDiameter: 'Coupling diameter',
   couplingDiameterHint: 'Optional. Results then show the gap at the rim too.',
@@ -120,6 +122,7 @@ export const limitsText = {
   missesTolerance: 'Cannot reach tolerance',
   boundTitle: { vertical: 'Base-bound', horizontal: 'Bolt-bound' } satisfies Record<Plane, string>,
   boundMessage: 'These feet cannot reach tolerance within your limits. The moves shown come closest.',
+  motorBoundMessage: 'The motor alone cannot reach tolerance within your limits.',
   chooseFeet: 'Choose other feet',
   limitedMessage: 'The full correction exceeds your limits. This smaller move reaches tolerance.',
   coarseShimsTitle: 'Your shim sizes cannot reach tolerance',
@@ -134,9 +137,9 @@ export const limitsText = {
 } as const;
 
 export const whatIfText = {
-  plane: 'Plane',
   direction: 'Direction',
-  amount: 'Amount',
+  wouldEnd: 'This move would end',
+  noResult: 'Enter both amounts to see the result.',
   resultTitle: 'After this move',
   formatBeyondLimit: (limit: string): string => `Your limit is ${limit}`,
 } as const;
@@ -162,6 +165,8 @@ export const moveCheckText = {
   checkSoftFoot: 'Check soft foot',
   enterLimits: 'Enter limits',
   formatDistance: (label: string): string => `The move came out to the wrong scale. Check “${label}” first.`,
+  formatTravel: (amount: string, direction: MoveDirection): string =>
+    direction === 'none' ? 'no move' : `${amount} ${direction}`,
   formatComparison: (support: string, advised: string, measured: string): string =>
     `${support}: advised ${advised}, measured ${measured}`,
 } as const;

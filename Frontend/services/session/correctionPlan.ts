@@ -1,5 +1,6 @@
-import { getFootPositions, type PlanRequest } from '../alignment';
-import type { AlignmentSession, CorrectionLog, Measurement, Settings } from '../domain';
+import { diagnoseMove, getFootPositions, type MoveDiagnosis, type PlanRequest } from '../alignment';
+import type { AlignmentResult, AlignmentSession, CorrectionLog, Measurement, Settings } from '../domain';
+import { listRuns } from './sessionResults';
 
 export interface PlanInputs extends Pick<AlignmentSession, 'correctionSetup' | 'tolerance'> {
   correctionLog: Pick<CorrectionLog, 'originPose' | 'movedSupports' | 'pendingShimChanges'>;
@@ -21,4 +22,24 @@ export function createPlanRequest(
     shimSizesMm: shimSets[lengthUnit],
     fittedShimChanges: correctionLog.pendingShimChanges,
   };
+}
+
+/** Compares a re-measure, graded as `result`, with the prediction of the correction before it. */
+export function checkMove(
+  session: AlignmentSession,
+  measurement: Measurement,
+  result: AlignmentResult,
+): MoveDiagnosis | null {
+  const { prediction, movedSupports } = session.correctionLog;
+  const before = listRuns(session, measurement.correctionCount - 1).at(-1);
+  if (!before || prediction?.correctionCount !== measurement.correctionCount) return null;
+  return diagnoseMove({
+    before,
+    after: result,
+    distances: measurement.distances,
+    stationaryDistances: session.correctionSetup.stationaryDistances,
+    prediction,
+    movedSupports,
+    tolerance: session.tolerance,
+  });
 }

@@ -1,6 +1,6 @@
 import { type Plane, type SupportPair, SUPPORTS } from '../../domain';
 import { type PlanePlan, planPlane, type PlanRequest } from './planner';
-import { isStationarySupport, MOVABLE_SUPPORTS } from './supports';
+import { isStationarySupport } from './supports';
 
 /** The six ways to lock two of the four foot pairs, as the pairs that move; the movable machine's is first. */
 const SUPPORT_PAIRS = SUPPORTS.flatMap((first, index) =>
@@ -11,9 +11,8 @@ export function movesStationaryMachine({ supports }: Pick<PlanePlan, 'supports'>
   return supports.some(isStationarySupport);
 }
 
-/** Whether the limits keep the movable machine from reaching tolerance on its own. */
-export function isPlaneBound(request: PlanRequest, plane: Plane): boolean {
-  const { isLimited, reachesTolerance } = planPlane(request, plane, MOVABLE_SUPPORTS);
+/** Whether the limits keep the planned feet from reaching tolerance. */
+export function isPlanBound({ isLimited, reachesTolerance }: PlanePlan): boolean {
   return isLimited && !reachesTolerance;
 }
 
@@ -31,4 +30,11 @@ export function listLockOptions(request: PlanRequest, plane: Plane): PlanePlan[]
       Number(second.reachesTolerance) - Number(first.reachesTolerance) ||
       sumStationaryMoves(first) - sumStationaryMoves(second),
   );
+}
+
+/** The plan for `chosenSupports`. Without a choice it keeps the request's feet, unless only others reach tolerance. */
+export function selectLockOption(request: PlanRequest, plane: Plane, chosenSupports?: SupportPair): PlanePlan {
+  const plan = planPlane(request, plane, chosenSupports);
+  if (chosenSupports || !isPlanBound(plan)) return plan;
+  return listLockOptions(request, plane).find(({ reachesTolerance }) => reachesTolerance) ?? plan;
 }

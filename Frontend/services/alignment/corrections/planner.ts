@@ -1,4 +1,6 @@
 import {
+  type AlignmentResult,
+  type AlignmentValues,
   type CorrectionSetup,
   type CouplingValues,
   EPSILON_MM,
@@ -12,7 +14,8 @@ import {
 } from '../../domain';
 import { getDisplayUnit, roundToDisplay } from '../../units';
 import { computeFootMove, type SupportMove } from '../footMoves';
-import type { FootPositions } from '../geometry';
+import { type FootPositions, projectToFeet } from '../geometry';
+import { gradeAlignment } from '../grading';
 import { AIMED_TOLERANCE_USAGE, findSmallestMove, type MoveProblem, type MoveRange } from './boundedMove';
 import { listShimChanges } from './shimChanges';
 import {
@@ -214,4 +217,16 @@ export function predictPose(
 ): CouplingValues {
   const effect = computeMoveEffect(getSupportLayout(request), supports, movesMm);
   return replacePlaneLine(request.pose, plane, addLines(getPlaneLine(request.pose, plane), effect));
+}
+
+/** Grades `pose` against the request's tolerance and target. */
+export function gradePose(
+  { pose, feet, setup, tolerance }: PlanRequest,
+  uncertainty: AlignmentValues | null = null,
+): AlignmentResult {
+  return gradeAlignment(
+    { values: projectToFeet(pose, feet), uncertainty },
+    tolerance,
+    computeTargetValues(setup, feet),
+  );
 }

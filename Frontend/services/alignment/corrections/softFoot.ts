@@ -1,13 +1,7 @@
-import {
-  type AlignmentValues,
-  EPSILON_MM,
-  FEET,
-  type Foot,
-  type FootValues,
-  getFootPair,
-  PLANE_KEYS,
-} from '../../domain';
+import { EPSILON_MM, FEET, type Foot, type FootValues, getFootPair } from '../../domain';
+import type { FootPositions } from '../geometry';
 import { selectShimPack } from './shimPacks';
+import { MOVABLE_SUPPORTS, type PlaneLine, solveMoves } from './supports';
 
 export type SoftFootPattern = 'none' | 'single' | 'diagonal' | 'sameEnd' | 'sameSide' | 'widespread';
 
@@ -18,8 +12,9 @@ const MAX_SOFT_FOOT_SHIM_COUNT = 2;
  * Estimates a foot's lift from the change in the shaft's position when its bolt is loosened. The shaft lies
  * midway between the two feet of a pair, so it moves by half of the lift.
  */
-export function estimateFootLift(change: Pick<AlignmentValues, 'frontVMm' | 'rearVMm'>, foot: Foot): number {
-  return 2 * Math.abs(change[PLANE_KEYS.vertical[getFootPair(foot)]]);
+export function estimateFootLift(verticalChange: PlaneLine, feet: FootPositions, foot: Foot): number {
+  const [frontMm, rearMm] = solveMoves({ feet, stationaryDistances: null }, MOVABLE_SUPPORTS, verticalChange);
+  return 2 * Math.abs(getFootPair(foot) === 'front' ? frontMm : rearMm);
 }
 
 export function isFootSoft(valueMm: number | undefined, limitMm: number): boolean {

@@ -37,7 +37,7 @@ export function computeSupportGrowth(target: Exclude<TargetSpec, { kind: 'coupli
 export function needsStationaryDistances(target: TargetSpec | null): boolean {
   if (!target || target.kind === 'coupling') return false;
   const growthMm = computeSupportGrowth(target);
-  return growthMm.stationaryFront !== growthMm.stationaryRear;
+  return Math.abs(growthMm.stationaryFront - growthMm.stationaryRear) > 0;
 }
 
 /** Cold target of the movable shaft; null when the shafts are to be collinear. */

@@ -2,20 +2,19 @@ import { type AlignmentResult, type AlignmentStatus, type Plane, PLANE_KEYS, typ
 import {
   adjustClearance,
   computeMoveNoise,
-  computeTargetValues,
   createPlannedMove,
   getPlaneLine,
   getSupportLayout,
+  gradePose,
   mapPair,
   type Pair,
   type PlaneLine,
+  type PlannedMove,
   replacePlaneLine,
   solveMoves,
   subtractLines,
-  type PlannedMove,
 } from '../corrections';
-import { projectToFeet } from '../geometry';
-import { getPlaneStatus, gradeAlignment } from '../grading';
+import { getPlaneStatus } from '../grading';
 import type { LiveReading } from './liveReading';
 import type { LiveMode, TrackerInputs, TrackerState } from './poseTracker';
 
@@ -56,10 +55,9 @@ export function computeCorrectionView(
   inputs: TrackerInputs,
 ): CorrectionView {
   const { plane, uncertainty } = inputs;
-  const { pose, feet, setup, tolerance } = inputs.plan.request;
-  const line = shownLines[plane] ?? getPlaneLine(pose, plane);
-  const values = projectToFeet(replacePlaneLine(pose, plane, line), feet);
-  const graded = gradeAlignment({ values, uncertainty }, tolerance, computeTargetValues(setup, feet));
+  const { request } = inputs.plan;
+  const line = shownLines[plane] ?? getPlaneLine(request.pose, plane);
+  const graded = gradePose({ ...request, pose: replacePlaneLine(request.pose, plane, line) }, uncertainty);
   const grades = { ...graded.grades };
   if (mode !== 'live') {
     for (const key of [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle]) grades[key] = withholdPass(grades[key]);

@@ -1,0 +1,1 @@
+export { LockedFeetScreen as default } from '../../../components/corrections/LockedFeetScreen';

@@ -1,0 +1,1 @@
+export { PreChecksScreen as default } from '../../../components/corrections/PreChecksScreen';

@@ -1,0 +1,1 @@
+export { ShimsScreen as default } from '../../../components/corrections/ShimsScreen';

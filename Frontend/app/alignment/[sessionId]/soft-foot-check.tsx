@@ -1,0 +1,1 @@
+export { SoftFootCheckScreen as default } from '../../../components/corrections/SoftFootCheckScreen';

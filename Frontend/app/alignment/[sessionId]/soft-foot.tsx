@@ -1,0 +1,1 @@
+export { SoftFootScreen as default } from '../../../components/corrections/SoftFootScreen';

@@ -1,0 +1,1 @@
+export { ShimSetsScreen as default } from '../../components/corrections/ShimSetsScreen';
