@@ -26,10 +26,10 @@ export const pdfText = {
 
   footTitle: 'Foot corrections',
   moveKind: { vertical: 'shims', horizontal: 'sideways' },
-  footNote:
-    'Calculated moves that bring the motor exactly into line. Once the coupling is in tolerance, none is needed.',
-  footTargetNote:
-    'Calculated moves that bring the motor exactly to the target. Once the coupling is in tolerance, none is needed.',
+  footNote: 'Calculated moves that would bring the motor exactly into line.',
+  footTargetNote: 'Calculated moves that would bring the motor exactly to the cold target.',
+  footLimitsNote: 'They do not allow for the move limits.',
+  footStopNote: 'Once the coupling is in tolerance, no further move is needed.',
 
   distancesTitle: 'Distances',
   asFoundMeasurement: 'As-found measurement',

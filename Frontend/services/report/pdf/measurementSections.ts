@@ -1,4 +1,5 @@
-import { normalizeAngle } from '../../alignment';
+import { formatShaftAngle } from '../../i18n/measure';
+import { describeMeasurementQuality } from '../../i18n/measurementQuality';
 import { describeManualMeasurement } from '../../dials/readingTables';
 import { COUPLING_KEYS, type LengthUnit, type Measurement, type Reading, type ReportSnapshot } from '../../domain';
 import { alignmentText, describeSign, getCouplingQuantity } from '../../i18n/alignment';
@@ -15,7 +16,7 @@ function describeReadings(readings: readonly Reading[], unit: LengthUnit): Repor
     columns: [pdfText.reading, pdfText.angle, ...beamColumns],
     rows: readings.map(({ index, angleDeg, sMm, mMm }) => [
       String(index),
-      `${normalizeAngle(Math.round(angleDeg * 10) / 10).toFixed(1)}°`,
+      formatShaftAngle(angleDeg),
       ...[sMm, mMm].map((valueMm) => formatNumber(valueMm, 'length', unit, { extraDecimalCount: 1, isSigned: true })),
     ]),
   };
@@ -45,13 +46,14 @@ function describeMethod(measurement: Measurement, unit: LengthUnit): ReportSecti
 }
 
 function describeMeasurement(title: string, measurement: Measurement, snapshot: ReportSnapshot): ReportSection {
-  const { lengthUnit, utcOffsetMinutes } = snapshot;
+  const { session, lengthUnit, utcOffsetMinutes } = snapshot;
   const method = describeMethod(measurement, lengthUnit);
   const rows = [
     { label: pdfText.method, value: method.title },
     { label: pdfText.takenAt, value: formatReportDateTime(measurement.takenAt, utcOffsetMinutes) },
     ...describeDistances(measurement.distances, lengthUnit),
     ...(method.rows ?? []),
+    ...describeMeasurementQuality(session, measurement, lengthUnit),
   ];
   return { ...method, title, rows };
 }

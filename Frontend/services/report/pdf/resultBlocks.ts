@@ -16,6 +16,7 @@ import {
   getCouplingQuantity,
 } from '../../i18n/alignment';
 import { outcomeText } from '../../i18n/report';
+import { describeLimits } from '../../corrections/summary';
 import { pdfText } from '../../i18n/reportPdf';
 import { formatDistance, getUnitLabel } from '../../units';
 import { html, type HtmlValue, type Markup } from '../html';
@@ -101,10 +102,15 @@ function renderGapBlock(stages: readonly ReportStage[], diameterMm: number, unit
   return renderBlock(pdfText.formatGapTitle(formatDistance(diameterMm, unit)), renderStageTable(stages, describeGaps));
 }
 
-function renderFootBlock(stages: readonly ReportStage[], { lengthUnit }: ReportSnapshot): Markup {
+function renderFootBlock(stages: readonly ReportStage[], { session, lengthUnit }: ReportSnapshot): Markup {
+  const hasLimits = describeLimits(session.correctionLog.statedLimits ?? session.correctionSetup.limits, lengthUnit).length > 0;
   return renderBlock(pdfText.footTitle, [
     renderStageTable(stages, (result) => describeFootCorrections(result, lengthUnit)),
-    renderFootnote([stages.some(({ result }) => result.target) ? pdfText.footTargetNote : pdfText.footNote]),
+    renderFootnote([
+      session.correctionSetup.target ? pdfText.footTargetNote : pdfText.footNote,
+      hasLimits && pdfText.footLimitsNote,
+      pdfText.footStopNote,
+    ]),
   ]);
 }
 
