@@ -1,23 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
 import { expectScreen, pressButton } from './app';
+import { callSimulator } from './measure';
 
 type Plane = 'vertical' | 'horizontal';
 
 const MM_PER_MIL = 0.0254;
 const ACTION_SIGNS = { 'Add shims': 1, 'Remove shims': -1, 'Move right': 1, 'Move left': -1, 'No change': 0 };
-
-/** Calls the simulator of the job on screen: Demo mode's, or the one behind the fake Bluetooth kit. */
-export function callSimulator(page: Page, method: string, ...parameters: unknown[]) {
-  return page.evaluate(
-    ([name, values]) => {
-      const { services, bluetooth } = window.collinear;
-      const isDemo = services.sessionStore.state.getState().active.session.demo;
-      return (isDemo ? services.demo : bluetooth).simulator[name](...values);
-    },
-    [method, parameters],
-  );
-}
 
 export function getVisible(page: Page, testId: string | RegExp) {
   return page.getByTestId(testId).filter({ visible: true });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
+import { useIndicatorLive } from '../../hooks/useIndicators';
 import { useLaserLiveSource } from '../../hooks/useLaserLiveSource';
 import { useLiveCorrection } from '../../hooks/useLiveCorrection';
 import { useSession } from '../../hooks/useSession';
@@ -19,10 +20,14 @@ import { CorrectionTools } from '../corrections/CorrectionTools';
 import { PlanNotice } from '../corrections/PlanNotice';
 import { ShimAdvice } from '../corrections/ShimAdvice';
 import { DemoTrainer } from '../demo/DemoTrainer';
+import { DialCorrectionPanel } from '../dials/DialCorrectionPanel';
 import { FlowScreen } from '../flow/FlowScreen';
 import { useSessionExit } from '../flow/useSessionExit';
 import { GuideButton } from '../guide/GuideButton';
+import { IndicatorLiveControls } from '../indicators/IndicatorLiveControls';
 import { KitAlerts } from '../kit/KitAlerts';
+import { HandsFreeSwitch } from '../measure/HandsFreeSwitch';
+import { MeasurementNote } from '../measure/MeasurementNote';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { CheckboxRow } from '../ui/ListRow';
@@ -46,7 +51,8 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
   const { isTwoPane, isShort } = useLayout();
   const plane = session.correctionPlane;
   const plan = useCorrectionPlan(measurement);
-  const source = useLaserLiveSource(measurement);
+  const indicators = useIndicatorLive(measurement, plane);
+  const source = useLaserLiveSource(measurement) ?? indicators.source;
   const { view, saveProgress } = useLiveCorrection({ measurement, plan, source, onSaveError: showError });
   const shims = useShimConfirmation(plan);
 
@@ -114,6 +120,7 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
     >
       {isLaser && <KitAlerts />}
       <Column gap="sm">
+        {indicators.live && <IndicatorLiveControls live={indicators.live} plane={plane} />}
         <LiveGuidance store={view} isReferenceLost={isLaser && session.isReferenceLost} />
         {shimChanges && shims.hasChanges && (
           <ShimAdvice changes={shimChanges}>
@@ -131,10 +138,15 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
         </Panel>
       </Column>
       <PlanNotice plan={plan} planes={[plane]} />
+      <DialCorrectionPanel measurement={measurement} plane={plane} goalPose={plan.goalPose} />
       <Text variant="caption" color="textMuted">
         {isVertical ? correctText.tightenReminder : `${alignmentText.viewpoint} ${correctText.tightenReminder}`}
       </Text>
       {!isVertical && <Button label={correctText.previousPlane} onPress={() => selectPlane('vertical')} />}
+      <MeasurementNote measurement={measurement} />
+      <PanelList>
+        <HandsFreeSwitch />
+      </PanelList>
       <CorrectionTools />
     </FlowScreen>
   );

@@ -32,7 +32,7 @@ export interface LiveCorrection {
 interface LiveCorrectionOptions {
   inputs: TrackerInputs;
   savedPose: TrackedPose | null;
-  /** Without a measured angle a turn of the shaft looks like a move, so no value is held or reported. */
+  /** Without a measured angle a turn of the shaft looks like a move, so no value is saved or reported. */
   measuresAngle: boolean;
 }
 
@@ -45,7 +45,6 @@ export function createLiveCorrection({ savedPose, measuresAngle, ...options }: L
     view,
     startTracking(source, nextInputs) {
       inputs = nextInputs;
-      if (!measuresAngle) state = createTrackerState(inputs.plan.request.pose, null);
       function updateView(): void {
         const reading = source?.getReading() ?? null;
         state = updateTracker(state, reading, inputs);

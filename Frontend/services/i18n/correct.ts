@@ -65,6 +65,7 @@ export function describeGuidance(view: CorrectionView, isReferenceLost: boolean)
   if (!reading) {
     if (isReferenceLost)
       return { title: 'No live values', message: 'The instrument was moved. Re-measure to get them back.' };
+    if (mode === 'held') return { title: 'No live values', message: 'Start them again before you move the motor.' };
     if (isWithinTolerance) return { title: 'No move needed', message: 'This plane measured within tolerance.' };
     return { title: 'Make these moves once', message: 'Then tighten the bolts and re-measure.' };
   }
