@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../device/clock';
 import type { BluetoothFailure } from './BleTransport';
 import type { ConnectionPhase, ConnectionStatus } from './bluetoothStatus';
 import type { Central } from './central';
-import { type GattSession, openGattSession } from './gattSession';
+import { type GattSession, type GattSessionHandle, openGattSession } from './gattSession';
 
 export const RECONNECT_TIMEOUT_MS = 30_000;
 /** A first connection is retried three times. */
@@ -37,7 +37,7 @@ export function createDeviceConnection(
 ): DeviceConnection {
   const { clock, radio, scanner, lifecycle } = central;
   let status: ConnectionStatus = { phase: 'disconnected', failure: null, reconnectDeadlineMs: null };
-  let closeSession: Unsubscribe | null = null;
+  let sessionHandle: GattSessionHandle | null = null;
   let stopSupervision: Unsubscribe | null = null;
   /** Null until the session's stream has started. */
   let silentPeriodCount: number | null = null;
@@ -52,8 +52,8 @@ export function createDeviceConnection(
   }
 
   function endSession(): void {
-    closeSession?.();
-    closeSession = null;
+    sessionHandle?.close();
+    sessionHandle = null;
     silentPeriodCount = null;
   }
 
@@ -90,10 +90,14 @@ export function createDeviceConnection(
 
   function attemptConnection(): void {
     // Attempts pause the scan, so a device that is not advertising waits until the scan has ended.
-    if (closeSession || radio.getAvailability() !== 'ready' || scanner.isScanningWithout(deviceId)) return;
+    if (scanner.isScanningWithout(deviceId)) {
+      if (!sessionHandle?.isConnected()) endSession();
+      return;
+    }
+    if (sessionHandle || radio.getAvailability() !== 'ready') return;
     attemptCount += 1;
     startSupervision();
-    closeSession = openGattSession(central, {
+    sessionHandle = openGattSession(central, {
       deviceId,
       startStream: (session) => startStream(session, reportFreshData),
       onStarted: () => (silentPeriodCount ??= 0),
@@ -106,7 +110,7 @@ export function createDeviceConnection(
     if (status.phase === 'reconnecting') {
       stopConnecting();
       setPhase('lost');
-    } else if (status.phase === 'connecting' && !closeSession) {
+    } else if (status.phase === 'connecting' && !sessionHandle) {
       stopConnecting();
       setPhase('disconnected', 'timeout');
     }
@@ -131,7 +135,7 @@ export function createDeviceConnection(
 
   const unsubscribeFromRadio = radio.subscribeToAvailability(() => {
     if (radio.getAvailability() === 'ready') connect();
-    else if (closeSession) handleFailure('radioOff');
+    else if (sessionHandle) handleFailure('radioOff');
   });
 
   // No attempt ran while the app was suspended, so an expired deadline still gets one.

@@ -28,14 +28,22 @@ export interface GattSessionOptions {
   onFailure: (failure: BluetoothFailure) => void;
 }
 
-/** Queues one connection attempt. The returned function ends the session without calling `onFailure`. */
+export interface GattSessionHandle {
+  /** False while the connection attempt is queued or pending. */
+  isConnected: () => boolean;
+  /** Ends the session without calling `onFailure`. */
+  close: () => void;
+}
+
+/** Queues one connection attempt. */
 export function openGattSession(
   { transport, clock, scanner, connectionQueue }: Central,
   { deviceId, startStream, onStarted, onFailure }: GattSessionOptions,
-): Unsubscribe {
+): GattSessionHandle {
   const cleanups = new Set<Unsubscribe>();
   let isOpen = true;
   let isConnectRequested = false;
+  let isConnected = false;
 
   function closeSession(): void {
     if (!isOpen) return;
@@ -78,7 +86,6 @@ export function openGattSession(
   }
 
   async function connectDevice(): Promise<void> {
-    let isConnected = false;
     isConnectRequested = true;
     // Before `isConnected`, the event belongs to an earlier connection, or to a failure that the rejection describes better.
     cleanups.add(
@@ -126,5 +133,5 @@ export function openGattSession(
     .then(() => runOperation(setUpDevice))
     .catch(failSession);
 
-  return closeSession;
+  return { isConnected: () => isConnected, close: closeSession };
 }

@@ -16,7 +16,10 @@ export interface ListedKit {
 
 export type ScanNotice = 'noUnits' | 'missingUnit' | 'onlyStationaryUnits' | 'onlyMovableUnits' | 'severalKits';
 
-/** Groups the discovered and the selected units by kit. A connected unit does not advertise, so no scan finds it. */
+/**
+ * Groups the discovered and the selected units by kit; a connected unit does not advertise, so no scan finds it.
+ * Once a kit is connected, only that kit is listed.
+ */
 export function listKits(discoveredUnits: readonly DiscoveredUnit[], state: BluetoothKitState): ListedKit[] {
   const unitsById = new Map<string, ListedUnit>(discoveredUnits.map((unit) => [unit.deviceId, unit]));
   for (const status of Object.values(state.units)) {
@@ -30,7 +33,8 @@ export function listKits(discoveredUnits: readonly DiscoveredUnit[], state: Blue
     units.sort((first, second) => UNIT_ROLES.indexOf(first.role) - UNIT_ROLES.indexOf(second.role));
     kits.set(key, { key, kitNumber, modelName: KIT_PROFILES[modelId].model.name, units });
   }
-  return [...kits.values()];
+  const isSelected = ({ units }: ListedKit): boolean => units.some(({ status }) => status);
+  return [...kits.values()].filter((kit) => state.phase !== 'connected' || isSelected(kit));
 }
 
 /** Judges only the units that are known to be in range, and so not a stored kit that is absent. */
