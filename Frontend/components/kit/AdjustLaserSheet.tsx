@@ -8,7 +8,7 @@ import { getUnitSample } from '../../services/kit/beamZone';
 import { type KitLink, UNIT_ROLES } from '../../services/kit/KitLink';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Grid } from '../ui/Grid';
+import { Row } from '../ui/Flex';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { DetectorGauge } from './DetectorGauge';
@@ -24,12 +24,12 @@ function DetectorGauges({ link }: { link: KitLink }): ReactElement {
   const { units } = useKitState(link);
   const sample = useBeamSample(link);
   return (
-    <Grid>
+    <Row align="stretch">
       {UNIT_ROLES.map((role) => {
         const unit = units[role];
         return unit && <DetectorGauge key={role} unit={unit} sample={sample && getUnitSample(sample, role)} />;
       })}
-    </Grid>
+    </Row>
   );
 }
 

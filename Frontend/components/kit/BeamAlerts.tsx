@@ -1,33 +1,47 @@
+import { useIsFocused } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { type ReactElement, type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useBeamZones } from '../../hooks/useBeams';
 import { useSession } from '../../hooks/useSession';
-import type { AlignmentSession } from '../../services/domain';
 import { kitText } from '../../services/i18n/kit';
 import { type AimStatus, type KitLink, UNIT_ROLES } from '../../services/kit/KitLink';
+import { dependsOnMounting } from '../../services/session/sessionResults';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flex';
 import { AdjustLaserSheet } from './AdjustLaserSheet';
 
-function dependsOnMounting(session: AlignmentSession): boolean {
-  return session.readings.length > 0 || (session.measurements.length > 0 && !session.isReferenceLost);
+export interface UnsavedReadingsProps {
+  /** Given while the screen holds readings that the session does not, such as a sweep. Called if a laser was re-aimed. */
+  onDiscardUnsavedReadings?: () => void;
 }
 
-/** Asks about a suspected re-aim, in place of `children`, if the session holds anything that it would invalidate. */
-function AimCheck({ aim, children }: { aim: AimStatus; children: ReactNode }): ReactNode {
-  const { session, dispatchEvent } = useSession();
+interface AimCheckProps extends UnsavedReadingsProps {
+  aim: AimStatus;
+  hasReadings: boolean;
+  children: ReactNode;
+}
+
+interface BeamAlertsProps extends UnsavedReadingsProps {
+  link: KitLink;
+  isConnected: boolean;
+}
+
+/** Asks about a suspected re-aim, in place of `children`, if there are readings that it would invalidate. */
+function AimCheck({ aim, hasReadings, onDiscardUnsavedReadings, children }: AimCheckProps): ReactNode {
+  const { dispatchEvent } = useSession();
+  const isFocused = useIsFocused();
   const isInDoubt = useSyncExternalStore(aim.subscribeToDoubt, aim.isAimInDoubt);
-  const hasReadings = dependsOnMounting(session);
   useEffect(() => {
-    if (isInDoubt && !hasReadings) aim.confirmAim();
-  }, [aim, isInDoubt, hasReadings]);
+    if (isFocused && isInDoubt && !hasReadings) aim.confirmAim();
+  }, [aim, isFocused, isInDoubt, hasReadings]);
   if (!isInDoubt || !hasReadings) return children;
 
   async function restartMeasurement(): Promise<void> {
     await dispatchEvent({ type: 'instrumentMoved' });
     await dispatchEvent({ type: 'measurementRequested' });
+    onDiscardUnsavedReadings?.();
     aim.confirmAim();
   }
 
@@ -42,8 +56,9 @@ function AimCheck({ aim, children }: { aim: AimStatus; children: ReactNode }): R
 }
 
 /** At most one banner: a beam off its detector, a suspected re-aim, or a beam near the edge. */
-export function BeamAlerts({ link, isConnected }: { link: KitLink; isConnected: boolean }): ReactElement {
+export function BeamAlerts({ link, isConnected, onDiscardUnsavedReadings }: BeamAlertsProps): ReactElement {
   const { session } = useSession();
+  const hasReadings = dependsOnMounting(session) || onDiscardUnsavedReadings !== undefined;
   const zones = useBeamZones(link);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const outOfRangeRoles = UNIT_ROLES.filter((role) => zones[role] === 'outOfRange');
@@ -73,15 +88,18 @@ export function BeamAlerts({ link, isConnected }: { link: KitLink; isConnected: 
         {showBeamsButton}
       </Banner>
     );
-    return link.aim ? <AimCheck aim={link.aim}>{edgeBanner}</AimCheck> : edgeBanner;
+    if (!link.aim) return edgeBanner;
+    return (
+      <AimCheck aim={link.aim} hasReadings={hasReadings} onDiscardUnsavedReadings={onDiscardUnsavedReadings}>
+        {edgeBanner}
+      </AimCheck>
+    );
   }
 
   return (
     <>
       {isConnected && renderBanner()}
-      {isSheetOpen && (
-        <AdjustLaserSheet link={link} hasReadings={dependsOnMounting(session)} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {isSheetOpen && <AdjustLaserSheet link={link} hasReadings={hasReadings} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

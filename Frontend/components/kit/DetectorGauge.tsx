@@ -22,7 +22,7 @@ const CENTRE_TOLERANCE_MM = 1;
 const ZONE_TONES: Record<BeamZone, AlignmentStatus> = { inRange: 'ok', nearEdge: 'warn', outOfRange: 'fail' };
 
 const useStyles = createStyles(({ colors }) => ({
-  gauge: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  gauge: { flex: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
   housing: {
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,

@@ -10,11 +10,11 @@ import { listBatteryLevels } from '../../services/kit/batteryLevels';
 import { UNIT_ROLES } from '../../services/kit/KitLink';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { BeamAlerts } from './BeamAlerts';
+import { BeamAlerts, type UnsavedReadingsProps } from './BeamAlerts';
 import { ReconnectionBanner } from './ReconnectionBanner';
 
 /** Inside a session: whatever keeps the kit from measuring, and a low battery. Renders nothing when all is well. */
-export function KitAlerts(): ReactElement {
+export function KitAlerts(props: UnsavedReadingsProps): ReactElement {
   const { session } = useSession();
   const link = useSessionKitLink();
   const state = useKitState(link);
@@ -40,7 +40,7 @@ export function KitAlerts(): ReactElement {
           onReconnect={link.reconnect}
         />
       )}
-      <BeamAlerts link={link} isConnected={phase === 'connected'} />
+      <BeamAlerts link={link} isConnected={phase === 'connected'} {...props} />
       {lowLevels.length > 0 && (
         <Banner
           tone="warn"
