@@ -63,6 +63,11 @@ export function DialCorrectionPanel({ measurement, plane, goalPose }: DialCorrec
   return (
     <>
       {canWatchDials && <WatchedReadings measurement={measurement} plane={plane} goalPose={goalPose} />}
+      {measurement.source.method === 'rimFace' && (
+        <Text variant="caption" color="textMuted">
+          {dialText.axialMoveHint}
+        </Text>
+      )}
       <Panel>
         <Section title={dialText.expectedTitle} hint={dialText.expectedHint}>
           <ReadingTable label={dialText.expectedTitle} table={tabulateExpectedReadings(measurement, goalPose, unit)} />

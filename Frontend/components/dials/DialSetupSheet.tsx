@@ -122,17 +122,15 @@ export function DialSetupSheet({ entry, distances, onChange, onClose }: DialSetu
         />
       )}
       <SagInstructions />
-      {setup.input === 'keyboard' && (
-        <LabelledChoice
-          label={dialText.resolution}
-          options={listResolutions(unit, setup.resolutionMm).map((value) => ({
-            value,
-            label: formatSetupLength(value, unit),
-          }))}
-          value={setup.resolutionMm}
-          onChange={(resolutionMm) => changeSetup({ resolutionMm })}
-        />
-      )}
+      <LabelledChoice
+        label={dialText.resolution}
+        options={listResolutions(unit, setup.resolutionMm).map((value) => ({
+          value,
+          label: formatSetupLength(value, unit),
+        }))}
+        value={setup.resolutionMm}
+        onChange={(resolutionMm) => changeSetup({ resolutionMm })}
+      />
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import {
   createIndicatorMonitor,
   type IndicatorDisturbance,
   type IndicatorMonitor,
+  type IndicatorSnapshot,
 } from '../../services/dials/indicatorMonitor';
 import type { ClockPosition } from '../../services/domain';
 import { dialText } from '../../services/i18n/dials';
@@ -61,10 +62,10 @@ export function useIndicatorCapture({ entry, onChange }: DialEntryProps): Indica
   });
 
   const handleButton = useEffectEvent(() => captureReadings());
-  const handleDisturbance = useEffectEvent((reported: IndicatorDisturbance) => {
-    if (invalidatesCaptures(reported, entry, monitor.state.getState())) setDisturbance(reported);
+  const handleDisturbance = useEffectEvent((reported: IndicatorDisturbance, snapshot: IndicatorSnapshot) => {
+    if (invalidatesCaptures(reported, entry, snapshot)) setDisturbance(reported);
   });
-  useEffect(() => monitor.startMonitoring((reported) => handleDisturbance(reported)), [monitor]);
+  useEffect(() => monitor.startMonitoring((reported, snapshot) => handleDisturbance(reported, snapshot)), [monitor]);
   useEffect(() => (isFocused ? link.subscribeToButton(() => handleButton()) : undefined), [link, isFocused]);
 
   return {

@@ -12,9 +12,6 @@ import { indicatorText } from '../i18n/indicators';
 import { getDialNoun } from './dialFormatting';
 import { type IndicatorDisturbance, type IndicatorSnapshot, matchesValues, STEADY_BAND_MM } from './indicatorMonitor';
 
-/** Assumed for an indicator that does not report its resolution. */
-const DEFAULT_INDICATOR_RESOLUTION_MM = 0.01;
-
 /** Both indicators' values with the first dial at `shaftPosition`. */
 interface Capture {
   shaftPosition: ClockPosition;
@@ -60,7 +57,7 @@ export function captureIndicators(
     return { refusal: describeIndicatorProblem(snapshot, entry.method) ?? indicatorText.unsteady };
 
   const resolutionsMm = Object.values(readings).map(
-    (reading) => (reading.status === 'live' && reading.resolutionMm) || DEFAULT_INDICATOR_RESOLUTION_MM,
+    (reading) => (reading.status === 'live' && reading.resolutionMm) || entry.setup.resolutionMm,
   );
   const captures = buildDialPair((slot) => ({
     ...entry.captures[slot],

@@ -111,9 +111,8 @@ export function createIndicatorLive(dependencies: IndicatorDependencies, measure
     },
     startMonitoring() {
       const unsubscribe = monitor.state.subscribe(followValues);
-      const stopMonitoring = monitor.startMonitoring((disturbance) => {
+      const stopMonitoring = monitor.startMonitoring((disturbance, { values }) => {
         const { position, doubt } = state.getState();
-        const { values } = monitor.state.getState();
         if (position && (!doubt || disturbance.kind === 'zeroed')) state.setState({ doubt: disturbance });
         if (!position && disturbance.kind === 'zeroed' && !(values && findKnownPosition(values))) {
           unexplainedZero = disturbance;

@@ -31,11 +31,13 @@ export interface IndicatorDisturbance {
   slot: DialSlot;
 }
 
+type DisturbanceListener = (disturbance: IndicatorDisturbance, snapshot: IndicatorSnapshot) => void;
+
 export interface IndicatorMonitor {
   state: StoreApi<IndicatorSnapshot>;
   /** Reads the link now, so that a value which has just expired is not used. */
   takeSnapshot: () => IndicatorSnapshot;
-  startMonitoring: (onDisturbance: (disturbance: IndicatorDisturbance) => void) => Unsubscribe;
+  startMonitoring: (onDisturbance: DisturbanceListener) => Unsubscribe;
 }
 
 export interface IndicatorDependencies {
@@ -99,7 +101,7 @@ export function createIndicatorMonitor({ link, clock }: IndicatorDependencies, m
     isSteady: false,
     hasZeroJump: false,
   }));
-  let reportDisturbance: ((disturbance: IndicatorDisturbance) => void) | undefined;
+  let reportDisturbance: DisturbanceListener | undefined;
   let steadyValues: DialPair<number> | null = null;
 
   function takeSnapshot(): IndicatorSnapshot {
@@ -112,17 +114,19 @@ export function createIndicatorMonitor({ link, clock }: IndicatorDependencies, m
     const shiftedSlot = isSteady && steadyValues && values && findShiftedSlot(steadyValues, values);
     if (isSteady) steadyValues = values;
 
-    state.setState({
+    const snapshot = {
       readings,
       values,
       isSteady,
       hasZeroJump: tracked.first.hasZeroJump || tracked.second.hasZeroJump,
-    });
+    };
+    // Disturbances come first, so that no subscriber uses the values that caused one.
     for (const slot of DIAL_SLOTS) {
       const kind = tracked[slot].disturbanceKind ?? (slot === shiftedSlot && 'shifted');
-      if (kind) reportDisturbance?.({ kind, slot });
+      if (kind) reportDisturbance?.({ kind, slot }, snapshot);
     }
-    return state.getState();
+    state.setState(snapshot);
+    return snapshot;
   }
 
   return {

@@ -108,6 +108,7 @@ export const dialText = {
   expectedTitle: 'Dial readings when aligned',
   expectedHint: 'Zero each dial where it shows 0, then turn the shafts. Bracket sag is included.',
   watchTitle: 'Move by the dials',
+  axialMoveHint: 'The face dial also follows any end movement of the motor, so confirm with a re-measure.',
   watchMeasured: 'Measured',
   watchDemo: 'Simulated now',
   watchGoal: 'Move until',

@@ -18,8 +18,8 @@ export function addSag(sinusoid: Sinusoid, sagMm: number): Sinusoid {
 }
 
 /**
- * Fits three or four readings. A reading's variance is that of rounding to `resolutionMm` plus, with four
- * readings, the scatter that the validity residual shows. Throws `SingularFitError` with fewer than three.
+ * Fits three or four readings. A reading's variance is that of rounding to `resolutionMm` or, where it is
+ * larger, the scatter that the validity residual shows. Throws `SingularFitError` with fewer than three.
  */
 export function fitDial(readings: ClockReadings, sagMm: number, resolutionMm: number): DialFit {
   const observations = listClockReadings(readings);
@@ -31,8 +31,8 @@ export function fitDial(readings: ClockReadings, sagMm: number, resolutionMm: nu
   const roundingVariance = resolutionMm ** 2 / 12;
   // The sag was read from the same dial, and half of it enters the vertical amplitude.
   const sagVariance = sagMm === 0 ? 0 : roundingVariance / 4;
-  const readingVariance =
-    roundingVariance + sum(design.computeResiduals(valuesMm).map((residualMm) => residualMm ** 2));
+  const residualVariance = sum(design.computeResiduals(valuesMm).map((residualMm) => residualMm ** 2));
+  const readingVariance = Math.max(roundingVariance, residualVariance);
   const getVariance = (key: keyof Sinusoid): number =>
     readingVariance * sum(design.rows.map(({ influence }) => influence[key] ** 2));
   return {
