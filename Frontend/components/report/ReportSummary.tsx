@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import type { ReportSnapshot } from '../../services/domain';
 import { outcomeText } from '../../services/i18n/report';
 import { createStageDiagrams } from '../../services/report/stageDiagrams';
-import { describeVerdict } from '../../services/report/verdict';
+import { describeReportVerdict } from '../../services/report/verdict';
 import { Drawing } from '../diagram/Drawing';
 import { Verdict } from '../results/Verdict';
 import { Column, Row } from '../ui/Flex';
@@ -36,7 +36,7 @@ function StageDrawings({ snapshot }: { snapshot: ReportSnapshot }): ReactElement
 export const ReportSummary = memo(function ReportSummary({ snapshot }: { snapshot: ReportSnapshot }): ReactElement {
   const { isTwoPane } = useLayout();
   const { outcome, session, lengthUnit } = snapshot;
-  const { tone, label, basis } = describeVerdict(outcome);
+  const { tone, label, basis } = describeReportVerdict(snapshot);
   return (
     <Column>
       <Verdict status={tone} title={label} message={basis} />

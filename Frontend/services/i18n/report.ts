@@ -16,6 +16,7 @@ export const outcomeText = {
   } satisfies Record<AsLeftBasis, string>,
   inconclusiveCaution: 'The measurement is too uncertain to pass.',
   closeCallCaution: 'At least one value is too close to its limit to call.',
+  repeatCaution: 'The last two runs differ by more than half the tolerance.',
   lastMeasured: 'Before the last correction',
   high: 'High',
   low: 'Low',

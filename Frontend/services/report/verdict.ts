@@ -1,5 +1,14 @@
 import { getToleranceLimit } from '../alignment';
-import type { AlignmentResult, AlignmentStatus, CouplingKey, LengthUnit, SessionOutcome, Tolerance } from '../domain';
+import { assessMeasurement } from '../capture/measurementAssessment';
+import type {
+  AlignmentResult,
+  AlignmentStatus,
+  CouplingKey,
+  LengthUnit,
+  ReportSnapshot,
+  SessionOutcome,
+  Tolerance,
+} from '../domain';
 import { alignmentText, describeSign, getCouplingQuantity } from '../i18n/alignment';
 import { outcomeText } from '../i18n/report';
 import { formatLimit, formatNumber, formatUncertainty, getUnitLabel } from '../units';
@@ -74,6 +83,14 @@ export function describeVerdict(outcome: SessionOutcome | null): ReportVerdict {
     ...describeAsLeftStatus(asLeft.status, asLeftBasis),
     basis: [outcomeText.basis[asLeftBasis], caution].filter(Boolean).join(' '),
   };
+}
+
+/** `describeVerdict`, with a warning when the last measurement contradicts the run before it. */
+export function describeReportVerdict({ outcome, session }: ReportSnapshot): ReportVerdict {
+  const verdict = describeVerdict(outcome);
+  const lastMeasurement = session.measurements.at(-1);
+  const runDifferences = lastMeasurement && assessMeasurement(session, lastMeasurement).runDifferences;
+  return runDifferences?.length ? { ...verdict, basis: `${verdict.basis} ${outcomeText.repeatCaution}` } : verdict;
 }
 
 /** Describes one graded deviation of `stage`. */

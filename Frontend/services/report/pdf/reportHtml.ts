@@ -1,6 +1,6 @@
 import { describeCorrections } from '../../corrections/summary';
 import { createBrandMark } from '../../diagram/brandMark';
-import type { Report, SessionOutcome } from '../../domain';
+import type { Report, ReportSnapshot } from '../../domain';
 import { alignmentText } from '../../i18n/alignment';
 import { commonText } from '../../i18n/common';
 import { reportText } from '../../i18n/report';
@@ -10,7 +10,7 @@ import { describeJob, describeSignOff } from '../jobDescription';
 import { formatUtcOffset } from '../reportDates';
 import type { ReportRow } from '../reportSection';
 import { createSignatureDiagram } from '../signature';
-import { describeVerdict } from '../verdict';
+import { describeReportVerdict, describeVerdict } from '../verdict';
 import {
   renderBlock,
   renderColumns,
@@ -63,8 +63,9 @@ function renderIdentity(report: Report): Markup {
     </dl>`;
 }
 
-function renderVerdict(outcome: SessionOutcome | null): Markup {
-  const verdict = describeVerdict(outcome);
+function renderVerdict(snapshot: ReportSnapshot): Markup {
+  const { outcome } = snapshot;
+  const verdict = describeReportVerdict(snapshot);
   const asFoundStatus = outcome?.asFound.status;
   const asFound = asFoundStatus && renderStatus({ tone: asFoundStatus, label: alignmentText.status[asFoundStatus] });
   return html`<div class="verdict ${verdict.tone}">
@@ -124,7 +125,7 @@ export function renderReportHtml(report: Report, images: ReportImages): string {
     isDemo && html`<p class="demo"><b>${commonText.demo}</b> ${pdfText.demoNotice}</p>`,
     renderLetterhead(report, images.logo),
     renderIdentity(report),
-    renderVerdict(snapshot.outcome),
+    renderVerdict(snapshot),
     renderResultBlocks(snapshot),
     measurements.length > 1
       ? renderColumns(measurements.map(renderStackedSection))
