@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { expectScreen, getField, navigateTo, pressButton } from './app';
 
@@ -28,4 +28,21 @@ export async function openMachineForm(page: Page, machineId: string) {
 
 export function readMachine(page: Page, machineId: string) {
   return page.evaluate((id) => window.collinear.services.storage.machines.findById(id), machineId);
+}
+
+/** Markup, quotes, SQL wildcards, accents, CJK and an emoji. */
+export const SPECIAL_NAME = `<b>Ölpumpe</b> "100%" d'eau_2 冷却泵 🔧`;
+
+export async function expectMachineScreen(page: Page, name: string) {
+  await expectScreen(page, 'Machine');
+  await expect(page.getByRole('heading', { level: 2, name, exact: true })).toBeVisible();
+}
+
+export async function openTab(page: Page, name: 'History' | 'Details') {
+  await page.getByRole('radio', { name }).click();
+}
+
+/** Stores the sample plant, and returns each machine's id by its tag. */
+export function loadSampleData(page: Page) {
+  return page.evaluate(() => window.collinear.loadSampleData());
 }
