@@ -31,7 +31,7 @@ import { MeasurementNote } from '../measure/MeasurementNote';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { CheckboxRow } from '../ui/ListRow';
-import { Divider, Panel } from '../ui/Panel';
+import { Divider, Panel, PanelList } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { useDialog } from '../ui/useDialog';
