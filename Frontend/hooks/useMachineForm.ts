@@ -47,8 +47,8 @@ export function useMachineForm({ context, restoredValues, prefilledValues }: Mac
   const isSavedRef = useRef(false);
   const resolver = useMemo(() => zodResolver(createMachineFormSchema(context)), [context]);
 
-  const storedValues = formatMachineForm(context);
-  const initialValues = { ...storedValues, ...prefilledValues };
+  const storedValues = useMemo(() => formatMachineForm(context), [context]);
+  const initialValues = useMemo(() => ({ ...storedValues, ...prefilledValues }), [storedValues, prefilledValues]);
   const form: MachineFormApi = useForm({
     resolver,
     defaultValues: { ...storedValues, ...restoredValues, ...prefilledValues },
@@ -65,13 +65,14 @@ export function useMachineForm({ context, restoredValues, prefilledValues }: Mac
         formState: { values: true },
         callback: ({ values }) => {
           if (isSavedRef.current) return;
-          writeMachineDraft(drafts, values, context).then(
+          const isEdited = listChangedKeys(values, initialValues).length > 0;
+          writeMachineDraft(drafts, isEdited ? values : storedValues, context).then(
             () => setHasDraftFailed(false),
             () => setHasDraftFailed(true),
           );
         },
       }),
-    [subscribe, drafts, context],
+    [subscribe, drafts, context, storedValues, initialValues],
   );
 
   const removeDraft = (): Promise<void> => drafts.remove(getMachineDraftKey(context));

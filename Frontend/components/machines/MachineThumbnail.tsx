@@ -1,17 +1,25 @@
-import Cog from 'lucide-react-native/icons/cog';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MOTOR_SIDE } from '../../services/diagram/machineParts';
+import { type Diagram, groupShapes } from '../../services/diagram/shapes';
 import type { Machine } from '../../services/domain';
 import { machinesText } from '../../services/i18n/machines';
+import { Drawing } from '../diagram/Drawing';
 import { MediaImage } from '../media/MediaImage';
-import { Icon } from '../ui/Icon';
 import { createStyles } from '../ui/theme';
 import { radii } from '../ui/tokens';
 
+const PLACEHOLDER: Diagram = {
+  width: 240,
+  height: 180,
+  label: '',
+  shapes: [groupShapes('translate(-132 89)', MOTOR_SIDE)],
+};
+
 const useStyles = createStyles(({ colors }) => ({
   frame: { width: 64, height: 48, justifyContent: 'center' },
-  placeholder: { alignItems: 'center', borderRadius: radii.control, backgroundColor: colors.surfaceMuted },
+  placeholder: { borderRadius: radii.control, backgroundColor: colors.background },
 }));
 
 export function MachineThumbnail({ machine }: { machine: Pick<Machine, 'name' | 'photoUri'> }): ReactElement {
@@ -21,7 +29,7 @@ export function MachineThumbnail({ machine }: { machine: Pick<Machine, 'name' | 
       {machine.photoUri ? (
         <MediaImage mediaUri={machine.photoUri} label={machinesText.formatPhotoLabel(machine.name)} />
       ) : (
-        <Icon glyph={Cog} color="borderStrong" size={26} />
+        <Drawing diagram={PLACEHOLDER} />
       )}
     </View>
   );

@@ -18,7 +18,7 @@ import { Column } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { createStyles, useTheme } from '../ui/theme';
-import { radii, spacing } from '../ui/tokens';
+import { radii, sizes, spacing } from '../ui/tokens';
 import { useLayout } from '../ui/useLayout';
 
 interface QrViewfinderProps {
@@ -30,6 +30,7 @@ const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 const RETICLE_PATH = 'M20 32V20H32M68 20H80V32M80 68V80H68M32 80H20V68';
 
 const useStyles = createStyles(({ colors }) => ({
+  column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxDialogWidth },
   frame: { aspectRatio: 1, borderRadius: radii.panel, backgroundColor: colors.header, overflow: 'hidden' },
   shortFrame: { aspectRatio: 4 / 3 },
   torch: {
@@ -70,8 +71,8 @@ export function QrViewfinder({ onScan }: QrViewfinderProps): ReactElement {
     );
   }
   return (
-    <Column gap="sm">
-      <View testID="viewfinder" style={[styles.frame, isShort && styles.shortFrame]}>
+    <Column gap="sm" style={styles.column}>
+      <View style={[styles.frame, isShort && styles.shortFrame]}>
         {status === 'granted' && isFocused && (
           <CameraView
             style={StyleSheet.absoluteFill}

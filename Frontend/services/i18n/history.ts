@@ -47,7 +47,7 @@ export function describeDrift({ count, comparisonCount, commonChange }: NonNulla
   const frequency =
     count === comparisonCount ? `${count} times in a row` : `${count} of the last ${comparisonCount} times`;
   return [
-    `Left in tolerance, then found out of it, ${frequency}.`,
+    `Found out of tolerance ${frequency}.`,
     commonChange && `Each time the ${describeDirection(commonChange).toLowerCase()} relative to the pump.`,
     'Check the base, soft foot and pipe strain.',
   ]

@@ -63,7 +63,7 @@ export const machineFormText = {
   discardRestored: 'Discard changes',
   draftFailed: 'Your changes would be lost if Collinear closed now. Free some storage, then save.',
   delete: 'Delete machine',
-  formatDistancesHint: (instrument: string): string => `${instrument}. Leave them all empty to enter them on the job.`,
+  formatDistancesHint: (instrument: string): string => `${instrument}. You can also enter them on the job.`,
   formatTableTolerance: (offset: string, angularity: string): string => `The table gives ${offset} and ${angularity}.`,
   formatTooLong: (maxLength: number): string => `Too long. Use ${maxLength} characters or fewer.`,
   formatDuplicateQrValue: (name: string): string => `Already used by “${name}”`,

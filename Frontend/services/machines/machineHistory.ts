@@ -49,7 +49,7 @@ export type MeasuredEntry = HistoryEntry & { outcome: SessionOutcome };
 export interface Trend {
   /** Recent measured jobs, oldest first. */
   entries: MeasuredEntry[];
-  /** The value that shows the trend best. */
+  /** The value that keeps drifting, or else the worst one as found at the latest job. */
   key: CouplingKey;
   /** Null unless the machine drifted repeatedly, and before one of its last two jobs. */
   drift: { count: number; comparisonCount: number; commonChange: ValueChange | null } | null;
@@ -116,14 +116,11 @@ function findRepeatedDrift(movements: readonly Movement[]): Trend['drift'] {
 /** Returns null for fewer than two measured jobs. */
 export function computeTrend(history: readonly HistoryEntry[]): Trend | null {
   const entries = history.filter(isMeasured).slice(0, MAX_TREND_JOB_COUNT);
-  if (entries.length < 2) return null;
+  const [latest, previous] = entries;
+  if (!latest || !previous) return null;
   const drift = findRepeatedDrift(entries.slice(0, -1).flatMap(({ movement }) => movement ?? []));
-  const getWorstRatio = (key: CouplingKey): number =>
-    Math.max(
-      ...entries.map(
-        ({ outcome, session }) => Math.abs(outcome.asFound.deviation[key]) / getToleranceLimit(session.tolerance, key),
-      ),
-    );
-  const worstKey = COUPLING_KEYS.reduce((worst, key) => (getWorstRatio(key) > getWorstRatio(worst) ? key : worst));
+  const getLimitRatio = (key: CouplingKey): number =>
+    Math.abs(latest.outcome.asFound.deviation[key]) / getToleranceLimit(latest.session.tolerance, key);
+  const worstKey = COUPLING_KEYS.reduce((worst, key) => (getLimitRatio(key) > getLimitRatio(worst) ? key : worst));
   return { entries: entries.reverse(), key: drift?.commonChange?.key ?? worstKey, drift };
 }

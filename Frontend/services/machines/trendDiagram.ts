@@ -8,12 +8,12 @@ import { describeStageValue, listStages } from '../report/verdict';
 import type { MeasuredEntry } from './machineHistory';
 
 const WIDTH = 320;
-const HEIGHT = 186;
-const PLOT_TOP = 30;
-const PLOT_BOTTOM = 132;
+const HEIGHT = 180;
+const PLOT_TOP = 34;
+const PLOT_BOTTOM = 125;
 /** With more jobs than this, only the first and the last are dated. */
-const MAX_DATED_JOB_COUNT = 4;
-const AXIS_TEXT = { fill: 'textMuted', fontSize: 12 } as const;
+const MAX_DATED_JOB_COUNT = 3;
+const AXIS_TEXT = { fill: 'textMuted', fontSize: 13 } as const;
 
 export function drawAsFoundMarker({ x, y }: Point, fill: AlignmentStatus): Shape {
   return drawPath(`M${x} ${y - 6.5}l6.5 6.5l-6.5 6.5l-6.5 -6.5Z`, { fill });
@@ -77,7 +77,7 @@ export function createTrendDiagram(entries: readonly MeasuredEntry[], key: Coupl
     const labelY = asFound.y + (outcome.asFound.deviation[key] < 0 ? 19 : -10);
     markers.push(
       drawAsFoundMarker(asFound, tone),
-      drawText(magnitude, asFound.x, labelY, { fill: tone, fontSize: 12, isBold: true }),
+      drawText(magnitude, asFound.x, labelY, { fill: tone, fontSize: 13, isBold: true }),
     );
     previousAsLeft = asLeft;
   }
@@ -90,7 +90,7 @@ export function createTrendDiagram(entries: readonly MeasuredEntry[], key: Coupl
       ...bands,
       drawPath(`M0 ${getY(0)}H${WIDTH}`, { stroke: 'ok', strokeWidth: 0.5, dashArray: '8 3 2 3' }),
       drawPath(`M0 ${HEIGHT - 17}H${WIDTH}`, { stroke: 'border', strokeWidth: 1 }),
-      drawText(describeSign(key, 1, unit), 0, 10, { ...AXIS_TEXT, anchor: 'start' }),
+      drawText(describeSign(key, 1, unit), 0, 11, { ...AXIS_TEXT, anchor: 'start' }),
       drawText(describeSign(key, -1, unit), 0, HEIGHT - 22, { ...AXIS_TEXT, anchor: 'start' }),
       ...lines,
       ...markers,

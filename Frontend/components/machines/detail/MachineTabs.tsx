@@ -1,9 +1,12 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useState } from 'react';
 
 import { useMachineHistory } from '../../../hooks/useMachineHistory';
 import type { Machine } from '../../../services/domain';
 import { historyText } from '../../../services/i18n/history';
 import { machinesText } from '../../../services/i18n/machines';
+import { Row } from '../../ui/Flex';
+import { Icon } from '../../ui/Icon';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { LoadingState } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
@@ -31,9 +34,12 @@ export function MachineTabs({ machine }: { machine: Machine }): ReactElement {
           <MachineHeading machine={machine} />
           <SegmentedControl label={machinesText.view} options={TABS} value={tab} onChange={setChosenTab} />
           {tab === 'history' && machine.notes !== '' && (
-            <Text variant="caption" numberOfLines={2}>
-              {machine.notes}
-            </Text>
+            <Row align="flex-start">
+              <Icon glyph={StickyNote} color="textMuted" size={18} />
+              <Text variant="caption" numberOfLines={2}>
+                {machine.notes}
+              </Text>
+            </Row>
           )}
           {tab === 'details' && <MachineFacts machine={machine} />}
         </>
