@@ -7,11 +7,13 @@ import type {
   Distances,
   FitCovariance,
   PairCovariance,
+  Plane,
+  Sinusoid,
 } from '../../domain';
 import { toRadians } from '../angles';
 import { computeTwoPlaneValues } from '../geometry';
 import { addCovariances, createJointCovariance } from './covariance';
-import { createSinusoidDesign, fitSinusoidPair } from './sinusoidFit';
+import { evaluateSinusoid, fitSinusoidPair, type PairObservation } from './sinusoidFit';
 import { propagateUncertainty } from './uncertainty';
 
 export const BEAM_KEYS = ['sMm', 'mMm'] as const;
@@ -44,8 +46,23 @@ export function isBacklashTakenUp(unitAngleDifferenceDeg: number, referenceDiffe
 }
 
 /**
- * Fits both beams. The effect of backlash counts as one standard error and is not subtracted, because the
- * bracket height is only nominal.
+ * The error in both beams from the angle between the units. It raises both detectors, and each beam follows the
+ * angle of the unit that emits it, whereas `angleDeg` is the mean of the two units' angles.
+ */
+function computeBacklashError({ s, m }: BeamFit, observation: BeamObservation): PairObservation {
+  const { angleDeg, unitAngleDifferenceDeg = 0, backlashShiftMm = 0 } = observation;
+  const computeChange = (sinusoid: Sinusoid, rotationDeg: number): number =>
+    evaluateSinusoid(sinusoid, angleDeg + rotationDeg) - evaluateSinusoid(sinusoid, angleDeg);
+  return {
+    angleDeg,
+    firstMm: computeChange(s, -unitAngleDifferenceDeg / 2) - backlashShiftMm,
+    secondMm: computeChange(m, unitAngleDifferenceDeg / 2) + backlashShiftMm,
+  };
+}
+
+/**
+ * Fits both beams. The effect of the angle between the units counts as one standard error and is not subtracted,
+ * because the bracket height is nominal and part of the angle may be an error of the inclinometers.
  */
 export function fitBeams(observations: readonly BeamObservation[]): Omit<UncertainBeamFit, 'degreesOfFreedom'> {
   const { first, second, covariance } = fitSinusoidPair(
@@ -56,17 +73,11 @@ export function fitBeams(observations: readonly BeamObservation[]): Omit<Uncerta
       covariance: row.covariance,
     })),
   );
-  const { verticalMm, horizontalMm } = createSinusoidDesign(observations.map(({ angleDeg }) => angleDeg)).fitValues(
-    observations.map(({ backlashShiftMm = 0 }) => backlashShiftMm),
-  );
-  // A rise on both detectors lowers `sMm` and raises `mMm`.
-  return {
-    fit: { s: first, m: second },
-    covariance: {
-      vertical: addCovariances(covariance.vertical, createJointCovariance(-verticalMm, verticalMm)),
-      horizontal: addCovariances(covariance.horizontal, createJointCovariance(-horizontalMm, horizontalMm)),
-    },
-  };
+  const fit = { s: first, m: second };
+  const bias = fitSinusoidPair(observations.map((observation) => computeBacklashError(fit, observation)));
+  const addBias = (plane: Plane): PairCovariance =>
+    addCovariances(covariance[plane], createJointCovariance(bias.first[`${plane}Mm`], bias.second[`${plane}Mm`]));
+  return { fit, covariance: { vertical: addBias('vertical'), horizontal: addBias('horizontal') } };
 }
 
 export function evaluateBeamFit(

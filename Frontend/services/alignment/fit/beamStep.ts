@@ -1,3 +1,5 @@
+import { variance } from 'simple-statistics';
+
 import type { SweepSample } from '../../domain';
 import { toRadians } from '../angles';
 import type { BeamKey } from './beamFit';
@@ -5,6 +7,8 @@ import { createNoiseEstimator } from './residualNoise';
 import { addSinusoids, createSinusoidDesign, type SinusoidDesign, ZERO_SINUSOID } from './sinusoidFit';
 
 const MIN_STEP_STANDARD_ERRORS = 5;
+/** Vibration adds almost nothing to the long-run variance, but half a cycle of it resembles a step. */
+const VIBRATION_VARIANCE_FACTOR = 2.5;
 /** Below this, a sinusoid can take the shape of the step, as when the samples lie at three angles only. */
 const MIN_EFFECTIVE_SAMPLE_COUNT = 0.2;
 
@@ -16,10 +20,10 @@ export interface BeamStep extends Record<BeamKey, number> {
 }
 
 export interface StepLimits {
-  /** The smallest step that counts when it stands clear of the remaining residuals. */
-  significantMm: number;
-  /** The smallest step that counts whatever remains, as when a bracket slips more than once. */
-  unconditionalMm: number;
+  /** The smallest step that counts. */
+  minMm: number;
+  /** From this size on, slow residuals cannot hide a step: they may be a second slip. */
+  largeMm: number;
 }
 
 /** Fits a sinusoid plus a step at every index, by running sums, and returns the step that explains most. */
@@ -57,13 +61,14 @@ export function findBeamStep(samples: readonly SweepSample[], limits: StepLimits
   const design = createSinusoidDesign(samples.map(({ angleDeg }) => angleDeg));
   const step = scanForStep(samples, design);
   if (!step) return null;
-  const sizeMm = Math.max(Math.abs(step.sMm), Math.abs(step.mMm));
-  if (sizeMm < limits.significantMm) return null;
-  if (sizeMm >= limits.unconditionalMm && step.effectiveSampleCount >= 1) return step;
+  const key = Math.abs(step.sMm) > Math.abs(step.mMm) ? 'sMm' : 'mMm';
+  const sizeMm = Math.abs(step[key]);
+  if (sizeMm < limits.minMm) return null;
 
-  const removeStep = (key: BeamKey): number[] =>
-    samples.map((sample, index) => sample[key] - (index < step.index ? 0 : step[key]));
-  const noise = createNoiseEstimator(design).estimateCovariance(removeStep('sMm'), removeStep('mMm'));
-  const variance = (sizeMm === Math.abs(step.sMm) ? noise.first : noise.second) / step.effectiveSampleCount;
-  return sizeMm >= MIN_STEP_STANDARD_ERRORS * Math.sqrt(variance) ? step : null;
+  const steplessMm = samples.map((sample, index) => sample[key] - (index < step.index ? 0 : step[key]));
+  const residualVariance = variance(design.computeResiduals(steplessMm));
+  const longRunVariance =
+    sizeMm >= limits.largeMm ? 0 : createNoiseEstimator(design).estimateCovariance(steplessMm, steplessMm).first;
+  const noiseVariance = Math.max(longRunVariance, VIBRATION_VARIANCE_FACTOR * residualVariance);
+  return sizeMm >= MIN_STEP_STANDARD_ERRORS * Math.sqrt(noiseVariance / step.effectiveSampleCount) ? step : null;
 }

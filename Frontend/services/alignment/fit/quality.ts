@@ -19,9 +19,9 @@ const CANDIDATE_STEP_DEG = 10;
 
 /**
  * `unrated`: the method gives no ±. `tooUncertain`: a ± exceeds its tolerance. `tooClose`: an interval includes
- * its limit. `rough`: the status is certain and a foot value is not.
+ * its limit. `rough`: the status is certain and a foot value is not. `unconfirmed`: the run before disagrees.
  */
-export type MeasurementVerdict = 'unrated' | 'tooUncertain' | 'tooClose' | 'rough' | 'good';
+export type MeasurementVerdict = 'unrated' | 'tooUncertain' | 'tooClose' | 'unconfirmed' | 'rough' | 'good';
 
 export interface MeasurementRating {
   verdict: MeasurementVerdict;
@@ -31,7 +31,11 @@ export interface MeasurementRating {
   footHalfWidthMm: number;
 }
 
-export function rateMeasurement({ uncertainty, grades }: AlignmentResult, tolerance: Tolerance): MeasurementRating {
+export function rateMeasurement(
+  { uncertainty, grades }: AlignmentResult,
+  tolerance: Tolerance,
+  runDifferences: readonly RunDifference[],
+): MeasurementRating {
   if (!uncertainty) return { verdict: 'unrated', undecidedKeys: [], footHalfWidthMm: 0 };
   const footHalfWidthMm = Math.max(
     uncertainty.frontVMm,
@@ -45,6 +49,7 @@ export function rateMeasurement({ uncertainty, grades }: AlignmentResult, tolera
   if (uncertainKeys.length > 0) return { verdict: 'tooUncertain', undecidedKeys: uncertainKeys, footHalfWidthMm };
   const undecidedKeys = COUPLING_KEYS.filter((key) => grades[key].straddlesLimit);
   if (undecidedKeys.length > 0) return { verdict: 'tooClose', undecidedKeys, footHalfWidthMm };
+  if (runDifferences.length > 0) return { verdict: 'unconfirmed', undecidedKeys, footHalfWidthMm };
   return { verdict: footHalfWidthMm > MAX_FOOT_HALF_WIDTH_MM ? 'rough' : 'good', undecidedKeys, footHalfWidthMm };
 }
 

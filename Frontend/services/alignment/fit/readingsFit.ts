@@ -21,21 +21,32 @@ import { createSinusoidDesign } from './sinusoidFit';
 const READING_COSINE_COUNT = 2;
 /** Rounding variance of a detector with 1 µm steps, which a window without scatter does not average away. */
 const MIN_READING_VARIANCE = 0.001 ** 2 / 12;
+const MAX_CORRELATION = 0.6;
 const MAX_RESIDUAL_MM = 0.02;
 const MAX_RESIDUAL_STANDARD_ERRORS = 5;
 
+function computeDeviations(samples: readonly Pick<BeamReading, BeamKey>[], key: BeamKey): number[] {
+  const meanMm = mean(samples.map((sample) => sample[key]));
+  return samples.map((sample) => sample[key] - meanMm);
+}
+
+/** Correlation between consecutive deviations; 0 for a series without scatter. */
+function computeAutocorrelation(deviationsMm: readonly number[]): number {
+  return sumProducts(deviationsMm.slice(1), deviationsMm) / sumProducts(deviationsMm, deviationsMm) || 0;
+}
+
 /** Covariance of the means of `samples`, which are in time order and at one shaft angle. */
 export function estimateMeanCovariance(samples: readonly Pick<BeamReading, BeamKey>[]): PairCovariance {
-  const { first, second, cross } = estimateLongRunCovariance(
-    samples.map(({ sMm }) => sMm),
-    samples.map(({ mMm }) => mMm),
-    createCosineBasis(samples.length, READING_COSINE_COUNT),
-    READING_COSINE_COUNT,
-  );
+  const deviationsMm = [computeDeviations(samples, 'sMm'), computeDeviations(samples, 'mMm')] as const;
+  const basis = createCosineBasis(samples.length, READING_COSINE_COUNT);
+  const { first, second, cross } = estimateLongRunCovariance(...deviationsMm, basis, READING_COSINE_COUNT);
+  // Correlated noise also has components slower than the window, which no cosine within the window measures.
+  const correlation = Math.min(Math.max(mean(deviationsMm.map(computeAutocorrelation)), 0), MAX_CORRELATION);
+  const effectiveCount = samples.length * (1 - correlation);
   return {
-    first: Math.max(first / samples.length, MIN_READING_VARIANCE),
-    second: Math.max(second / samples.length, MIN_READING_VARIANCE),
-    cross: cross / samples.length,
+    first: Math.max(first / effectiveCount, MIN_READING_VARIANCE),
+    second: Math.max(second / effectiveCount, MIN_READING_VARIANCE),
+    cross: cross / effectiveCount,
   };
 }
 

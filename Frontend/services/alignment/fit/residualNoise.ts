@@ -4,8 +4,8 @@ import type { PairCovariance } from '../../domain';
 import { createCosineBasis, estimateLongRunCovariance, sumProducts } from './covariance';
 import type { SinusoidDesign } from './sinusoidFit';
 
-/** Over a 10 s sweep these reach 0.55 Hz, which is within the band of air turbulence. */
-const COSINE_COUNT = 11;
+/** Over a 10 s sweep these reach 0.45 Hz, which is within the band of air turbulence. */
+const COSINE_COUNT = 9;
 
 export interface NoiseEstimator {
   degreesOfFreedom: number;

@@ -1,9 +1,9 @@
 import { computeAngleDifference } from '../angles';
 
 /** Continues each angle from the one before it, so that the series has no jump at 0°. */
-export function unwrapAngles(anglesDeg: readonly number[]): number[] {
-  let unwrappedDeg = anglesDeg[0] ?? 0;
-  return anglesDeg.map((angleDeg) => (unwrappedDeg += computeAngleDifference(unwrappedDeg, angleDeg)));
+export function unwrapAngles(samples: readonly { angleDeg: number }[]): number[] {
+  let unwrappedDeg = samples[0]?.angleDeg ?? 0;
+  return samples.map(({ angleDeg }) => (unwrappedDeg += computeAngleDifference(unwrappedDeg, angleDeg)));
 }
 
 /** Counts the alternating rises and falls of at least `minSwing`. */

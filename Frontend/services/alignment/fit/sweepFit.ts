@@ -10,9 +10,9 @@ import { countSwings, unwrapAngles } from './series';
 import { createSinusoidDesign, SingularFitError } from './sinusoidFit';
 import { computeSweptArc, isUsableSample, screenSweep } from './sweepScreening';
 
-const SWEEP_STEP_LIMITS: StepLimits = { significantMm: 0.01, unconditionalMm: 0.04 };
+const SWEEP_STEP_LIMITS: StepLimits = { minMm: 0.012, largeMm: 0.03 };
 /** Higher than a sweep's: a bracket that flexes only while the shaft is being turned does not affect the readings. */
-const READINGS_STEP_LIMITS: StepLimits = { significantMm: 0.02, unconditionalMm: 0.2 };
+const READINGS_STEP_LIMITS: StepLimits = { minMm: 0.02, largeMm: 0.2 };
 const MIN_REVERSAL_DEG = 3;
 const MIN_GAP_MS = 500;
 const MIN_GAP_DEG = 3;
@@ -45,7 +45,7 @@ export function createSweepSource(allSamples: readonly SweepSample[]): LaserSwee
     allSamples,
     SWEEP_STEP_LIMITS,
   );
-  const anglesDeg = unwrapAngles(samples.map(({ angleDeg }) => angleDeg));
+  const anglesDeg = unwrapAngles(samples);
   const { degreesOfFreedom, estimateCovariance } = createNoiseEstimator(createSinusoidDesign(anglesDeg));
   const covariance = estimateCovariance(
     samples.map(({ sMm }) => sMm),
@@ -55,7 +55,7 @@ export function createSweepSource(allSamples: readonly SweepSample[]): LaserSwee
     ['bracketSlip', hasSlip],
     ['shortArc', !hasSufficientSpread(anglesDeg)],
     ['backlash', hasBacklash],
-    ['reversal', countSwings(anglesDeg, MIN_REVERSAL_DEG) > 1],
+    ['reversal', countSwings(unwrapAngles(allSamples.filter(isUsableSample)), MIN_REVERSAL_DEG) > 1],
     ['gap', hasGap(allSamples)],
     ['outliers', outlierFraction > MAX_OUTLIER_FRACTION],
   ];

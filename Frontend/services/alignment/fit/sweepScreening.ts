@@ -1,4 +1,4 @@
-import { extent, weightedQuantile } from 'simple-statistics';
+import { extent, median } from 'simple-statistics';
 
 import type { SweepSample } from '../../domain';
 import { computeAngleDifference } from '../angles';
@@ -6,8 +6,9 @@ import { isBacklashTakenUp } from './beamFit';
 import { type BeamStep, findBeamStep, type StepLimits } from './beamStep';
 import { removeOutliers } from './outliers';
 import { unwrapAngles } from './series';
-import { SingularFitError } from './sinusoidFit';
 
+/** Excludes a return turn on the other flank of the coupling, whose squared angle can equal the outward turn's. */
+const MAX_DIFFERENCE_CHANGE_DEG = 0.5;
 const MAX_BACKLASH_STEP_COUNT = 4;
 /** Limit on the difference between the two detectors' steps, relative to their sum, for a step to be backlash. */
 const MAX_BACKLASH_IMBALANCE = 0.25;
@@ -26,21 +27,22 @@ export function isUsableSample({ angleDeg, sMm, mMm, isOutOfRange }: SweepSample
 }
 
 export function computeSweptArc(samples: readonly SweepSample[]): number {
-  const [minDeg, maxDeg] = extent(unwrapAngles(samples.map(({ angleDeg }) => angleDeg)));
+  const [minDeg, maxDeg] = extent(unwrapAngles(samples));
   return Math.min(maxDeg - minDeg, 360);
 }
 
-/** The angle between the units that held over most of the rotation, as a magnitude. */
+/** The angle between the units that held over most of the rotation. */
 function findPrevailingDifference(samples: readonly SweepSample[]): number {
-  const rotationsDeg = samples.map(({ angleDeg }, index) =>
-    Math.abs(computeAngleDifference(samples[index - 1]?.angleDeg ?? angleDeg, angleDeg)),
-  );
-  if (!rotationsDeg.some((rotationDeg) => rotationDeg > 0)) throw new SingularFitError(samples.length);
-  return weightedQuantile(
-    samples.map(({ unitAngleDifferenceDeg = 0 }) => Math.abs(unitAngleDifferenceDeg)),
-    rotationsDeg,
-    0.5,
-  );
+  const buckets = new Map<number, { rotationDeg: number; differencesDeg: number[] }>();
+  samples.forEach(({ angleDeg, unitAngleDifferenceDeg = 0 }, index) => {
+    const bucketIndex = Math.round(unitAngleDifferenceDeg / MAX_DIFFERENCE_CHANGE_DEG);
+    const bucket = buckets.get(bucketIndex) ?? { rotationDeg: 0, differencesDeg: [] };
+    bucket.rotationDeg += Math.abs(computeAngleDifference(samples[index - 1]?.angleDeg ?? angleDeg, angleDeg));
+    bucket.differencesDeg.push(unitAngleDifferenceDeg);
+    buckets.set(bucketIndex, bucket);
+  });
+  const [prevailing] = [...buckets.values()].sort((first, second) => second.rotationDeg - first.rotationDeg);
+  return prevailing ? median(prevailing.differencesDeg) : 0;
 }
 
 /** Backlash shifts both detectors equally, which moves `sMm` and `mMm` in opposite directions. A slip does not. */
@@ -52,8 +54,10 @@ function isBacklashStep({ sMm, mMm }: BeamStep): boolean {
 export function screenSweep(allSamples: readonly SweepSample[], stepLimits: StepLimits): ScreenedSweep {
   const usableSamples = allSamples.filter(isUsableSample);
   const prevailingDeg = findPrevailingDifference(usableSamples);
-  const engagedSamples = usableSamples.filter(({ unitAngleDifferenceDeg = 0 }) =>
-    isBacklashTakenUp(unitAngleDifferenceDeg, prevailingDeg),
+  const engagedSamples = usableSamples.filter(
+    ({ unitAngleDifferenceDeg = 0 }) =>
+      isBacklashTakenUp(unitAngleDifferenceDeg, prevailingDeg) &&
+      Math.abs(unitAngleDifferenceDeg - prevailingDeg) <= MAX_DIFFERENCE_CHANGE_DEG,
   );
   const inliers = removeOutliers(engagedSamples);
 
