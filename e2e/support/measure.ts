@@ -48,3 +48,7 @@ export async function startSweep(page: Page) {
   await pressButton(page, 'Start sweep');
   await expect(getButton(page, 'Finish sweep')).toBeDisabled();
 }
+
+export function getCapturedReadings(page: Page) {
+  return page.getByRole('img', { name: /^Reading \d+ taken at/ });
+}

@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { suggestReadingAngle } from '../../services/capture/measurementAssessment';
 import type { Distances } from '../../services/domain';
 import { measureText } from '../../services/i18n/measure';
+import { DemoShaftDrag } from '../demo/DemoShaftDrag';
 import { DemoTrainer } from '../demo/DemoTrainer';
 import { FlowScreen } from '../flow/FlowScreen';
 import { GuideButton } from '../guide/GuideButton';
@@ -14,12 +15,11 @@ import { KitAlerts } from '../kit/KitAlerts';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
-import { PanelList } from '../ui/Panel';
+import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/useLayout';
 import { CaptureButton } from './CaptureButton';
 import { CaptureOptions } from './CaptureOptions';
-import { HandsFreeSwitch } from './HandsFreeSwitch';
 import { LiveReadout } from './LiveReadout';
 import { ShaftDial } from './ShaftDial';
 
@@ -31,7 +31,7 @@ function useDialSize(isDemo: boolean): number {
   const { isTwoPane, isShort } = useLayout();
   const { width, height } = useWindowDimensions();
   if (isTwoPane) return Math.min(0.4 * width, 0.55 * height);
-  return isShort ? COMPACT_DIAL_SIZE : Math.min(0.8 * width, (isDemo ? 0.25 : 0.34) * height);
+  return isShort ? COMPACT_DIAL_SIZE : Math.min(0.8 * width, (isDemo ? 0.24 : 0.3) * height);
 }
 
 export function MeasureScreen({ distances }: { distances: Distances }): ReactElement {
@@ -49,11 +49,17 @@ export function MeasureScreen({ distances }: { distances: Distances }): ReactEle
   const dial = (
     <Column gap="xs">
       <Row isWrapping justify="center" gap="md">
-        <ShaftDial capture={capture} suggestedAngleDeg={suggestedAngleDeg} size={dialSize} />
+        <DemoShaftDrag>
+          <View style={{ width: dialSize }}>
+            <ShaftDial capture={capture} suggestedAngleDeg={suggestedAngleDeg} />
+          </View>
+        </DemoShaftDrag>
         {isCompact && <View style={styles.compactReadout}>{readout}</View>}
       </Row>
       <Text variant="caption" color="textMuted" align={isCompact ? undefined : 'center'}>
-        {measureText.viewpoint}
+        {isCompact
+          ? measureText.viewpoint
+          : `${measureText.viewpoint}\n${measureText.sectorLegend[capture.context.task]}`}
       </Text>
     </Column>
   );
@@ -75,15 +81,20 @@ export function MeasureScreen({ distances }: { distances: Distances }): ReactEle
         </>
       }
     >
-      <KitAlerts />
+      <KitAlerts
+        onDiscardUnsavedReadings={capture.context.task === 'sweepEnd' ? () => capture.selectMethod(true) : undefined}
+      />
       {capture.refusal && <Banner tone="fail" {...measureText.refusal[capture.refusal]} />}
       {suggestedAngleDeg !== null && <Banner icon={Target} message={measureText.formatSuggestion(suggestedAngleDeg)} />}
-      {!isTwoPane && dial}
-      {!isCompact && readout}
+      {isTwoPane ? (
+        <Panel>{readout}</Panel>
+      ) : (
+        <Column gap="xs">
+          {!isCompact && readout}
+          {dial}
+        </Column>
+      )}
       <CaptureOptions capture={capture} />
-      <PanelList>
-        <HandsFreeSwitch />
-      </PanelList>
     </FlowScreen>
   );
 }

@@ -17,6 +17,7 @@ const VERDICT_ICONS: Record<MeasurementVerdict, IconGlyph> = {
   good: ShieldCheck,
   rough: Info,
   unrated: Info,
+  unconfirmed: CircleQuestionMark,
   tooClose: CircleQuestionMark,
   tooUncertain: CircleQuestionMark,
 };

@@ -64,7 +64,9 @@ export function MeasurementQuality({
   return (
     <Column testID="measurement-quality" gap="sm">
       {runDifferences && <Repeatability differences={runDifferences} />}
-      <MeasurementNote measurement={measurement} details={[describeSweepWarnings(measurement), sweepAdvice]} />
+      {verdict !== 'unconfirmed' && (
+        <MeasurementNote measurement={measurement} details={[describeSweepWarnings(measurement), sweepAdvice]} />
+      )}
       {suggestedAngleDeg !== null && (
         <Button
           variant={undecidedKeys.length > 0 ? 'secondary' : 'plain'}

@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 
 import type { LaserCapture } from '../../hooks/useLaserCapture';
 import { useWindowValue } from '../../hooks/useSampleWindow';
@@ -14,7 +13,6 @@ import {
   rotateOnDial,
 } from '../../services/capture/shaftDialShapes';
 import { measureText } from '../../services/i18n/measure';
-import { DemoShaftDrag } from '../demo/DemoShaftDrag';
 import { Drawing } from '../diagram/Drawing';
 
 /** The permitted sectors depend on the way turned, and are recomputed after this much rotation. */
@@ -23,11 +21,10 @@ const SECTOR_UPDATE_STEP_DEG = 90;
 interface ShaftDialProps {
   capture: LaserCapture;
   suggestedAngleDeg: number | null;
-  size: number;
 }
 
 /** Blue marks where the next reading may be taken or, in a sweep, the arc covered so far. */
-export function ShaftDial({ capture, suggestedAngleDeg, size }: ShaftDialProps): ReactElement {
+export function ShaftDial({ capture, suggestedAngleDeg }: ShaftDialProps): ReactElement {
   const { task, readings, trace } = capture.context;
   const { angleDeg, centerRotationDeg, ...sweptSector } = useWindowValue(capture.sampleWindow, (snapshot) => ({
     angleDeg: snapshot.angleDeg === null ? null : Math.round(snapshot.angleDeg) % 360,
@@ -51,11 +48,5 @@ export function ShaftDial({ capture, suggestedAngleDeg, size }: ShaftDialProps):
     ...(angleDeg === null ? [] : [rotateOnDial(mountedUnit, angleDeg)]),
     ...marks,
   ];
-  return (
-    <DemoShaftDrag>
-      <View style={{ width: size }}>
-        <Drawing diagram={{ width: DIAL_SIZE, height: DIAL_SIZE, label: measureText.dialLabel, shapes }} />
-      </View>
-    </DemoShaftDrag>
-  );
+  return <Drawing diagram={{ width: DIAL_SIZE, height: DIAL_SIZE, label: measureText.dialLabel, shapes }} />;
 }

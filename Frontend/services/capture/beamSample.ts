@@ -13,8 +13,11 @@ export function subscribeToBeamSamples(kitLink: KitLink, listener: (sample: Beam
     const { units } = kitLink.getState();
     const bracketHeightMm = Math.max(units.S?.model.bracketHeightMm ?? 0, units.M?.model.bracketHeightMm ?? 0);
     const unitAngleDifferenceDeg = computeAngleDifference(stationary.angleDeg, movable.angleDeg);
+    const { angleDeg, sMm, mMm } = toBeamReading(sample);
     listener({
-      ...toBeamReading(sample),
+      angleDeg,
+      sMm,
+      mMm,
       timeMs,
       unitAngleDifferenceDeg,
       backlashShiftMm: computeBacklashShift(unitAngleDifferenceDeg, bracketHeightMm),

@@ -63,7 +63,8 @@ export function findAngleBlocker(readings: readonly Reading[], rotationDeg: numb
 export function listPermittedSectors(readings: readonly Reading[], centerRotationDeg: number): Sector[] {
   const sectors: Sector[] = [];
   let openSector: Sector | null = null;
-  for (let rotationDeg = centerRotationDeg - 180; rotationDeg <= centerRotationDeg + 180; rotationDeg += 1) {
+  // The two ends overlap, so that no seam is drawn where they meet.
+  for (let rotationDeg = centerRotationDeg - 180; rotationDeg <= centerRotationDeg + 181; rotationDeg += 1) {
     const angleDeg = toShaftAngle(readings, rotationDeg);
     if (!isRotationPermitted(readings, rotationDeg)) openSector = null;
     else if (openSector) openSector.endDeg = angleDeg;

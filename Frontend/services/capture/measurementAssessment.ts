@@ -16,9 +16,12 @@ export interface MeasurementAssessment extends MeasurementRating {
 export function assessMeasurement(session: AlignmentSession, measurement: Measurement): MeasurementAssessment {
   const runs = listRuns(session, measurement.correctionCount);
   const previousRun = runs[runs.indexOf(measurement) - 1];
+  const runDifferences = previousRun
+    ? listRunDifferences(previousRun.values, measurement.values, session.tolerance)
+    : null;
   return {
-    ...rateMeasurement(gradeMeasurement(session, measurement), session.tolerance),
-    runDifferences: previousRun ? listRunDifferences(previousRun.values, measurement.values, session.tolerance) : null,
+    ...rateMeasurement(gradeMeasurement(session, measurement), session.tolerance, runDifferences ?? []),
+    runDifferences,
   };
 }
 

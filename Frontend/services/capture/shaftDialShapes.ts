@@ -44,7 +44,7 @@ export function drawMountedUnit(): Shape[] {
   return [
     drawRect(-10, -56, 3, 34, { ...outline, fill: 'machineDetail' }),
     drawRect(7, -56, 3, 34, { ...outline, fill: 'machineDetail' }),
-    drawCircle(0, 0, 20, { ...outline, strokeWidth: 2.5, dashArray: '3 1.5' }),
+    drawCircle(0, 0, 20.5, { ...outline, fill: 'machineDetail' }),
     drawPath('M-16 -10V-26H16V-10L0 -20Z', { ...outline, fill: 'machineDetail' }),
     drawCircle(0, 0, 17, { ...outline, fill: 'machineBody' }),
     drawPath('M-5 0H5M0 -5V5', outline),

@@ -1,6 +1,6 @@
 import { MIN_SPACING_DEG, MIN_SPAN_DEG, normalizeAngle, roundAngle } from '../alignment';
 import { type CaptureBlocker, getSectorArc, MAX_UNIT_DIFFERENCE_DEG } from '../capture/captureRules';
-import { type CaptureContext, findCaptureBlocker, type Refusal } from '../capture/captureTasks';
+import { type CaptureContext, type CaptureTask, findCaptureBlocker, type Refusal } from '../capture/captureTasks';
 import type { WindowSnapshot, WindowState } from '../capture/sampleWindow';
 import { MIN_READING_COUNT } from '../domain';
 
@@ -48,13 +48,18 @@ export const measureText = {
   measureAgain: 'Measure again',
   startOver: 'Start over',
   startOverTitle: 'Discard these readings?',
-  startOverMessage: 'You will start again from reading 1.',
+  startOverMessage: 'The measurement starts again from the beginning.',
   handsFree: 'Hands-free',
   handsFreeHint: 'Takes readings and speaks moves',
   shaftAngle: 'Shaft angle',
   beam: { sMm: 'S beam', mMm: 'M beam' },
   noValue: '—',
   viewpoint: 'Seen from behind the motor',
+  sectorLegend: {
+    reading: 'Blue: take the reading here',
+    sweepStart: 'Blue: the arc swept',
+    sweepEnd: 'Blue: the arc swept',
+  } satisfies Record<CaptureTask, string>,
   averagingProgress: 'Averaging',
   formatTakeReading: (index: number): string => `Take reading ${index}`,
   formatReadingTaken: (index: number, angleDeg: number): string =>
@@ -67,10 +72,10 @@ export const measureText = {
 function describeBlocker(blocker: CaptureBlocker): string {
   switch (blocker.reason) {
     case 'spacing':
-      return `Turn the shaft at least ${MIN_SPACING_DEG}° from reading ${blocker.readingIndex}. A quarter turn is best.`;
+      return `Turn ${MIN_SPACING_DEG}° or more from reading ${blocker.readingIndex}. A quarter turn is best.`;
     case 'span': {
       const direction = blocker.remainingDeg > 0 ? 'clockwise' : 'anticlockwise';
-      return `Turn at least ${Math.abs(blocker.remainingDeg)}° more ${direction}. The readings must span ${MIN_SPAN_DEG}°.`;
+      return `Turn ${Math.abs(blocker.remainingDeg)}° or more ${direction}, to span ${MIN_SPAN_DEG}°.`;
     }
     case 'sweepArc':
       return `${measureText.formatSweepProgress(blocker.arcDeg)} Turn the shaft slowly one way, through ${MIN_SPAN_DEG}° or more.`;

@@ -23,6 +23,7 @@ export const qualityText = {
   verdict: {
     good: 'Reliable measurement',
     rough: 'Usable measurement',
+    unconfirmed: 'Unconfirmed measurement',
     tooClose: alignmentText.tooCloseToCall,
     tooUncertain: 'Uncertain measurement',
     unrated: 'Accuracy not known',
@@ -70,6 +71,8 @@ export function explainVerdict(
       return `Foot values are good to ${footHalfWidth}.`;
     case 'rough':
       return `Foot values are only good to ${footHalfWidth}.`;
+    case 'unconfirmed':
+      return 'The run before it gave a different result.';
     case 'tooClose':
       return `The ${names} could be on either side of the limit.`;
     case 'tooUncertain':
