@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { describeCorrections } from '../../services/corrections/summary';
 import type { Report } from '../../services/domain';
-import { describeToleranceSource } from '../../services/i18n/alignment';
+import { alignmentText, describeToleranceSource } from '../../services/i18n/alignment';
 import { reportText } from '../../services/i18n/report';
 import { pdfText } from '../../services/i18n/reportPdf';
 import { describeDistances, describeFootCorrections, describeJob } from '../../services/report/jobDescription';
@@ -19,9 +20,16 @@ export function JobDetails({ report }: { report: Report }): ReactElement {
         rows={describeJob(report)}
       />
       {outcome && (
-        <RowSection title={reportText.footTitle} rows={describeFootCorrections(outcome.asFound, lengthUnit)} />
+        <RowSection
+          title={reportText.footTitle}
+          hint={alignmentText.viewpoint}
+          rows={describeFootCorrections(outcome.asFound, lengthUnit)}
+        />
       )}
       {distances && <RowSection title={pdfText.distancesTitle} rows={describeDistances(distances, lengthUnit)} />}
+      {describeCorrections(session, lengthUnit).map(({ title, rows = [] }) => (
+        <RowSection key={title} title={title} rows={rows} />
+      ))}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import type { ReportSnapshot } from '../../services/domain';
-import { outcomeText } from '../../services/i18n/report';
+import { formatTwoLineTitle, outcomeText } from '../../services/i18n/report';
 import { createStageDiagrams } from '../../services/report/stageDiagrams';
 import { describeReportVerdict } from '../../services/report/verdict';
 import { Drawing } from '../diagram/Drawing';
@@ -39,7 +39,7 @@ export const ReportSummary = memo(function ReportSummary({ snapshot }: { snapsho
   const { tone, label, basis } = describeReportVerdict(snapshot);
   return (
     <Column>
-      <Verdict status={tone} title={label} message={basis} />
+      <Verdict status={tone} title={formatTwoLineTitle(label)} message={basis} />
       {outcome && <StageComparison outcome={outcome} tolerance={session.tolerance} unit={lengthUnit} />}
       {outcome && isTwoPane && <StageDrawings snapshot={snapshot} />}
     </Column>

@@ -14,8 +14,8 @@ export function RowSection({ rows, ...sectionProps }: RowSectionProps): ReactEle
   return (
     <Section {...sectionProps}>
       <PanelList>
-        {rows.map((row) => (
-          <ValueRow key={row.label} {...row} />
+        {rows.map((row, index) => (
+          <ValueRow key={index} {...row} />
         ))}
       </PanelList>
     </Section>

@@ -9,7 +9,7 @@ import {
   type Tolerance,
 } from '../../services/domain';
 import { alignmentText } from '../../services/i18n/alignment';
-import { outcomeText } from '../../services/i18n/report';
+import { formatTwoLineTitle, outcomeText } from '../../services/i18n/report';
 import { resultsText } from '../../services/i18n/results';
 import { describeStageValue, describeToleranceLimit, getStageTone, listStages } from '../../services/report/verdict';
 import { Column, Row } from '../ui/Flex';
@@ -85,10 +85,10 @@ export function StageComparison({ header, ...props }: ComparisonProps & { header
           {outcomeText.deviationTitle}
         </Text>
       )}
-      <Row align="flex-start" style={styles.row}>
+      <Row align="stretch" style={styles.row}>
         {stages.map((stage) => (
-          <Column key={stage.title} isFlexible gap="none">
-            <Text variant="strong">{stage.title}</Text>
+          <Column key={stage.title} isFlexible gap="none" justify="space-between">
+            <Text variant="strong">{formatTwoLineTitle(stage.title)}</Text>
             <Text variant="label" color={getStageTone(stage.result.status, stage)}>
               {alignmentText.status[stage.result.status]}
             </Text>

@@ -25,6 +25,11 @@ export const outcomeText = {
   deviationTitle: 'Deviation from the cold target',
 } as const;
 
+/** Starts the qualifier of `title` on its own line; a narrow screen would otherwise wrap it at its hyphen. */
+export function formatTwoLineTitle(title: string): string {
+  return title.replace(', ', ',\n');
+}
+
 export const reportText = {
   title: 'Report',
   sharePdf: 'Share PDF',

@@ -30,7 +30,7 @@ function createLengthwiseView(options: PlaneDiagramOptions): Diagram {
     drawText(upperLabel, STATIONS.coupling, -40, CAPTION),
     drawText(lowerLabel, STATIONS.coupling, 50, CAPTION),
   ];
-  return { width: DIAGRAM_WIDTH, height: AXIS_Y + 68, label, shapes: [groupShapes(`translate(0 ${AXIS_Y})`, shapes)] };
+  return { width: DIAGRAM_WIDTH, height: 2 * AXIS_Y, label, shapes: [groupShapes(`translate(0 ${AXIS_Y})`, shapes)] };
 }
 
 /** Draws the machine as found and as left, on one scale. Returns an empty list for a job without a measurement. */

@@ -18,7 +18,7 @@ const BASE_RULES = `
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none }
 body { font: 9pt/1.3 ${FONT_FAMILY}; font-variant: tabular-nums no-common-ligatures; color: ${colors.text};
-  overflow-wrap: anywhere }
+  overflow-wrap: anywhere; padding: 0 1pt }
 svg { display: block }
 b { font-weight: 600 }
 .muted, dt, h3, .footnote, .subject { color: ${colors.textMuted} }
