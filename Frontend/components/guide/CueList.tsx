@@ -13,6 +13,8 @@ interface CueListProps<Cue> {
   onSelect: (cue: Cue) => void;
 }
 
+const ROW_PADDING = spacing.xs + 2;
+
 const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
@@ -20,12 +22,12 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: ROW_PADDING,
     borderLeftWidth: spacing.xs,
     borderColor: 'transparent',
   },
   // Room for three lines, so that the content below stays still as the caption changes.
-  single: { minHeight: 3 * typography.body.lineHeight + 2 * spacing.xs },
+  single: { minHeight: 3 * typography.body.lineHeight + 2 * ROW_PADDING },
   current: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   pressed: { backgroundColor: colors.surfaceMuted },
   marker: { flexShrink: 0, fontVariant: ['tabular-nums'] },

@@ -2,9 +2,11 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import type { GuideStepId, JobMoves } from '../../services/guide/guideSteps';
 import { guideText } from '../../services/i18n/guide';
+import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -17,18 +19,20 @@ interface GuideButtonProps {
 }
 
 function GuideSheet({ step, moves, onClose }: GuideButtonProps & { onClose: () => void }): ReactElement {
+  const { session } = useSession();
   const unit = useLengthUnit();
   // Live moves change with every packet; the sheet keeps those from the moment it opened.
   const [job] = useState(moves && { moves, unit });
   const isCorrection = step === 'shim' || step === 'moveSideways';
   return (
     <Sheet title={guideText.steps[step].title} onClose={onClose}>
-      {isCorrection && (
+      {isCorrection && !job && <Banner message={guideText.exampleMovesNote} />}
+      {job && (
         <Text variant="caption" color="textMuted">
-          {job ? guideText.jobMovesNote : guideText.exampleMovesNote}
+          {guideText.jobMovesNote}
         </Text>
       )}
-      <GuidePlayer stepId={step} job={job} onLeave={onClose} />
+      <GuidePlayer stepId={step} job={job} hasLaserKit={session.instrument === 'laser'} onLeave={onClose} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
-import { getGuideStep, type GuideStepId, type JobMoves } from '../../services/guide/guideSteps';
+import { getGuideStep, type GuideStepId, type JobMoves, removeLaserKit } from '../../services/guide/guideSteps';
 import { createPlayback } from '../../services/guide/playback';
 import { getVideoId } from '../../services/guide/videos';
 import { guideText } from '../../services/i18n/guide';
@@ -23,6 +23,7 @@ interface GuidePlayerProps {
   stepId: GuideStepId;
   /** A change of identity restarts the step. */
   job?: JobMoves;
+  hasLaserKit?: boolean;
   /** Shown above the picture. */
   header?: ReactNode;
   /** Called before navigating to the video. */
@@ -32,9 +33,12 @@ interface GuidePlayerProps {
 const styles = StyleSheet.create({ controls: { paddingHorizontal: spacing.xs } });
 
 /** One guide step: its animation, its captions, and the link to its chapter of a video. */
-export function GuidePlayer({ stepId, job, header, onLeave }: GuidePlayerProps): ReactElement {
+export function GuidePlayer({ stepId, job, hasLaserKit = true, header, onLeave }: GuidePlayerProps): ReactElement {
   const isMotionReduced = useIsMotionReduced();
-  const step = useMemo(() => getGuideStep(stepId, job), [stepId, job]);
+  const step = useMemo(() => {
+    const laserStep = getGuideStep(stepId, job);
+    return hasLaserKit ? laserStep : removeLaserKit(laserStep);
+  }, [stepId, job, hasLaserKit]);
   const playback = useMemo(() => createPlayback(step, isMotionReduced), [step, isMotionReduced]);
   const cueIndex = useStore(playback.state, ({ scene }) => scene.cueIndex);
   const [hasGlFailed, setHasGlFailed] = useState(false);

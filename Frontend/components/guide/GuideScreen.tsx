@@ -39,7 +39,6 @@ export function GuideScreen(): ReactElement {
   return (
     <Screen
       title={guideText.title}
-      subtitle={guideText.subtitle}
       aside={
         <GuidePlayer
           stepId={stepId}

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -22,6 +22,7 @@ interface SceneProps {
   onFailure: () => void;
 }
 
+const MAX_WINDOW_HEIGHT_FRACTION = 0.5;
 const ORBIT_DEG_PER_DP = 0.45;
 /** Only a drag that starts sideways orbits, so that a vertical one still scrolls the screen. */
 const DRAG_SLOP_DP = 6;
@@ -32,7 +33,13 @@ function getBackdropColor({ isDark, colors }: Theme): string {
 }
 
 const useStyles = createStyles((theme) => ({
-  viewport: { aspectRatio: FRAME_ASPECT_RATIO, overflow: 'hidden', backgroundColor: getBackdropColor(theme) },
+  viewport: {
+    alignSelf: 'center',
+    width: '100%',
+    aspectRatio: FRAME_ASPECT_RATIO,
+    overflow: 'hidden',
+    backgroundColor: getBackdropColor(theme),
+  },
   // The canvas would otherwise claim every touch.
   scene: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   hint: {
@@ -79,6 +86,7 @@ function LazyScene({ playback, onFailure }: SceneProps): ReactElement {
 /** The 3D picture with drag to orbit. It holds a GL context only while its screen is visible. */
 export function GuideViewport({ title, playback, onFailure }: SceneProps & { title: string }): ReactElement {
   const styles = useStyles();
+  const maxHeight = MAX_WINDOW_HEIGHT_FRACTION * useWindowDimensions().height;
   const isVisible = useIsScreenVisible();
   const orbitGesture = useMemo(
     () =>
@@ -97,7 +105,7 @@ export function GuideViewport({ title, playback, onFailure }: SceneProps & { tit
         role="img"
         aria-label={guideText.formatSceneLabel(title)}
         collapsable={false}
-        style={styles.viewport}
+        style={[styles.viewport, { maxHeight }]}
       >
         <View aria-hidden style={styles.scene}>
           {isVisible && <LazyScene playback={playback} onFailure={onFailure} />}

@@ -40,3 +40,12 @@ export function getGuideStep(stepId: GuideStepId, job?: JobMoves): GuideStep {
   if (stepId === 'moveSideways') return createMoveSidewaysStep(job);
   return FIXED_STEPS[stepId];
 }
+
+/** Adapts a correction step to a job that is not measured with the laser kit. */
+export function removeLaserKit(step: GuideStep): GuideStep {
+  return {
+    ...step,
+    initialValues: { ...step.initialValues, brackets: 0 },
+    cues: step.cues.map((cue) => ({ ...cue, caption: cue.captionWithoutKit ?? cue.caption })),
+  };
+}

@@ -18,6 +18,8 @@ export type Tween = readonly [startS: number, endS: number, targets: Partial<Sce
 /** One caption and its animation. Its last frame is the still image shown under reduced motion. */
 export interface Cue {
   caption: string;
+  /** Replaces `caption` in a job that uses another instrument. */
+  captionWithoutKit?: string;
   durationS: number;
   /** The camera moves here at the start of the cue. */
   view?: CameraView;

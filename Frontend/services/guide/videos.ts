@@ -1,5 +1,5 @@
 import { getGuideStep, GUIDE_STEP_IDS, type GuideStepId } from './guideSteps';
-import { getStepDuration, type GuideStep, type Scheduled, scheduleItems } from './timeline';
+import { type Cue, getStepDuration, type GuideStep, type Scheduled, scheduleItems } from './timeline';
 
 export const VIDEO_IDS = ['setup', 'laserAdjustment', 'measurement', 'correction'] as const;
 export type VideoId = (typeof VIDEO_IDS)[number];
@@ -20,7 +20,11 @@ const STEP_VIDEO_IDS: Record<GuideStepId, VideoId> = {
   refitGuard: 'correction',
 };
 
-export type Chapter = Scheduled<{ stepId: GuideStepId; step: GuideStep; durationS: number }>;
+export type Chapter = Scheduled<{ stepId: GuideStepId; step: GuideStep; durationS: number; cues: Scheduled<Cue>[] }>;
+
+export function parseVideoId(text: string): VideoId | undefined {
+  return VIDEO_IDS.find((videoId) => videoId === text);
+}
 
 export function getVideoId(stepId: GuideStepId): VideoId {
   return STEP_VIDEO_IDS[stepId];
@@ -32,7 +36,10 @@ export function listChapters(videoId: VideoId): Chapter[] {
     const step = getGuideStep(stepId);
     return { stepId, step, durationS: getStepDuration(step) };
   });
-  return scheduleItems(chapters, TITLE_CARD_DURATION_S);
+  return scheduleItems(chapters, TITLE_CARD_DURATION_S).map((chapter) => ({
+    ...chapter,
+    cues: scheduleItems(chapter.step.cues, chapter.startS),
+  }));
 }
 
 export function getVideoDuration(videoId: VideoId): number {

@@ -27,7 +27,7 @@ export const guideText = {
   allSteps: 'All steps',
   unavailable: '3D is not available on this device. Follow the steps below, or watch the video.',
   jobMovesNote: 'This job’s moves, drawn far larger than they are.',
-  exampleMovesNote: 'An example, not this job’s moves.',
+  exampleMovesNote: 'This is an example. Take the directions and amounts from the Correct screen.',
   formatPosition: (stepNumber: number, stepCount: number): string => `${stepNumber} of ${stepCount}`,
   formatSceneLabel: (title: string): string => `3D animation: ${title}`,
   formatJobMove: (pair: FootPair, move: FootMove, unit: LengthUnit): string =>
@@ -96,6 +96,7 @@ export const guideText = {
     shim: {
       title: 'Shim the feet',
       raise: 'Put the units at 12 o’clock. Loosen the bolts and jack the motor just clear.',
+      raiseWithoutKit: 'Loosen the bolts and jack the motor just clear.',
       front: 'Where the motor is low, add the same shims under both feet.',
       rear: 'Where it is high, remove the same shims from both feet.',
       lower: 'Use few, clean shims: four at most under a foot. Lower the motor and tighten.',
@@ -103,6 +104,7 @@ export const guideText = {
     moveSideways: {
       title: 'Move sideways',
       prepare: 'Turn the units to 3 or 9 o’clock, and just loosen the bolts.',
+      prepareWithoutKit: 'Loosen the bolts just enough for the motor to slide.',
       front: 'Back off the opposite jack screw, then push the front feet across.',
       rear: 'Now the rear feet. Watch the live values, and never use a hammer.',
       stop: 'Stop once the coupling is in tolerance. The feet need not read zero.',

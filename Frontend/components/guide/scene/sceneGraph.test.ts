@@ -3,7 +3,7 @@ import { Box3, Group, PerspectiveCamera, Ray, Vector3 } from 'three';
 import { computeFootMove } from '../../../services/alignment';
 import { FEET, FOOT_PAIRS, getFootPair } from '../../../services/domain';
 import { computeCameraPosition, FIELD_OF_VIEW_DEG, FRAME_ASPECT_RATIO } from '../../../services/guide/camera';
-import { getGuideStep, GUIDE_STEP_IDS } from '../../../services/guide/guideSteps';
+import { getGuideStep, GUIDE_STEP_IDS, removeLaserKit } from '../../../services/guide/guideSteps';
 import { FOOT_BOLT_Z, FOOT_BOTTOM_Y, FOOT_EDGE_Z, FOOT_X, getFootPoint } from '../../../services/guide/layout';
 import { VIEWS } from '../../../services/guide/steps/views';
 import { CAMERA_MOVE_S, computeSceneState, getStepDuration, scheduleItems } from '../../../services/guide/timeline';
@@ -152,6 +152,15 @@ test.each([
   expect(measureError(poseScene(step, startS))).toBeGreaterThan(10);
   expect(measureError(poseScene(step, endS))).toBeCloseTo(0);
 });
+
+test.each(['shim', 'moveSideways'])(
+  'in a job without the laser kit, step %s neither shows nor names the units',
+  (stepId) => {
+    const step = removeLaserKit(getGuideStep(stepId));
+    expect(poseScene(step, 0).drawnObjects.filter(({ name }) => /Unit|Beam|Bracket/.test(name))).toEqual([]);
+    expect(step.cues.filter(({ caption }) => caption.includes('units'))).toEqual([]);
+  },
+);
 
 test('no frame exceeds the draw call budget, and the model stays within the triangle budget', () => {
   const drawCallCounts = GUIDE_STEP_IDS.map((stepId) => getGuideStep(stepId)).flatMap((step) =>

@@ -89,6 +89,7 @@ export function createShimStep(job?: JobMoves): GuideStep {
     cues: [
       {
         caption: steps.shim.raise,
+        captionWithoutKit: steps.shim.raiseWithoutKit,
         durationS: 5,
         view: VIEWS.feet,
         tweens: [
@@ -163,6 +164,7 @@ export function createMoveSidewaysStep(job?: JobMoves): GuideStep {
       { caption: alignmentText.viewpoint, durationS: 4, view: VIEWS.behindMotor, tweens: [], getLabels },
       {
         caption: steps.moveSideways.prepare,
+        captionWithoutKit: steps.moveSideways.prepareWithoutKit,
         durationS: 4,
         tweens: [
           [0.2, 2.2, { shaftAngleDeg: 90 }],
