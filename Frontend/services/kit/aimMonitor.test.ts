@@ -75,6 +75,17 @@ describe('the aim of the lasers', () => {
 
   test.each([
     [0, false],
+    [40, true],
+  ])('after a turn of %d° while the app was suspended has isAimInDoubt = %s', async (rotationDeg, isInDoubt) => {
+    const { aim, clock, simulator } = await connectMonitoredKit();
+    clock.skipTime(60_000);
+    simulator.turnShaftBy(rotationDeg);
+    await clock.advanceTimeAsync(1000);
+    expect(aim.isAimInDoubt()).toBe(isInDoubt);
+  });
+
+  test.each([
+    [0, false],
     [0.1, true],
   ])('after an adjustment by %d mm has isAimInDoubt = %s', async (shiftMm, isInDoubt) => {
     const { aim, clock, usableSamples, simulator } = await connectMonitoredKit();

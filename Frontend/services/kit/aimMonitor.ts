@@ -14,6 +14,8 @@ const MAX_CROSSING_TIME_MS = 2000;
 const MAX_AMPLITUDE_MM = 2;
 /** Moving the machine moves both beams, so one beam that travels this far alone was re-aimed. */
 const MIN_SINGLE_BEAM_SHIFT_MM = 0.5;
+/** A suspended app keeps its connections, but misses whatever is done to the units meanwhile. */
+const MAX_UNOBSERVED_TIME_MS = 20_000;
 
 export interface AimMonitor extends Omit<AimStatus, 'subscribeToRawSamples'> {
   /** Returns whether `sample` can be combined with the samples before it. */
@@ -86,6 +88,7 @@ export function createAimMonitor(): AimMonitor {
         reportInterruption();
         return false;
       }
+      isInterrupted ||= sample.timeMs - (recentSamples.at(-1) ?? sample).timeMs > MAX_UNOBSERVED_TIME_MS;
       const isMismatch = isInterrupted
         ? !recentSamples.some((before) => isContinuation(before, sample))
         : hasSingleBeamShifted(sample);
