@@ -28,3 +28,21 @@ export async function fillLaserDistances(page: Page, texts: string[]) {
 export function readDemoTrueValues(page: Page) {
   return page.evaluate(() => window.collinear.services.demo.simulator.getTrueValues());
 }
+
+const TRAINER_SUPPORT_LABELS = { front: 'Front feet', rear: 'Rear feet' };
+const TRAINER_ACTIONS = { vertical: ['remove shims', 'add shims'], horizontal: ['move left', 'move right'] };
+/** The trainer's step sizes in hundredths of a mm, in the order that its step key cycles through them. */
+const TRAINER_STEPS = [10, 5, 1];
+
+/** Makes `moves` with the trainer's keys, starting from its default step size. */
+export async function makeTrainerMoves(page: Page, plane: string, moves: { support: string; moveMm: number }[]) {
+  const remainders = moves.map(({ moveMm }) => Math.round(Math.abs(moveMm) * 100));
+  for (const step of TRAINER_STEPS) {
+    for (const [index, { support, moveMm }] of moves.entries()) {
+      for (; remainders[index] >= step; remainders[index] -= step) {
+        await pressButton(page, `${TRAINER_SUPPORT_LABELS[support]}: ${TRAINER_ACTIONS[plane][Number(moveMm > 0)]}`);
+      }
+    }
+    await pressButton(page, /^Change step size/);
+  }
+}

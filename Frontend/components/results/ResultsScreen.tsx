@@ -65,7 +65,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       <Verdict status={result.status} message={resultsText.advice[result.status]} />
       <MoveCheck measurement={measurement} result={result} />
       <CouplingSummary result={result} />
-      <MeasurementQuality measurement={measurement} result={result} />
+      <MeasurementQuality measurement={measurement} />
     </>
   );
   const moves = (
@@ -89,7 +89,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       }
     >
       {isTwoPane ? summary : moves}
-      <CorrectionTools measurement={measurement} result={result} />
+      <CorrectionTools />
       <PanelList>
         <ListRow
           icon={Ruler}
