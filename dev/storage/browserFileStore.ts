@@ -1,4 +1,4 @@
-import type { FileDirectory, FileStore } from '../../Frontend/services/storage/backends';
+import type { FileDirectory, FileSource, FileStore } from '../../Frontend/services/storage/backends';
 
 async function getDirectoryHandle(directory: FileDirectory, create = false): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle(directory, { create });
@@ -11,6 +11,14 @@ async function getFile(directory: FileDirectory, fileName: string): Promise<File
 function ignoreNotFound(error: unknown): undefined {
   if (error instanceof DOMException && error.name === 'NotFoundError') return undefined;
   throw error;
+}
+
+export function createBlobSource(blob: Blob): FileSource {
+  return {
+    sizeBytes: blob.size,
+    readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    close: () => Promise.resolve(),
+  };
 }
 
 export async function listBrowserFiles(directory: FileDirectory): Promise<string[]> {
@@ -40,6 +48,7 @@ export function createBrowserFileStore(): FileStore {
       objectUrlsByPath.set(path, objectUrl);
       return objectUrl;
     },
+    openPickedFile: async (uri) => createBlobSource(await (await fetch(uri)).blob()),
     // The web builds of the pickers keep their results in memory.
     clearCaches: () => Promise.resolve(),
   };

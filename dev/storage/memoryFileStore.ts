@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import type { FileDirectory, FileStore } from '../../Frontend/services/storage/backends';
+import type { FileDirectory, FileSource, FileStore } from '../../Frontend/services/storage/backends';
 
 export interface MemoryFileStore extends FileStore {
   listFiles: (directory: FileDirectory) => Promise<string[]>;
@@ -9,6 +9,14 @@ export interface MemoryFileStore extends FileStore {
 }
 
 const URI_PREFIX = 'file:///memory/';
+
+export function createMemorySource(bytes: Uint8Array): FileSource {
+  return {
+    sizeBytes: bytes.length,
+    readBytes: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+    close: () => Promise.resolve(),
+  };
+}
 
 /** Stands in for expo-file-system under Node, and rejects where it throws. */
 export function createMemoryFileStore(): MemoryFileStore {
@@ -24,6 +32,11 @@ export function createMemoryFileStore(): MemoryFileStore {
     const chunks = getDirectory(directory).get(fileName);
     if (!chunks) throw new Error(`fileName = ${fileName} does not exist in ${directory}`);
     return new Uint8Array(Buffer.concat(chunks));
+  }
+
+  function readUri(uri: string): Promise<Uint8Array> {
+    const [directory = '', encodedName = ''] = uri.slice(URI_PREFIX.length).split('/');
+    return readFile(directory, decodeURIComponent(encodedName));
   }
 
   return {
@@ -44,9 +57,7 @@ export function createMemoryFileStore(): MemoryFileStore {
     getFileUri: async (directory, fileName) => `${URI_PREFIX}${directory}/${encodeURIComponent(fileName)}`,
     clearCaches: () => Promise.resolve(),
     listFiles: async (directory) => [...(directories.get(directory)?.keys() ?? [])].sort(),
-    readUri(uri) {
-      const [directory = '', encodedName = ''] = uri.slice(URI_PREFIX.length).split('/');
-      return readFile(directory, decodeURIComponent(encodedName));
-    },
+    readUri,
+    openPickedFile: async (uri) => createMemorySource(await readUri(uri)),
   };
 }

@@ -3,7 +3,14 @@ import { randomUUID } from 'node:crypto';
 import initSqlJs, { type Database } from 'sql.js';
 
 import { type Clock, systemClock } from '../../Frontend/services/device/clock';
-import type { SqlConnection, SqlValue, StorageBackends } from '../../Frontend/services/storage/backends';
+import {
+  DATABASE_FILE_NAME,
+  type FileDirectory,
+  type SqlConnection,
+  type SqlValue,
+  type StorageBackends,
+} from '../../Frontend/services/storage/backends';
+import { writeFile } from '../../Frontend/services/storage/files';
 import { openStorage, type Storage } from '../../Frontend/services/storage/openStorage';
 import { instrumentBackends, type StorageControls } from '../storage/instrumentBackends';
 import { createMemoryFileStore, type MemoryFileStore } from '../storage/memoryFileStore';
@@ -42,11 +49,19 @@ export function createTestBackends(initialDatabaseBytes?: Uint8Array): TestBacke
   let database: Database | null = null;
 
   function exportDatabase(): Uint8Array | undefined {
-    // `export` closes and reopens the file, which discards an open transaction.
-    databaseBytes = database?.export() ?? databaseBytes;
+    try {
+      // The savepoint makes the rollback valid when no transaction is open.
+      databaseBytes = database?.run('SAVEPOINT closing; ROLLBACK').export() ?? databaseBytes;
+    } catch {
+      // sql.js cannot export a corrupt file, so its initial bytes stand.
+    }
     database?.close();
     database = null;
     return databaseBytes;
+  }
+
+  function copyDatabase(directory: FileDirectory, fileName: string): Promise<string> {
+    return writeFile(files, directory, fileName, exportDatabase() ?? new Uint8Array());
   }
 
   const backends: StorageBackends = {
@@ -54,6 +69,11 @@ export function createTestBackends(initialDatabaseBytes?: Uint8Array): TestBacke
       const sqlJs = await initSqlJs();
       database = new sqlJs.Database(Uint8Array.from(exportDatabase() ?? []));
       return createSqlJsConnection(database, exportDatabase);
+    },
+    getDatabaseUri: () => copyDatabase('exports', DATABASE_FILE_NAME),
+    async quarantineDatabase(prefix) {
+      await copyDatabase('recovery', prefix + DATABASE_FILE_NAME);
+      databaseBytes = undefined;
     },
     files,
     keyValues: {

@@ -1,3 +1,5 @@
+export const DATABASE_FILE_NAME = 'collinear.db';
+
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
@@ -8,8 +10,8 @@ export interface SqlConnection {
   close: () => Promise<void>;
 }
 
-/** `media` and `recovery` are permanent; the system may empty `exports`. */
-export type FileDirectory = 'media' | 'recovery' | 'exports';
+/** `media` and `recovery` are permanent; the system may empty the others. */
+export type FileDirectory = 'media' | 'recovery' | 'exports' | 'backups';
 
 export interface FileSink {
   appendBytes: (bytes: Uint8Array) => Promise<void>;
@@ -37,6 +39,8 @@ export interface FileStore {
   deleteFile: (directory: FileDirectory, fileName: string) => Promise<void>;
   /** The absolute URI of an existing file, valid until the process ends. */
   getFileUri: (directory: FileDirectory, fileName: string) => Promise<string>;
+  /** Opens a result of the document picker. Closing the source deletes any cached copy. */
+  openPickedFile: (uri: string) => Promise<FileSource>;
   /** Deletes the copies of user data that the pickers, the image manipulator and the PDF renderer cache. */
   clearCaches: () => Promise<void>;
 }
@@ -50,6 +54,10 @@ export interface KeyValueStore {
 /** The platform facilities under the storage layer. */
 export interface StorageBackends {
   openConnection: () => Promise<SqlConnection>;
+  /** The URI of the closed database's file, for the share sheet. */
+  getDatabaseUri: () => Promise<string>;
+  /** Moves the closed database's files into `recovery`, with `prefix` before their names. */
+  quarantineDatabase: (prefix: string) => Promise<void>;
   files: FileStore;
   keyValues: KeyValueStore;
 }

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { createEmitter } from '../bluetooth/emitter';
 import type { FileStore, SqlConnection } from './backends';
 import { createQueryBuilder, type QueryBuilder } from './kysely';
 import { collectMedia } from './mediaReferences';
@@ -13,8 +14,15 @@ export interface Database {
   processId: string;
   /** Runs reads, or a write that is a single statement, without a transaction. */
   runExclusive: <Result>(operation: Operation<Result>) => Promise<Result>;
-  /** Commits `operation`, deletes the media that it released, and publishes `topics`. */
-  runTransaction: <Result>(topics: readonly StorageTopic[], operation: Operation<Result>) => Promise<Result>;
+  /**
+   * Commits `operation`, deletes the media that it released, and publishes `topics`.
+   * `prepare` runs directly before the transaction, so a rollback keeps its writes.
+   */
+  runTransaction: <Result>(
+    topics: readonly StorageTopic[],
+    operation: Operation<Result>,
+    prepare?: Operation<void>,
+  ) => Promise<Result>;
   publishChanges: (topics: readonly StorageTopic[]) => void;
   subscribeToChanges: Repositories['subscribeToChanges'];
 }
@@ -24,27 +32,29 @@ export const RECORD_TOPICS = ['machines', 'sessions', 'reports'] as const;
 export function createDatabase(connection: SqlConnection, files: FileStore, processId: string): Database {
   const builder = createQueryBuilder(connection);
   const mutex = new Mutex();
-  const listeners = new Set<(topic: StorageTopic) => void>();
+  const changes = createEmitter<StorageTopic>();
 
   function publishChanges(topics: readonly StorageTopic[]): void {
-    for (const topic of topics) listeners.forEach((listener) => listener(topic));
+    for (const topic of topics) changes.emit(topic);
   }
 
   return {
     processId,
     runExclusive: (operation) => mutex.runExclusive(() => operation(builder)),
-    runTransaction: (topics, operation) =>
-      mutex.runExclusive(async () => {
-        const result = await builder.transaction().execute(operation);
-        // The commit stands when collection fails: the files stay listed for the next transaction.
-        await Promise.allSettled([collectMedia(builder, files, processId)]);
-        publishChanges(topics);
-        return result;
-      }),
-    publishChanges,
-    subscribeToChanges(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+    async runTransaction(topics, operation, prepare) {
+      const result = await mutex.runExclusive(async () => {
+        try {
+          await prepare?.(builder);
+          return await builder.transaction().execute(operation);
+        } finally {
+          // A commit stands when collection fails: the files stay listed for the next transaction.
+          await Promise.allSettled([collectMedia(builder, files, processId)]);
+        }
+      });
+      publishChanges(topics);
+      return result;
     },
+    publishChanges,
+    subscribeToChanges: changes.subscribe,
   };
 }

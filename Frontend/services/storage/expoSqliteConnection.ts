@@ -1,12 +1,10 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
-import type { SqlConnection, SqlValue } from './backends';
+import { DATABASE_FILE_NAME, type SqlConnection, type SqlValue } from './backends';
 
-export const DATABASE_NAME = 'collinear.db';
-
-export async function openExpoSqliteConnection(databaseName: string): Promise<SqlConnection> {
+export async function openExpoSqliteConnection(): Promise<SqlConnection> {
   // Without useNewConnection, Android shares a cached handle that collecting another wrapper closes.
-  const database = await openDatabaseAsync(databaseName, { useNewConnection: true });
+  const database = await openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true });
   const statementsByText = new Map<string, SQLiteStatement>();
 
   return {

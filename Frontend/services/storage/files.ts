@@ -4,24 +4,24 @@ export async function deleteFileIfPresent(files: FileStore, directory: FileDirec
   if (await files.hasFile(directory, fileName)) await files.deleteFile(directory, fileName);
 }
 
-/** Writes a file in parts. When `writeContent` or a write fails, the partial file is deleted. */
-export async function streamFile<Result>(
+/** Writes a file in parts and returns its URI. When `writeContent` or a write fails, the partial file is deleted. */
+export async function streamFile(
   files: FileStore,
   directory: FileDirectory,
   fileName: string,
-  writeContent: (appendBytes: FileSink['appendBytes']) => Promise<Result>,
-): Promise<Result> {
+  writeContent: (appendBytes: FileSink['appendBytes']) => Promise<void>,
+): Promise<string> {
   await files.createDirectory(directory);
   const sink = await files.openSink(directory, fileName);
   try {
-    const result = await writeContent(sink.appendBytes);
+    await writeContent(sink.appendBytes);
     await sink.close();
-    return result;
   } catch (error) {
     await Promise.allSettled([sink.close()]);
     await deleteFileIfPresent(files, directory, fileName);
     throw error;
   }
+  return files.getFileUri(directory, fileName);
 }
 
 export function writeFile(
@@ -29,6 +29,6 @@ export function writeFile(
   directory: FileDirectory,
   fileName: string,
   bytes: Uint8Array,
-): Promise<void> {
+): Promise<string> {
   return streamFile(files, directory, fileName, (appendBytes) => appendBytes(bytes));
 }

@@ -16,6 +16,14 @@ export function selectValues(values: readonly string[]): KyselyModule.RawBuilder
   return loadKysely().sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
+export async function countRows(builder: QueryBuilder, table: keyof Tables): Promise<number> {
+  const { row_count: rowCount } = await builder
+    .selectFrom(table)
+    .select(({ fn }) => fn.countAll<number>().as('row_count'))
+    .executeTakeFirstOrThrow();
+  return rowCount;
+}
+
 /** Inserts `rows` with one statement and one parameter. A row with the same primary key is updated. */
 export async function upsertRows<Table extends keyof Tables>(
   builder: QueryBuilder,

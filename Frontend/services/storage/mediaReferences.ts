@@ -31,6 +31,26 @@ export async function replaceMediaReferences(
   await upsertRows(builder, 'media_references', rows);
 }
 
+/** The distinct `mediaUris` that nothing on the device refers to. */
+export async function selectUnreferencedMedia(builder: QueryBuilder, mediaUris: readonly string[]): Promise<string[]> {
+  const unreferencedUris = new Set(mediaUris);
+  const rows = await builder
+    .selectFrom('media_references')
+    .select('media_uri')
+    .distinct()
+    .where('media_uri', 'in', selectValues([...unreferencedUris]))
+    .execute();
+  for (const row of rows) unreferencedUris.delete(row.media_uri);
+  return [...unreferencedUris];
+}
+
+/** Lists files for deletion after the next transaction, unless that transaction or an earlier one refers to them. */
+export async function markMediaForCollection(builder: QueryBuilder, mediaUris: readonly string[]): Promise<void> {
+  const unreferencedUris = await selectUnreferencedMedia(builder, mediaUris);
+  const rows = unreferencedUris.map((mediaUri) => ({ media_uri: mediaUri, process_id: null }));
+  await upsertRows(builder, 'unreferenced_media', rows);
+}
+
 /** Deletes the unreferenced files, except those that `processId` added and has yet to save. */
 export async function collectMedia(builder: QueryBuilder, files: FileStore, processId: string): Promise<void> {
   const rows = await builder

@@ -1,20 +1,46 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileDirectory, FileStore } from './backends';
+import type { FileDirectory, FileSource, FileStore } from './backends';
 
+const PICKER_CACHE_NAME = 'DocumentPicker';
 /** Subdirectories of the cache in which Expo modules leave their output. */
-const MODULE_CACHE_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+const MODULE_CACHE_NAMES = [PICKER_CACHE_NAME, 'ImageManipulator', 'ImagePicker', 'Print'];
 
 function getDirectory(directory: FileDirectory): Directory {
-  return new Directory(directory === 'exports' ? Paths.cache : Paths.document, directory);
+  return new Directory(directory === 'media' || directory === 'recovery' ? Paths.document : Paths.cache, directory);
 }
 
-function getFile(directory: FileDirectory, fileName: string): File {
+export function getFile(directory: FileDirectory, fileName: string): File {
   return new File(getDirectory(directory), fileName);
 }
 
 function deleteDirectoryIfPresent(directory: Directory): void {
   if (directory.exists) directory.delete();
+}
+
+/** Android hands over a `content:` URI, which may not be seekable. */
+async function copyToCache(file: File): Promise<File> {
+  const directory = new Directory(Paths.cache, PICKER_CACHE_NAME);
+  directory.create({ idempotent: true });
+  const copy = new File(directory, 'picked');
+  await file.copy(copy, { overwrite: true });
+  return copy;
+}
+
+async function openPickedFile(uri: string): Promise<FileSource> {
+  const file = uri.startsWith('content:') ? await copyToCache(new File(uri)) : new File(uri);
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    sizeBytes: file.size,
+    async readBytes(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    async close() {
+      handle.close();
+      deleteDirectoryIfPresent(new Directory(Paths.cache, PICKER_CACHE_NAME));
+    },
+  };
 }
 
 export function createNativeFileStore(): FileStore {
@@ -31,6 +57,7 @@ export function createNativeFileStore(): FileStore {
     readFile: async (directory, fileName) => getFile(directory, fileName).bytes(),
     deleteFile: async (directory, fileName) => getFile(directory, fileName).delete(),
     getFileUri: async (directory, fileName) => getFile(directory, fileName).uri,
+    openPickedFile,
     async clearCaches() {
       for (const name of MODULE_CACHE_NAMES) deleteDirectoryIfPresent(new Directory(Paths.cache, name));
     },

@@ -1,6 +1,6 @@
 import type { Clock } from '../device/clock';
-import type { SqlConnection, StorageBackends } from './backends';
-import { createDatabase } from './database';
+import type { FileStore, SqlConnection, StorageBackends } from './backends';
+import { createDatabase, type Database } from './database';
 import { createDraftRepository } from './draftRepository';
 import { writeFile } from './files';
 import { createFlagRepository, readFlags } from './flagRepository';
@@ -10,11 +10,15 @@ import { migrateDatabase } from './migrations';
 import { createReportRepository } from './reportRepository';
 import type { Repositories } from './repositories';
 import { createSessionRepository } from './sessionRepository';
-import { loadSettingsRepository } from './settingsRepository';
+import { loadSettingsRepository, type SettingsCache } from './settingsRepository';
 
 export type { StorageBackends };
 
 export interface Storage extends Repositories {
+  settings: SettingsCache;
+  /** For the operations on the whole library, which are separate modules so that start-up does not load them. */
+  database: Database;
+  files: FileStore;
   /**
    * Writes a file for the share sheet into the cache, replacing one of the same name, and returns its URI.
    * `fileName` comes from `buildFileName`.
@@ -32,6 +36,7 @@ export interface StorageDependencies {
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 8000000;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
 `;
@@ -43,6 +48,8 @@ async function loadStorage(connection: SqlConnection, { backends, generateId }: 
   const database = createDatabase(connection, files, generateId());
   const reports = createReportRepository(database);
   return {
+    database,
+    files,
     machines: createMachineRepository(database),
     sessions: createSessionRepository(database, reports),
     reports,
@@ -51,10 +58,7 @@ async function loadStorage(connection: SqlConnection, { backends, generateId }: 
     media: createMediaRepository(database, files, generateId),
     flags: createFlagRepository(keyValues, storedFlags, () => database.publishChanges(['flags'])),
     subscribeToChanges: database.subscribeToChanges,
-    async writeExportFile(fileName, bytes) {
-      await writeFile(files, 'exports', fileName, bytes);
-      return files.getFileUri('exports', fileName);
-    },
+    writeExportFile: (fileName, bytes) => writeFile(files, 'exports', fileName, bytes),
   };
 }
 
