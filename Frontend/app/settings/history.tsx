@@ -1,0 +1,1 @@
+export { HistoryExportScreen as default } from '../../components/settings/HistoryExportScreen';

@@ -1,0 +1,1 @@
+export { ToleranceTableScreen as default } from '../../components/settings/ToleranceTableScreen';
