@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { AlignmentStatus } from '../../services/domain';
 import { alignmentText } from '../../services/i18n/alignment';
 import { Column } from '../ui/Flex';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconGlyph } from '../ui/Icon';
 import { STATUS_ICONS } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
@@ -16,6 +16,7 @@ interface VerdictProps {
   /** Defaults to the word for `status`. */
   title?: string;
   message: string;
+  icon?: IconGlyph;
 }
 
 const styles = StyleSheet.create({
@@ -30,7 +31,12 @@ const styles = StyleSheet.create({
 });
 
 /** The overall status, as the first thing on a screen. */
-export function Verdict({ status, title = alignmentText.status[status], message }: VerdictProps): ReactElement {
+export function Verdict({
+  status,
+  title = alignmentText.status[status],
+  message,
+  icon = STATUS_ICONS[status],
+}: VerdictProps): ReactElement {
   const { colors } = useTheme();
   return (
     <LinearGradient
@@ -39,7 +45,7 @@ export function Verdict({ status, title = alignmentText.status[status], message 
       end={{ x: 1, y: 0 }}
       style={[styles.verdict, { borderColor: colors[status] }]}
     >
-      <Icon glyph={STATUS_ICONS[status]} color={status} size={34} />
+      <Icon glyph={icon} color={status} size={34} />
       <Column gap="none" isFlexible>
         <Text testID="verdict" variant="title" color={status} headingLevel={2}>
           {title}

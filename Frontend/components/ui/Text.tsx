@@ -16,7 +16,7 @@ export interface TextProps extends NativeTextProps {
 
 const variantStyles = StyleSheet.create(typography);
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });

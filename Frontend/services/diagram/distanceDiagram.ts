@@ -1,14 +1,13 @@
 import { DISTANCE_KEYS, type DistanceKey, type Instrument } from '../domain';
 import { alignmentText, getDistanceLabel } from '../i18n/alignment';
 import { diagramText } from '../i18n/diagram';
-import { getMeasuringPlanes, INSTRUMENT_SHAPES } from './instrumentParts';
-import { BASE_Y, DIAGRAM_WIDTH, HUB_RADIUS, MACHINE_SIDE, STATIONS } from './machineParts';
+import { FACE_RADIUS, FACE_X, getMeasuringPlanes, INSTRUMENT_SHAPES } from './instrumentParts';
+import { BASE_Y, DIAGRAM_WIDTH, MACHINE_SIDE, STATIONS } from './machineParts';
 import { type Diagram, drawCircle, drawPath, drawText, groupShapes, type Point, type Shape } from './shapes';
 
 const UPPER_Y = -70;
 const LOWER_Y = BASE_Y + 22;
 const MARKER_RADIUS = 10;
-const FACE_RADIUS = HUB_RADIUS - 3;
 
 /** The letter that links a distance's input to its dimension line. */
 export function getDistanceLetter(key: DistanceKey, instrument: Instrument): string {
@@ -47,9 +46,9 @@ function createDimension(key: DistanceKey, instrument: Instrument): Dimension {
       return createAxialDimension(STATIONS.front, STATIONS.rear, LOWER_Y);
     case 'faceDiameter':
       return {
-        line: `M173 ${-FACE_RADIUS}h8m-4 0V${FACE_RADIUS}m-4 0h8`,
-        extensionLines: `M177 ${FACE_RADIUS}L190 26`,
-        marker: { x: 190, y: 26 },
+        line: `M176 ${-FACE_RADIUS}h10m-5 0V${FACE_RADIUS}m-5 0h10`,
+        extensionLines: `M${FACE_X} ${-FACE_RADIUS}H176M${FACE_X} ${FACE_RADIUS}H176`,
+        marker: { x: 195, y: -17 },
       };
   }
 }

@@ -10,6 +10,10 @@ const HUB_CENTER_OFFSET = 2 + HUB_LENGTH / 2;
 const STATIONARY_HUB_X = STATIONS.coupling - HUB_CENTER_OFFSET;
 const MOVABLE_HUB_X = STATIONS.coupling + HUB_CENTER_OFFSET;
 
+/** The face dial touches the movable hub on the side toward the stationary machine. */
+export const FACE_X = STATIONS.coupling + 2;
+export const FACE_RADIUS = 28;
+
 function drawClamp(x: number): Shape {
   return drawRect(x - 4, -8, 8, 16, { fill: 'text' }, 1.5);
 }
@@ -51,9 +55,10 @@ export const INSTRUMENT_SHAPES: Record<Instrument, readonly Shape[]> = {
   ],
   rimFace: [
     drawClamp(STATIONS.s),
-    drawPath(`M${STATIONS.s} 0V-44H192V-18`, ROD),
-    ...drawDial(MOVABLE_HUB_X, -44, `V${-HUB_RADIUS}`, 'R'),
-    ...drawDial(192, -17, `m0 5H${STATIONS.coupling + 2 + HUB_LENGTH}`, 'F'),
+    drawRect(FACE_X, -FACE_RADIUS - 4, 3, 2 * FACE_RADIUS + 8, { fill: 'machineBody', stroke: 'machineOutline' }, 1),
+    drawPath(`M${STATIONS.s} 0V-46H${MOVABLE_HUB_X}M${STATIONS.s} ${-FACE_RADIUS}h4`, ROD),
+    ...drawDial(MOVABLE_HUB_X, -46, `V${-HUB_RADIUS}`, 'R'),
+    ...drawDial(STATIONS.s + 14, -FACE_RADIUS, `H${FACE_X}`, 'F'),
   ],
   typed: [],
 };

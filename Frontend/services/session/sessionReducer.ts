@@ -40,6 +40,8 @@ export type SessionEvent =
   | { type: 'liveValuesRecorded'; values: AlignmentValues | null }
   /** The instrument was re-aimed or remounted: partial readings and the live reference no longer hold. */
   | { type: 'instrumentMoved' }
+  /** The readings contradict each other, which also invalidates a measurement that they were to extend. */
+  | { type: 'measurementRejected' }
   | { type: 'correctionDataChanged'; setup?: Partial<CorrectionSetup>; log?: Partial<CorrectionLog> }
   | { type: 'distancesReopened' }
   | { type: 'steppedBack' }
@@ -147,6 +149,13 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
       return state === 'correcting' ? { liveValues: event.values } : null;
     case 'instrumentMoved':
       return { ...NO_PARTIAL_MEASUREMENT, isReferenceLost: true };
+    case 'measurementRejected':
+      if (state !== 'measuring') return null;
+      return {
+        ...NO_PARTIAL_MEASUREMENT,
+        isReferenceLost: true,
+        measurements: session.isExtendingMeasurement ? measurements.slice(0, -1) : measurements,
+      };
     case 'correctionDataChanged':
       return {
         correctionSetup: { ...session.correctionSetup, ...event.setup },
