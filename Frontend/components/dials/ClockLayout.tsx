@@ -1,22 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { ClockPosition } from '../../services/domain';
 import { createStyles } from '../ui/theme';
 import { radii, spacing } from '../ui/tokens';
 
-/** A cell holds a sign control and padding, and six characters that grow with the font. */
-const CELL_FIXED_WIDTH = 78;
-const CELL_TEXT_WIDTH = 60;
-const RING_DIAMETER = 164;
-const HUB_DIAMETER = 14;
+/** `fixedWidth` is a cell's controls and padding, and `textWidth` the part that grows with the font. */
+const CELL_METRICS = {
+  input: { fixedWidth: 78, textWidth: 60, minWidth: '45%', columnGap: spacing.xl, ringOffset: 20 },
+  button: { fixedWidth: 32, textWidth: 84, minWidth: 0, columnGap: 2 * spacing.xl, ringOffset: 0 },
+} as const;
+const HUB_DIAMETER = 12;
 
 const useStyles = createStyles(({ colors }) => ({
-  face: { alignSelf: 'center', width: '100%', maxWidth: 420, gap: spacing.xs },
-  backdrop: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  face: { alignSelf: 'center', width: '100%', maxWidth: 340, gap: spacing.xs },
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
   ring: {
-    width: RING_DIAMETER,
-    height: RING_DIAMETER,
+    height: '92%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
@@ -25,32 +26,38 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   hub: { width: HUB_DIAMETER, height: HUB_DIAMETER, borderRadius: radii.round, backgroundColor: colors.borderStrong },
-  middle: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xl,
-    rowGap: spacing.xs,
-  },
+  middle: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.xs },
   cell: { maxWidth: '100%' },
   centered: { alignSelf: 'center' },
 }));
 
-/** Places one cell at each of the four clock positions, around a shaft seen end-on. */
-export function ClockLayout({ renderCell }: { renderCell: (position: ClockPosition) => ReactNode }): ReactElement {
+interface ClockLayoutProps {
+  cellKind: keyof typeof CELL_METRICS;
+  renderCell: (position: ClockPosition) => ReactNode;
+}
+
+/** One cell at each clock position, around a shaft seen end-on. Large text stacks the cells, without the shaft. */
+export function ClockLayout({ cellKind, renderCell }: ClockLayoutProps): ReactElement {
   const styles = useStyles();
-  const cell = [styles.cell, { width: CELL_FIXED_WIDTH + CELL_TEXT_WIDTH * useWindowDimensions().fontScale }];
+  const { fontScale } = useWindowDimensions();
+  const [isStacked, setIsStacked] = useState(false);
+  const { fixedWidth, textWidth, minWidth, columnGap, ringOffset } = CELL_METRICS[cellKind];
+  const cell = [styles.cell, { minWidth, width: fixedWidth + textWidth * fontScale }];
   return (
     <View style={styles.face}>
-      <View aria-hidden style={styles.backdrop}>
-        <View style={styles.ring}>
-          <View style={styles.hub} />
+      {!isStacked && (
+        <View aria-hidden style={[styles.backdrop, { top: ringOffset }]}>
+          <View style={styles.ring}>
+            <View style={styles.hub} />
+          </View>
         </View>
-      </View>
+      )}
       <View style={[cell, styles.centered]}>{renderCell('top')}</View>
-      <View style={styles.middle}>
+      <View style={[styles.middle, { columnGap }]}>
         <View style={cell}>{renderCell('left')}</View>
-        <View style={cell}>{renderCell('right')}</View>
+        <View style={cell} onLayout={({ nativeEvent }) => setIsStacked(nativeEvent.layout.y > 0)}>
+          {renderCell('right')}
+        </View>
       </View>
       <View style={[cell, styles.centered]}>{renderCell('bottom')}</View>
     </View>

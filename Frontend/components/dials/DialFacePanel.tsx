@@ -27,6 +27,8 @@ interface DialFacePanelProps {
   onSubmitField: (position: ClockPosition) => void;
 }
 
+const LABEL_ALIGNMENTS = { top: 'center', right: 'right', bottom: 'center', left: undefined } as const;
+
 const styles = StyleSheet.create({ panel: { padding: spacing.md, gap: spacing.sm }, title: { rowGap: 0 } });
 
 /** One dial's four readings on a clock face, with the validity rule's verdict. */
@@ -47,7 +49,7 @@ export function DialFacePanel({
     const signError = validity?.suspectPositions.includes(position) ? dialText.checkSign : undefined;
     return (
       <Column gap="none">
-        <Text variant="label" align={position === 'left' ? undefined : position === 'right' ? 'right' : 'center'}>
+        <Text variant="label" align={LABEL_ALIGNMENTS[position]}>
           {dialText.formatPositionLabel(dialText.hour[position], dialText.side[position])}
         </Text>
         <NumberField
@@ -97,7 +99,7 @@ export function DialFacePanel({
           <Text variant="label">{dialText.formatOppositeHint(getDialNoun(method, 'first'))}</Text>
         )}
       </Column>
-      <ClockLayout renderCell={renderField} />
+      <ClockLayout cellKind="input" renderCell={renderField} />
       {renderVerdict()}
     </Panel>
   );

@@ -20,9 +20,8 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { useLayout } from '../ui/useLayout';
 import { DialFormScreen } from './DialFormScreen';
 import { DialSetupSheet } from './DialSetupSheet';
+import { listOptions } from './LabelledChoice';
 import { useDialSubmission, useSetupChange } from './useDialDialogs';
-
-const INPUT_OPTIONS = (['keyboard', 'indicators'] as const).map((value) => ({ value, label: dialText.input[value] }));
 
 /** Holds a dial entry and its setup, and shows the screen for typed or for captured readings. */
 export function DialMeasureScreen({ distances }: { distances: DialDistances }): ReactElement {
@@ -55,7 +54,7 @@ export function DialMeasureScreen({ distances }: { distances: DialDistances }): 
         {!session.demo && (
           <SegmentedControl
             label={dialText.inputTitle}
-            options={INPUT_OPTIONS}
+            options={listOptions(dialText.input)}
             value={entry.setup.input}
             onChange={(input) => changeSetup({ input })}
           />

@@ -27,17 +27,13 @@ import { NumberField } from '../ui/NumberField';
 import { Sheet } from '../ui/Sheet';
 import { FieldError } from '../ui/TextField';
 import type { DialEntryProps } from './dialScreenProps';
-import { LabelledChoice } from './LabelledChoice';
+import { LabelledChoice, listOptions } from './LabelledChoice';
 import { SagInstructions } from './SagInstructions';
 import { useSetupChange } from './useDialDialogs';
 
 interface DialSetupSheetProps extends DialEntryProps {
   distances: DialDistances;
   onClose: () => void;
-}
-
-function listOptions<Value extends string>(labels: Record<Value, string>): { value: Value; label: string }[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
 // A component of its own, because its question must be asked by the sheet's dialog provider.

@@ -18,10 +18,9 @@ export function InstrumentSetup({ instrument }: { instrument: Exclude<Instrument
       <Text variant="heading" headingLevel={2}>
         {alignmentText.instrument[instrument]}
       </Text>
-      <Drawing
-        diagram={isTyped ? createViewpointDiagram() : createMountingDiagram(instrument, DEFAULT_DIAL_MOUNTING)}
-      />
+      {!isTyped && <Drawing diagram={createMountingDiagram(instrument, DEFAULT_DIAL_MOUNTING)} />}
       <NumberedSteps steps={instrumentText.steps[instrument]} />
+      <Drawing diagram={createViewpointDiagram()} />
       {!isTyped && <SagInstructions />}
     </Panel>
   );

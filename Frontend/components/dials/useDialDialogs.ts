@@ -4,10 +4,18 @@ import { changeDialSetup, describeValidityFailure, hasDivisionCounts } from '../
 import { getDialName } from '../../services/dials/dialFormatting';
 import { isSagMissing } from '../../services/dials/dialSetup';
 import { listCaptures } from '../../services/dials/indicatorCapture';
-import { DIAL_SLOTS, type DialDistances, type DialEntry, type DialSetup, type DialSource } from '../../services/domain';
+import {
+  DEFAULT_DIAL_MOUNTING,
+  DIAL_SLOTS,
+  type DialDistances,
+  type DialEntry,
+  type DialSetup,
+  type DialSource,
+} from '../../services/domain';
 import { dialText } from '../../services/i18n/dials';
 import { useDialog } from '../ui/useDialog';
 import type { DialEntryProps } from './dialScreenProps';
+import { listOptions } from './LabelledChoice';
 
 export function useClearConfirmation(): () => Promise<boolean> {
   const { askConfirmation } = useDialog();
@@ -51,6 +59,10 @@ export function useDialSubmission(
     return askChoice({ title, message, choices });
   }
 
+  function completeMeasurement(source: DialSource): Promise<void> {
+    return dispatchEvent({ type: 'measurementCompleted', source, estimate: evaluateManualSource(source, distances) });
+  }
+
   return async (source) => {
     const { method, setup, readings } = source;
     const { checkReadings } = dialText;
@@ -79,8 +91,17 @@ export function useDialSubmission(
       );
       if (answer === false) openSetup();
       if (!answer) return;
+      // Without a sag the setup may never have been opened, and its default face side sets the sign of angularity.
+      if (method === 'rimFace' && setup.faceSide === DEFAULT_DIAL_MOUNTING.faceSide) {
+        const faceSide = await askChoice({
+          title: dialText.faceSideQuestion,
+          message: dialText.faceSideReason,
+          choices: listOptions(dialText.faceSide),
+        });
+        if (faceSide) await completeMeasurement({ ...source, setup: { ...setup, faceSide } });
+        return;
+      }
     }
-
-    await dispatchEvent({ type: 'measurementCompleted', source, estimate: evaluateManualSource(source, distances) });
+    await completeMeasurement(source);
   };
 }

@@ -60,7 +60,7 @@ export function PositionChoice({ label, value, captures, onChange }: PositionCho
 
   return (
     <View role="radiogroup" aria-label={label}>
-      <ClockLayout renderCell={renderOption} />
+      <ClockLayout cellKind="button" renderCell={renderOption} />
     </View>
   );
 }

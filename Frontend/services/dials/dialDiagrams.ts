@@ -76,12 +76,12 @@ export function createMountingDiagram(method: DialMethod, setup: Pick<DialSetup,
     height: 164,
     label: dialText.mountingDiagram,
     shapes: [
-      groupShapes('translate(170 88)', [
+      groupShapes('translate(183 88)', [
         drawRect(-NEAR_FACE_X, -6, 2 * NEAR_FACE_X, 12, STEEL),
         enlargeMachine(PUMP_SIDE, -HUB_SHIFT),
         enlargeMachine(MOTOR_SIDE, HUB_SHIFT),
-        drawText(alignmentText.stationaryMachine, -168, -72, { anchor: 'start', fill: 'textMuted' }),
-        drawText(alignmentText.movableMachine, 188, -72, { anchor: 'end', fill: 'textMuted' }),
+        drawText(alignmentText.stationaryMachine, -130, 70, { anchor: 'start', fill: 'textMuted' }),
+        drawText(alignmentText.movableMachine, 130, 70, { anchor: 'end', fill: 'textMuted' }),
         ...drawDials(method, setup),
       ]),
     ],

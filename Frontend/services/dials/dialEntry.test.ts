@@ -91,7 +91,7 @@ describe('restoreDialEntry', () => {
     expect(entry.setup).toEqual(setup);
     expect(validateDialEntry(entry).source).toBeNull();
     expect(summarizeDialSetup('rimFace', entry.setup, 'mm')).toBe(
-      'Dials 180° apart · Face dial on the motor side · Sag 0.06 mm and 0.02 mm · 0.001 mm divisions',
+      'Dials 180° apart · Face dial on the motor side · Sag 0.06 mm and 0.02 mm · Smallest division 0.001 mm',
     );
     expect(restoreDialEntry({ ...session, isReferenceLost: true }, 'rimFace', 'mm').setup.input).toBe('keyboard');
     expect(restoreDialEntry(session, 'reverseDial', 'mm').setup.sagMm).toEqual({ first: null, second: null });

@@ -69,6 +69,8 @@ export const dialText = {
   mountingTitle: 'Mounting',
   mounting: { together: 'Together', opposite: '180° apart' } satisfies Record<DialSetup['mounting'], string>,
   faceSideTitle: 'Side of the hub that the face dial touches',
+  faceSideQuestion: 'Which side of the hub does the face dial touch?',
+  faceSideReason: 'On the other side, every face reading has the opposite sign.',
   faceSide: { near: 'Pump side', far: 'Motor side' } satisfies Record<DialSetup['faceSide'], string>,
   faceContact: {
     near: 'on the pump side of the hub',
@@ -130,7 +132,7 @@ export const dialText = {
   formatSag: (amounts: readonly string[]): string => `Sag ${amounts.join(' and ')}`,
   formatFaceSide: (side: string): string => `Face dial on the ${side.toLowerCase()}`,
   formatMounting: (mounting: string): string => `Dials ${mounting.toLowerCase()}`,
-  formatDivision: (amount: string): string => `${amount} divisions`,
+  formatDivision: (amount: string): string => `Smallest division ${amount}`,
   formatLooksLikeInches: (text: string, mils: string): string => `Readings are in mil. For ${text} in, type ${mils}.`,
   formatSums: (verticalSum: string, horizontalSum: string): string =>
     `Top + bottom is ${verticalSum}, but left + right is ${horizontalSum}.`,

@@ -47,7 +47,7 @@ export const indicatorText = {
   formatPressPlunger: (dial: string): string => `Press the plunger of the ${dial}`,
   formatPositionQuestion: (dial: string): string => `Position of the ${dial}, seen from behind the motor`,
   formatAssignHint: (contact: string): string =>
-    `That is the one ${contact}. Push its plunger in by about 1 mm, then let it back onto the hub.`,
+    `That is the one ${contact}. Push its plunger in by about 1 mm (40 mil), then let it back onto the hub.`,
   formatRefusal: (reason: string): string => `Not captured. ${reason}`,
   formatCaptureAt: (position: string): string => `Capture at ${position}`,
   formatSameReadings: (position: string): string => `Both indicators read what they did at ${position}.`,
