@@ -120,6 +120,7 @@ test('editing a signed report warns first, and clears the signature', async ({ p
   expect(await readReport(page, report.id)).toMatchObject(FULL_JOB.content);
 
   await openApp(page, `/reports/${report.id}`);
+  expect(await listPathStarts(await shareReportPdf(page))).toContainEqual([60, 160]);
   await pressButton(page, 'Edit report');
   await pressButton(page, 'Remove signature and edit');
   await getField(page, 'Notes').fill('Corrected note');

@@ -38,7 +38,7 @@ export async function signReport(page: Page, technician?: string) {
 
 /** In `text` and `pageTexts`, each run of white space is one space. */
 export async function readPdf(bytes: Uint8Array) {
-  const document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  const document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0, stopAtErrors: true });
   const pageTexts = (await extractText(document)).text.map((text) => text.replace(/\s+/g, ' ').trim());
   return { document, pageTexts, text: pageTexts.join(' ') };
 }
