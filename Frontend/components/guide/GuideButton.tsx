@@ -32,7 +32,7 @@ function GuideSheet({ step, moves, onClose }: GuideButtonProps & { onClose: () =
           {guideText.jobMovesNote}
         </Text>
       )}
-      <GuidePlayer stepId={step} job={job} hasLaserKit={session.instrument === 'laser'} onLeave={onClose} />
+      <GuidePlayer stepId={step} job={job} instrument={session.instrument} onLeave={onClose} />
     </Sheet>
   );
 }

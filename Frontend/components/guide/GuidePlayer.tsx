@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
+import type { Instrument } from '../../services/domain';
 import { getGuideStep, type GuideStepId, type JobMoves, removeLaserKit } from '../../services/guide/guideSteps';
 import { createPlayback } from '../../services/guide/playback';
 import { getVideoId } from '../../services/guide/videos';
@@ -23,7 +24,7 @@ interface GuidePlayerProps {
   stepId: GuideStepId;
   /** A change of identity restarts the step. */
   job?: JobMoves;
-  hasLaserKit?: boolean;
+  instrument?: Instrument;
   /** Shown above the picture. */
   header?: ReactNode;
   /** Called before navigating to the video. */
@@ -33,12 +34,12 @@ interface GuidePlayerProps {
 const styles = StyleSheet.create({ controls: { paddingHorizontal: spacing.xs } });
 
 /** One guide step: its animation, its captions, and the link to its chapter of a video. */
-export function GuidePlayer({ stepId, job, hasLaserKit = true, header, onLeave }: GuidePlayerProps): ReactElement {
+export function GuidePlayer({ stepId, job, instrument = 'laser', header, onLeave }: GuidePlayerProps): ReactElement {
   const isMotionReduced = useIsMotionReduced();
   const step = useMemo(() => {
     const laserStep = getGuideStep(stepId, job);
-    return hasLaserKit ? laserStep : removeLaserKit(laserStep);
-  }, [stepId, job, hasLaserKit]);
+    return instrument === 'laser' ? laserStep : removeLaserKit(laserStep);
+  }, [stepId, job, instrument]);
   const playback = useMemo(() => createPlayback(step, isMotionReduced), [step, isMotionReduced]);
   const cueIndex = useStore(playback.state, ({ scene }) => scene.cueIndex);
   const [hasGlFailed, setHasGlFailed] = useState(false);
@@ -56,7 +57,7 @@ export function GuidePlayer({ stepId, job, hasLaserKit = true, header, onLeave }
     <PanelList>
       {header}
       {hasGlFailed ? (
-        <FallbackDrawing stepId={stepId} cueIndex={cueIndex} />
+        <FallbackDrawing stepId={stepId} cueIndex={cueIndex} instrument={instrument} />
       ) : (
         <GuideViewport title={step.title} playback={playback} onFailure={handleGlFailure} />
       )}
