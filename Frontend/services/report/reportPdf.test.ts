@@ -7,6 +7,7 @@ import {
   MISALIGNED_BEAMS,
 } from '../../../dev/testing/reportFixtures';
 import { FULL_JOB, LIVE_JOB, METHOD_JOBS, SPECIAL_TEXT } from '../../../dev/testing/reportJobs';
+import { openTestStorage } from '../../../dev/testing/testStorage';
 import { reportSchema } from '../domain';
 import { buildReportFileName, buildReportHtml } from './reportPdf';
 import { createStageDiagrams } from './stageDiagrams';
@@ -181,4 +182,20 @@ test('the file name has the machine, the local time of the job, and DEMO for a d
   expect(buildName({ name: 'Ölpumpe 3/B' })).toBe('Alignment report - Ölpumpe 3 B - 2026-03-11 2330.pdf');
   expect(buildName({ demo: true })).toBe('DEMO Alignment report - Feed pump 2 - 2026-03-11 2330.pdf');
   expect(await renderHtml({})).not.toContain('DEMO');
+});
+
+test('removing the machine photo and the company logo leaves both in a stored report', async () => {
+  const { storage, reopenStorage } = await openTestStorage();
+  const company = { name: '', logoUri: await storage.media.add(Uint8Array.of(1), 'png') };
+  await storage.settings.updateSettings({ company });
+  const photoUri = await storage.media.add(Uint8Array.of(2), 'jpg');
+  const { machine, report } = createTestReport({ machine: { photoUri }, settings: { company } });
+  await storage.machines.save(machine);
+  await storage.reports.save(report);
+
+  await storage.machines.save({ ...machine, photoUri: null });
+  await storage.settings.updateSettings({ company: { name: '', logoUri: null } });
+
+  const source = await buildReportHtml(report, (await reopenStorage()).media);
+  expect(source.match(/base64,[^"]*/g)).toEqual(['base64,AQ==', 'base64,Ag==']);
 });
