@@ -3,11 +3,19 @@ import { expect, type Page } from '@playwright/test';
 import { measureSimulatedDials } from '../../dev/testing/simulatedDials';
 import { expectScreen, getButton, getField, getText, pressButton, readSession } from './app';
 import { setShaftAngle } from './kit';
+import { fillFields } from './machines';
 
 const HOURS = { top: 12, right: 3, bottom: 6, left: 9 };
 const DIAL_NAMES = {
   reverseDial: { first: 'S dial', second: 'M dial' },
   rimFace: { first: 'Rim dial', second: 'Face dial' },
+};
+
+export const REVERSE_DIAL_DISTANCES = {
+  'S dial to M dial': '300',
+  'Coupling centre to M dial': '150',
+  'M dial to front feet': '200',
+  'Front feet to rear feet': '400',
 };
 
 export function getRadio(page: Page, name: string) {
@@ -24,9 +32,17 @@ export async function selectInstrument(page: Page, name: string) {
 /** Goes from Setup to Measure, typing `texts` into the distance inputs that they are keyed by. */
 export async function enterDistances(page: Page, texts: Record<string, string>) {
   await pressButton(page, 'Machine is locked out');
-  for (const [label, text] of Object.entries(texts)) await getField(page, label).fill(text);
+  await fillFields(page, texts);
   await pressButton(page, 'Next');
   await expectScreen(page, 'Measure');
+}
+
+/** In Dial setup, types `texts` into the sag inputs that they are keyed by, then selects `options`. */
+export async function enterSag(page: Page, texts: Record<string, string>, options: string[] = []) {
+  await pressButton(page, 'Dial setup');
+  await fillFields(page, texts);
+  for (const option of options) await getRadio(page, option).click();
+  await pressButton(page, 'Done');
 }
 
 /** Types a reading as on a number pad, which has no minus key. */
