@@ -7,6 +7,7 @@ import { Section } from '../../Frontend/components/ui/Panel';
 import { SegmentedControl } from '../../Frontend/components/ui/SegmentedControl';
 import { normalizeAngle } from '../../Frontend/services/alignment';
 import type { Simulator } from '../../Frontend/services/simulator/simulator';
+import { DisturbanceControls } from './DisturbanceControls';
 import { listOptions } from './options';
 
 const CLOCK_ANGLES_DEG = [0, 90, 180, 270];
@@ -55,6 +56,7 @@ export function MachineControls({ simulator }: { simulator: Simulator }): ReactE
           </Row>
         </Section>
       ))}
+      <DisturbanceControls simulator={simulator} />
       <Button label="Reset machine" onPress={() => simulator.resetState()} />
     </>
   );

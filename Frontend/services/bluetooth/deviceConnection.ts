@@ -4,7 +4,7 @@ import type { ConnectionPhase, ConnectionStatus } from './bluetoothStatus';
 import type { Central } from './central';
 import { type GattSession, type GattSessionHandle, openGattSession } from './gattSession';
 
-export const RECONNECT_TIMEOUT_MS = 30_000;
+const RECONNECT_TIMEOUT_MS = 30_000;
 /** A first connection is retried three times. */
 const MAX_INITIAL_ATTEMPTS = 4;
 const SUPERVISION_PERIOD_MS = 250;

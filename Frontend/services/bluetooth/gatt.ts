@@ -10,7 +10,7 @@ export const BATTERY_LEVEL: CharacteristicAddress = {
   characteristicUuid: expandUuid('2a19'),
 };
 
-export const LOW_BATTERY_PCT = 10;
+const LOW_BATTERY_PCT = 10;
 
 export function isBatteryLow(batteryPct: number | null): boolean {
   return batteryPct !== null && batteryPct < LOW_BATTERY_PCT;

@@ -79,8 +79,8 @@ export function openGattSession(
     });
   }
 
-  function scheduleFailure(failure: BluetoothFailure, delayMs: number): Unsubscribe {
-    const cancelTimeout = clock.scheduleTimeout(() => failSession(new BluetoothError(failure)), delayMs);
+  function startWatchdog(delayMs: number): Unsubscribe {
+    const cancelTimeout = clock.scheduleTimeout(() => failSession(new BluetoothError('timeout')), delayMs);
     cleanups.add(cancelTimeout);
     return cancelTimeout;
   }
@@ -93,7 +93,7 @@ export function openGattSession(
         if (isConnected) failSession(new BluetoothError('connectionFailed'));
       }),
     );
-    const cancelWatchdog = scheduleFailure('timeout', CONNECT_WATCHDOG_MS);
+    const cancelWatchdog = startWatchdog(CONNECT_WATCHDOG_MS);
     await runOperation(() => transport.connectDevice(deviceId, CONNECT_TIMEOUT_MS));
     cancelWatchdog();
     isConnected = true;
@@ -120,11 +120,11 @@ export function openGattSession(
   };
 
   async function setUpDevice(): Promise<void> {
-    const cancelDiscoveryTimeout = scheduleFailure('timeout', DISCOVERY_TIMEOUT_MS);
+    const cancelWatchdog = startWatchdog(DISCOVERY_TIMEOUT_MS);
     await runOperation(() => transport.discoverServices(deviceId));
     await runOperation(() => transport.requestHighPriority(deviceId));
-    cancelDiscoveryTimeout();
-    await runOperation(() => startStream(session).finally(scheduleFailure('timeout', STREAM_START_TIMEOUT_MS)));
+    cancelWatchdog();
+    await runOperation(() => startStream(session).finally(startWatchdog(STREAM_START_TIMEOUT_MS)));
     if (isOpen) onStarted();
   }
 

@@ -3,7 +3,7 @@ import type { Advertisement, BleTransport, BluetoothError } from './BleTransport
 import type { ScanPhase } from './bluetoothStatus';
 import type { Radio } from './radio';
 
-export const SCAN_DURATION_MS = 20_000;
+const SCAN_DURATION_MS = 20_000;
 /** Android fails, or silently ignores, a sixth start within 30 s. */
 const MAX_STARTS_PER_WINDOW = 4;
 const START_WINDOW_MS = 30_000;

@@ -30,6 +30,8 @@ const BLOCKING_FAULTS = {
     job.controls.setFaults(role, { isAbsent: false, failedConnectCount: 1000 });
   },
   'callbacks 0.7 s late': setUnitFaults({ callbackDelayMs: 700 }),
+  'callbacks of both units 0.7 s late': (job) =>
+    ['S', 'M'].forEach((role) => job.controls.setFaults(role, { callbackDelayMs: 700 })),
   'the loss of all packets': setUnitFaults({ lossRatio: 1 }),
   'only malformed packets': setUnitFaults({ malformedRatio: 1 }),
   'a beam out of range': setUnitFaults({ isOutOfRange: true }),

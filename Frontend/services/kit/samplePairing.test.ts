@@ -1,5 +1,6 @@
 import { connectTestKit } from '../../../dev/testing/testBluetooth';
-import { computeAlignment, computeAngleDifference } from '../alignment';
+import { computeAlignment, computeAngleDifference, createSweepSource, evaluateLaserSource } from '../alignment';
+import { subscribeToBeamSamples } from '../capture/beamSample';
 import { toBeamReading } from './beamReading';
 import { createSamplePairer } from './samplePairing';
 
@@ -97,6 +98,29 @@ describe.each([20, 200])('units that sample half a period apart at %d Hz', (rate
     expect(Math.max(...samples.map(({ timeMs, emittedAtMs }) => emittedAtMs - timeMs))).toBeLessThanOrEqual(
       1000 / rateHz + 1,
     );
+  });
+
+  test('give an accepted, accurate sweep despite noise, lost packets and one late unit', async () => {
+    const { clock, controls, kitLink } = await connectStaggeredKit();
+    const { simulator } = controls;
+    simulator.applyChanges({ kit: { noiseMm: 0.002, angleNoiseDeg: 0.01 } });
+    controls.setFaults('S', { lossRatio: 0.1 });
+    controls.setFaults('M', { callbackDelayMs: 150 });
+    const beamSamples = [];
+    subscribeToBeamSamples(kitLink, (sample) => beamSamples.push(sample));
+    const startMs = clock.getTimeMs();
+    clock.scheduleInterval(
+      () => simulator.turnShaftTo(90 * (1 - Math.cos((Math.PI * (clock.getTimeMs() - startMs)) / 8000))),
+      2.5,
+    );
+    await clock.advanceTimeAsync(8000);
+
+    const source = createSweepSource(beamSamples);
+    const { values } = evaluateLaserSource(source, simulator.state.getState().machine.distances);
+    expect(source.warnings).toEqual([]);
+    for (const [key, trueValue] of Object.entries(simulator.getTrueValues())) {
+      expect(Math.abs(values[key] - trueValue)).toBeLessThan(0.005);
+    }
   });
 
   test('give the true alignment from a turn at 90°/s', async () => {
