@@ -8,7 +8,7 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
-import Volume from 'lucide-react-native/icons/volume-2';
+import { HandsFreeSwitch } from '../measure/HandsFreeSwitch';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
@@ -23,7 +23,7 @@ import {
   toleranceTableText,
 } from '../../services/i18n/settings';
 import { DefaultInstrumentRow } from '../dials/DefaultInstrumentRow';
-import { ListRow, SwitchRow, ValueRow } from '../ui/ListRow';
+import { ListRow, ValueRow } from '../ui/ListRow';
 import { Panel, PanelList, Section } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -56,13 +56,7 @@ function PreferenceSections(): ReactElement {
             subtitle={settingsText.shimsHint}
             onPress={() => router.navigate('/settings/shims')}
           />
-          <SwitchRow
-            icon={Volume}
-            title={settingsText.handsFree}
-            subtitle={settingsText.handsFreeHint}
-            isChecked={settings.isHandsFree}
-            onChange={(isHandsFree) => updateSettings({ isHandsFree })}
-          />
+          <HandsFreeSwitch />
         </PanelList>
       </Section>
       <Section title={settingsText.appearance}>

@@ -32,9 +32,14 @@ export interface StorageDependencies {
   generateId: () => string;
 }
 
-/** `synchronous = FULL` keeps a committed reading when the battery runs flat. */
+/**
+ * A page holds whole reports, and the cache holds the indexes of 10,000 machines and 50,000 reports.
+ * `synchronous = FULL` keeps a committed reading when the battery runs flat.
+ */
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -24000;
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 8000000;
   PRAGMA synchronous = FULL;
