@@ -8,7 +8,7 @@ import {
 import { PALETTE } from './palette';
 import {
   createArc,
-  createCylinder,
+  createBox,
   createTube,
   mapRange,
   ORIGIN,
@@ -42,34 +42,29 @@ export function createMoveArrow(): Solid[] {
   return [revolveProfile('y', ORIGIN, ARROW, PALETTE.accent)];
 }
 
-/** Solids are in drawing order from `from` to `to`, so that a partial draw range extends like a tape. */
+/**
+ * A double arrow on a white tape, which keeps it legible in front of the motor. Solids are in order from
+ * `from` to `to`, so that a partial draw range shows the tape being pulled out.
+ */
 export function createDimensionLine({ from, to, y, z }: Dimension): Solid[] {
-  const headLength = 28;
+  const headLength = 32;
   const segmentCount = 24;
   const segmentLength = (to[0] - from[0] - 2 * headLength) / segmentCount;
-  const createExtensionLine = (feature: Point): Solid =>
-    createTube(
-      'x',
-      [feature[0], 0, 0],
-      [
-        [feature[1], feature[2]],
-        [y, z],
-      ],
-      2.6,
-      PALETTE.accentLight,
-    );
+  const createTape = (centreX: number, length: number): Solid => ({
+    ...createBox([centreX, y, z - 2], [length, 38, 2], PALETTE.white),
+    computeShade: () => 1.5,
+  });
+  const createExtensionLine = ([x, ...feature]: Point): Solid =>
+    createTube('x', [x, 0, 0], [feature, [y, z]], 4, PALETTE.accent);
   return [
     createExtensionLine(from),
+    createTape(from[0] + headLength / 2, headLength),
     createCone('x', [from[0], y, z], headLength),
-    ...mapRange(segmentCount, (index) =>
-      createCylinder(
-        'x',
-        [from[0] + headLength + (index + 0.5) * segmentLength, y, z],
-        4.5,
-        segmentLength,
-        PALETTE.accent,
-      ),
-    ),
+    ...mapRange(segmentCount, (index) => from[0] + headLength + (index + 0.5) * segmentLength).flatMap((x) => [
+      createTape(x, segmentLength),
+      createBox([x, y, z], [segmentLength, 10, 8], PALETTE.accent),
+    ]),
+    createTape(to[0] - headLength / 2, headLength),
     createCone('x', [to[0], y, z], -headLength),
     createExtensionLine(to),
   ];

@@ -13,7 +13,6 @@ export const PALETTE = {
   black: '#14171B',
   white: '#F7F9FB',
   accent: '#2B7DFA',
-  accentLight: '#8DBBFF',
   safetyYellow: '#F0B91E',
   brass: '#C9A24A',
   laser: '#FF2B22',
