@@ -85,7 +85,7 @@ test('readings survive a double tap, going back and a reload, until the user sta
   await pressButton(page, 'Next');
   await expectScreen(page, 'Measure');
   await reloadApp(page);
-  await pressButton(page, /^No\b.*/);
+  await pressButton(page, 'Not moved: continue');
   await expect(getCapturedReadings(page)).toHaveText(['0.0°', '90.0°']);
 
   await pressButton(page, 'Start over');

@@ -128,7 +128,7 @@ test('a repeat that differs is flagged, and is no correction unless the user say
   await pressButton(page, 'Measure again');
   await takeReadings(page);
   await expect(page.getByRole('alert')).toContainText(
-    /does not repeat.*0\.19 mm in vertical offset.*Likely causes.*bracket/,
+    /does not repeat.*vertical offset: 0\.19 mm.*Likely causes.*bracket/,
   );
   expect((await readSession(page)).correctionCount).toBe(0);
 

@@ -74,7 +74,12 @@ export function MeasureScreen({ distances }: { distances: Distances }): ReactEle
         <>
           <DemoTrainer task={capture.context.task === 'reading' ? 'measure' : 'sweep'} />
           {capture.refusal ? (
-            <Button variant="primary" label={measureText.measureAgain} onPress={capture.dismissRefusal} />
+            <>
+              <Text variant="strong" color="fail" align="center">
+                {measureText.refused}
+              </Text>
+              <Button variant="primary" label={measureText.measureAgain} onPress={capture.dismissRefusal} />
+            </>
           ) : (
             <CaptureButton capture={capture} />
           )}

@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import type { RunDifference } from '../../services/alignment';
 import { assessMeasurement, suggestReadingAngle } from '../../services/capture/measurementAssessment';
-import type { AlignmentResult, AlignmentSession, Measurement } from '../../services/domain';
+import type { AlignmentSession, Measurement } from '../../services/domain';
 import { describeRunDifferences, describeSweepWarnings, qualityText } from '../../services/i18n/measurementQuality';
 import { reduceSession, type SessionEvent } from '../../services/session/sessionReducer';
 import { Banner } from '../ui/Banner';
@@ -47,12 +47,7 @@ function Repeatability({ differences }: { differences: readonly RunDifference[] 
 }
 
 /** How far the session's last measurement can be trusted, and how to improve it. */
-export function MeasurementQuality({
-  measurement,
-}: {
-  measurement: Measurement;
-  result?: AlignmentResult;
-}): ReactElement {
+export function MeasurementQuality({ measurement }: { measurement: Measurement }): ReactElement {
   const { session, dispatchEvent } = useSession();
   const { verdict, undecidedKeys, runDifferences } = assessMeasurement(session, measurement);
   const suggestedAngleDeg = useMemo(

@@ -124,6 +124,18 @@ describe('capture', () => {
     expect(extended.estimate.uncertainty.rearVMm).toBeLessThan(event.estimate.uncertainty.rearVMm / 10);
   });
 
+  it('rejects a measurement that an added reading contradicts', () => {
+    const { testKit, simulator, turnAndCapture } = startCapture();
+    const { event } = [0, 90, 90].map((rotationDeg) => turnAndCapture(rotationDeg))[2];
+    simulator.turnShaftBy(90);
+    simulator.shiftBeam('S', 0.1);
+    expect(createCaptureDriver(testKit, event.source.readings).captureWhenReady()).toEqual({
+      kind: 'refused',
+      refusal: 'readingsDisagree',
+      event: { type: 'measurementRejected' },
+    });
+  });
+
   it('asks for a wider spread when a sweep has values at its ends only', () => {
     const { simulator, turnShaft, captureWhenReady } = startCapture({ kit: { angleNoiseDeg: 0 } });
     captureWhenReady('sweepStart');

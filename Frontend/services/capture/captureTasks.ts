@@ -46,13 +46,18 @@ export function isHandsFreeCaptureDue(context: CaptureContext, snapshot: WindowS
   return context.task !== 'sweepEnd' || snapshot.restMs >= HANDS_FREE_SWEEP_REST_MS;
 }
 
-/** A unit that has moved also invalidates the previous measurement as a reference for live values. */
+/**
+ * A slip also invalidates the previous measurement as a reference for live values. An added reading that
+ * disagrees invalidates the measurement itself, because any of its readings may be the wrong one.
+ */
+const REFUSAL_EVENTS: Record<Refusal, SessionEvent> = {
+  narrowSpread: { type: 'readingsDiscarded' },
+  bracketSlip: { type: 'instrumentMoved' },
+  readingsDisagree: { type: 'measurementRejected' },
+};
+
 function refuseMeasurement(refusal: Refusal): CaptureOutcome {
-  return {
-    kind: 'refused',
-    refusal,
-    event: { type: refusal === 'narrowSpread' ? 'readingsDiscarded' : 'instrumentMoved' },
-  };
+  return { kind: 'refused', refusal, event: REFUSAL_EVENTS[refusal] };
 }
 
 function acceptMeasurement(source: LaserSource, distances: Distances): CaptureOutcome {

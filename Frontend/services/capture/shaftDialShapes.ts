@@ -8,6 +8,7 @@ const CENTER = DIAL_SIZE / 2;
 const TRACK_RADIUS = 70;
 const TRACK_WIDTH = 9;
 const LABEL_RADIUS = 91;
+const SHAFT_RADIUS = 17;
 const MARKER_RADIUS = 10;
 
 function getDialPoint(angleDeg: number, radius: number): Point {
@@ -34,6 +35,7 @@ function drawHourMark(hour: number): Shape {
 export function drawDialFace(): Shape[] {
   return [
     drawCircle(CENTER, CENTER, TRACK_RADIUS, { stroke: 'border', strokeWidth: TRACK_WIDTH }),
+    drawCircle(CENTER, CENTER, SHAFT_RADIUS, { stroke: 'machineOutline', fill: 'machineBody' }),
     ...Array.from({ length: 12 }, (_, index) => drawHourMark(index + 1)),
   ];
 }
@@ -46,7 +48,7 @@ export function drawMountedUnit(): Shape[] {
     drawRect(7, -56, 3, 34, { ...outline, fill: 'machineDetail' }),
     drawCircle(0, 0, 20.5, { ...outline, fill: 'machineDetail' }),
     drawPath('M-16 -10V-26H16V-10L0 -20Z', { ...outline, fill: 'machineDetail' }),
-    drawCircle(0, 0, 17, { ...outline, fill: 'machineBody' }),
+    drawCircle(0, 0, SHAFT_RADIUS, { ...outline, fill: 'machineBody' }),
     drawPath('M-5 0H5M0 -5V5', outline),
     drawRect(-15, -52, 30, 19, { fill: 'text' }, 3),
     drawPath('M-9 -42.5H9', { stroke: 'laser', strokeWidth: 2.5 }),

@@ -16,7 +16,7 @@ export const measureText = {
   windowState: {
     disconnected: 'Paused until both units are connected.',
     stale: 'Waiting for values from both units.',
-    outOfRange: 'Paused until both beams are on their detectors.',
+    outOfRange: 'Paused: check the laser beams.',
     turning: 'Stop turning and let go of the shaft.',
     settling: 'Hold still while the values settle.',
     averaging: 'Averaging out vibration. Hold still.',
@@ -24,7 +24,11 @@ export const measureText = {
     vibrating: 'Too much vibration. Lower the units on their rods, or stop the machine nearby.',
     stable: 'Steady.',
   } satisfies Record<WindowState, string>,
+  steadyAtStart: 'Steady. Start with the backlash taken up in the direction you will turn.',
   steadyAtNarrowAngle: 'Steady. A wider turn is more accurate.',
+  sweepTurning: 'Turn as far as you can, then let go.',
+  sweepReady: 'Finish, or turn further.',
+  refused: 'No result: see the reason above.',
   refusal: {
     bracketSlip: {
       title: 'A bracket slipped',
@@ -82,7 +86,7 @@ function describeBlocker(blocker: CaptureBlocker): string {
     case 'unitsApart':
       return `The units are ${formatShaftAngle(blocker.differenceDeg)} apart. Turn one bracket on its shaft until they are within ${MAX_UNIT_DIFFERENCE_DEG}°.`;
     case 'backlash':
-      return `Backlash: the units are ${formatShaftAngle(blocker.differenceDeg)} apart. Ease one shaft round until they are ${formatShaftAngle(blocker.referenceDeg)} apart, as at reading 1.`;
+      return `Backlash: units ${formatShaftAngle(blocker.differenceDeg)} apart. Ease one shaft round to make that ${formatShaftAngle(blocker.referenceDeg)}.`;
     default:
       return measureText.windowState[blocker.reason];
   }
@@ -98,9 +102,10 @@ export function describeCaptureState(context: CaptureContext, snapshot: WindowSn
   const { task, readings, trace } = context;
   const blocker = findCaptureBlocker(context, snapshot);
   if (task === 'sweepEnd' && (!blocker || blocker.reason === 'turning')) {
-    return `${measureText.formatSweepProgress(getSectorArc(trace.getSweptSector()))} Turn as far as you can, then let go.`;
+    return `${measureText.formatSweepProgress(getSectorArc(trace.getSweptSector()))} ${blocker ? measureText.sweepTurning : measureText.sweepReady}`;
   }
   if (blocker) return describeBlocker(blocker);
+  if (readings.length === 0) return measureText.steadyAtStart;
   const isNarrow =
     readings.length < MIN_READING_COUNT &&
     Math.round(Math.abs(trace.getRotationDeg())) < RECOMMENDED_SPACING_DEG * readings.length;

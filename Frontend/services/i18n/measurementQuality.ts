@@ -82,12 +82,10 @@ export function explainVerdict(
   }
 }
 
-export function describeRunDifferences(differences: readonly RunDifference[], unit: LengthUnit): string {
-  if (differences.length === 0) return qualityText.repeatsDetail;
-  const parts = differences.map(
-    ({ key, spread }) => `${formatQuantity(spread, getCouplingQuantity(key), unit)} in ${VALUE_NAMES[key]}`,
-  );
-  return `The last two runs differ by more than half the tolerance: ${joinNames(parts)}.`;
+export function describeRunDifferences([worst]: readonly RunDifference[], unit: LengthUnit): string {
+  if (!worst) return qualityText.repeatsDetail;
+  const spread = formatQuantity(worst.spread, getCouplingQuantity(worst.key), unit);
+  return `The last two runs differ by more than half the tolerance, most in ${VALUE_NAMES[worst.key]}: ${spread}.`;
 }
 
 /** Empty unless `measurement` is a sweep with warnings. */

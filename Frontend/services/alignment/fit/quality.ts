@@ -81,13 +81,15 @@ export interface RunDifference {
   spread: number;
 }
 
-/** The values in which two measurements of an unmoved machine differ by more than half the tolerance. */
+/** The values in which two measurements of an unmoved machine differ by more than half the tolerance, worst first. */
 export function listRunDifferences(
   first: CouplingValues,
   second: CouplingValues,
   tolerance: Tolerance,
 ): RunDifference[] {
-  return COUPLING_KEYS.map((key) => ({ key, spread: Math.abs(first[key] - second[key]) })).filter(
-    ({ key, spread }) => spread > getToleranceLimit(tolerance, key) / 2 + EPSILON_MM,
-  );
+  const getShare = ({ key, spread }: RunDifference): number =>
+    (spread - EPSILON_MM) / getToleranceLimit(tolerance, key);
+  return COUPLING_KEYS.map((key) => ({ key, spread: Math.abs(first[key] - second[key]) }))
+    .filter((difference) => getShare(difference) > 0.5)
+    .sort((earlier, later) => getShare(later) - getShare(earlier));
 }
