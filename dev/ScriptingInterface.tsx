@@ -5,9 +5,11 @@ import { useServices } from '../Frontend/hooks/useServices';
 import type { Services } from '../Frontend/services/createServices';
 import { createMachine, type Machine } from '../Frontend/services/domain';
 import type { BluetoothControls } from './bluetooth/devBluetooth';
+import type { DevClock } from './devClock';
 import type { StorageFaults } from './storage/browserStorage';
 
 interface StandInControls {
+  clock: DevClock;
   bluetooth: BluetoothControls;
   storageFaults?: StorageFaults;
 }
@@ -28,11 +30,12 @@ declare global {
 }
 
 /** Publishes `window.collinear`, through which tests and benchmarks drive the stand-ins. */
-export function ScriptingInterface({ bluetooth, storageFaults }: StandInControls): null {
+export function ScriptingInterface({ clock, bluetooth, storageFaults }: StandInControls): null {
   const services = useServices();
   useEffect(() => {
     window.collinear = {
       services,
+      clock,
       bluetooth,
       storageFaults,
       navigate: (href) => router.navigate(href),
@@ -50,6 +53,6 @@ export function ScriptingInterface({ bluetooth, storageFaults }: StandInControls
         return machine.id;
       },
     };
-  }, [services, bluetooth, storageFaults]);
+  }, [services, clock, bluetooth, storageFaults]);
   return null;
 }

@@ -6,12 +6,12 @@ import { Platform } from 'react-native';
 
 import { AppRoot } from '../Frontend/AppRoot';
 import type { DeviceServices } from '../Frontend/services/createServices';
-import { systemClock } from '../Frontend/services/device/clock';
 import { createNativePdfRenderer } from '../Frontend/services/device/pdfRenderer';
 import { createNativeShareTarget } from '../Frontend/services/device/shareTarget';
 import { createNativeStorageBackends } from '../Frontend/services/storage/nativeStorageBackends';
 import { createDevBluetooth } from './bluetooth/devBluetooth';
 import { prepareQrDecoder } from './camera/qrDecoder';
+import { createDevClock } from './devClock';
 import { DevPanel } from './panel/DevPanel';
 import { createBrowserPdfRenderer } from './report/browserPdfRenderer';
 import { createBrowserShareTarget } from './report/browserShareTarget';
@@ -19,11 +19,12 @@ import { ScriptingInterface } from './ScriptingInterface';
 import { createBrowserStorage } from './storage/browserStorage';
 
 const isBrowser = Platform.OS === 'web';
-const devBluetooth = createDevBluetooth(systemClock);
+const clock = createDevClock();
+const devBluetooth = createDevBluetooth(clock);
 const browserStorage = isBrowser ? createBrowserStorage() : null;
 
 const deviceServices: DeviceServices = {
-  clock: systemClock,
+  clock,
   bluetooth: devBluetooth.services,
   storageBackends: browserStorage?.backends ?? createNativeStorageBackends(),
   pdfRenderer: isBrowser ? createBrowserPdfRenderer() : createNativePdfRenderer(),
@@ -36,7 +37,7 @@ function DevApp(): ReactElement {
   return (
     <AppRoot deviceServices={deviceServices}>
       <DevPanel controls={devBluetooth.controls} />
-      <ScriptingInterface bluetooth={devBluetooth.controls} storageFaults={browserStorage?.faults} />
+      <ScriptingInterface clock={clock} bluetooth={devBluetooth.controls} storageFaults={browserStorage?.faults} />
     </AppRoot>
   );
 }

@@ -70,5 +70,5 @@ export async function advanceToMeasure(page: Page) {
 }
 
 export function readSession(page: Page) {
-  return page.evaluate(() => window.collinear.services.sessionStore.state.getState().active.session);
+  return page.evaluate(() => window.collinear.services.sessionStore.state.getState().active?.session);
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
+import { assessMeasurement } from '../../services/capture/measurementAssessment';
 import { type AlignmentStatus, listDistances, type Measurement, PLANES } from '../../services/domain';
 import { alignmentText, describeToleranceSource } from '../../services/i18n/alignment';
 import { flowText } from '../../services/i18n/flow';
@@ -44,12 +45,13 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   const { isTwoPane } = useLayout();
   const result = gradeMeasurement(session, measurement);
   const plan = useCorrectionPlan(measurement);
+  const hasDisagreeingRuns = Boolean(assessMeasurement(session, measurement).runDifferences?.length);
   const isOutdated = hasUnmeasuredCorrection(session);
   const distanceTexts = listDistances(measurement.distances).map(({ valueMm }) =>
     formatNumber(valueMm, 'distance', unit),
   );
 
-  const [primaryName, secondaryName, tertiaryName] = ACTION_ORDER[result.status];
+  const [primaryName, secondaryName, tertiaryName] = ACTION_ORDER[hasDisagreeingRuns ? 'inconclusive' : result.status];
   const actions = {
     measure: {
       label: isOutdated ? resultsText.remeasure : resultsText.repeat,
@@ -62,7 +64,10 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   const summary = (
     <>
       {isOutdated && <Banner title={resultsText.outdatedTitle} message={resultsText.outdatedMessage} />}
-      <Verdict status={result.status} message={resultsText.advice[result.status]} />
+      <Verdict
+        status={result.status}
+        message={hasDisagreeingRuns ? resultsText.runsDisagree : resultsText.advice[result.status]}
+      />
       <MoveCheck measurement={measurement} result={result} />
       <CouplingSummary result={result} />
       <MeasurementQuality measurement={measurement} />

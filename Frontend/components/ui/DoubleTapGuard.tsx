@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasRunAction } from './useAction';
+
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
@@ -8,7 +10,7 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
  * tap, which would otherwise press the control that has just appeared at the same position.
  */
 export function DoubleTapGuard(): ReactElement | null {
-  const [isActive, setIsActive] = useState(true);
+  const [isActive, setIsActive] = useState(hasRunAction);
   useEffect(() => {
     const handle = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(handle);

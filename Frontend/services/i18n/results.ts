@@ -7,6 +7,7 @@ export const resultsText = {
     fail: 'Correct it before start-up.',
     inconclusive: 'The measurement is too uncertain to pass. Measure again.',
   } satisfies Record<AlignmentStatus, string>,
+  runsDisagree: 'The last two runs disagree. Measure again.',
   moveTitle: { vertical: 'Shims', horizontal: 'Side moves' } satisfies Record<Plane, string>,
   noMoveNeeded: 'In tolerance: leave the feet as they are.',
   outdatedTitle: 'Measured before correcting',
