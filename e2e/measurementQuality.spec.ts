@@ -17,6 +17,7 @@ import {
   callSimulator,
   expectShaftAngle,
   getCapturedReadings,
+  pressUntilHidden,
   startSweep,
   takeReading,
   takeReadings,
@@ -56,14 +57,14 @@ test('a sweep is refused when a bracket slips, and accepted once it holds', asyn
   await sweepShaft(page, 0, 60);
   await callSimulator(page, 'shiftBeam', 'M', 0.05);
   await sweepShaft(page, 60, 150);
-  await pressButton(page, 'Finish sweep');
+  await pressUntilHidden(page, 'Finish sweep');
   await expect(page.getByRole('alert')).toContainText(/A bracket slipped.*Tighten both brackets/);
   expect((await readSession(page)).measurements).toEqual([]);
 
   await pressButton(page, 'Measure again');
   await startSweep(page);
   await sweepShaft(page, 150, -30);
-  await pressButton(page, 'Finish sweep');
+  await pressUntilHidden(page, 'Finish sweep');
   const { source } = await expectTrueMeasurement(page);
   expect(source).toMatchObject({ method: 'laserSweep', arcDeg: expect.closeTo(180, 0) });
   await expect(getText(page, 'Reliable measurement')).toBeVisible();

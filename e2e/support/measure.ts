@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { expectScreen, getButton, pressButton } from './app';
+import { expectScreen, getButton } from './app';
 
 /** Calls a method of the simulator behind the open session: Demo mode's, or the fake kit's. */
 export function callSimulator(page: Page, method: string, ...parameters: unknown[]) {
@@ -24,14 +24,19 @@ export async function turnShaftTo(page: Page, angleDeg: number) {
   await expectShaftAngle(page, angleDeg);
 }
 
+/** Repeats the press, because one that coincides with a stall of the browser finds stale values and is ignored. */
+export async function pressUntilHidden(page: Page, buttonName: string) {
+  const button = getButton(page, buttonName);
+  await expect(button).toBeVisible();
+  await expect(async () => {
+    if (await button.isVisible()) await button.click({ timeout: 15_000 });
+    await expect(button).toBeHidden({ timeout: 3000 });
+  }).toPass({ timeout: 60_000 });
+}
+
 /** Takes the next reading at the present angle, and waits until it is saved. */
 export async function takeReading(page: Page) {
-  const label = await getButton(page, /^Take reading \d+$/).getAttribute('aria-label');
-  // A stall of the browser restarts the stability window, and a press that coincides with it is ignored.
-  await expect(async () => {
-    if (await getButton(page, label).isVisible()) await getButton(page, label).click({ timeout: 15_000 });
-    await expect(getButton(page, label)).toBeHidden({ timeout: 3000 });
-  }).toPass({ timeout: 60_000 });
+  await pressUntilHidden(page, await getButton(page, /^Take reading \d+$/).getAttribute('aria-label'));
 }
 
 /** Goes from Measure to Results, in a demo session or with the fake kit connected. */
@@ -45,7 +50,7 @@ export async function takeReadings(page: Page, anglesDeg = [0, 90, 180]) {
 
 export async function startSweep(page: Page) {
   await page.getByRole('radio', { name: 'Sweep' }).click();
-  await pressButton(page, 'Start sweep');
+  await pressUntilHidden(page, 'Start sweep');
   await expect(getButton(page, 'Finish sweep')).toBeDisabled();
 }
 
