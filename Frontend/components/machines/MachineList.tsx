@@ -3,14 +3,13 @@ import Factory from 'lucide-react-native/icons/factory';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PagedRows } from '../../hooks/usePagedStorageQuery';
 import { machinesText } from '../../services/i18n/machines';
 import type { MachineSummary } from '../../services/storage/repositories';
 import { Divider } from '../ui/Panel';
 import { ErrorState, LoadingState, StateMessage } from '../ui/StateMessage';
-import { createStyles } from '../ui/theme';
 import { sizes, spacing } from '../ui/tokens';
 import { type Action, useAction } from '../ui/useAction';
 import { MachineRow } from './MachineRow';
@@ -25,18 +24,20 @@ interface MachineListProps {
   emptyReason: EmptyReason | null;
   /** Scrolls with the rows, below the search field. */
   header?: ReactNode;
+  /** The machine shown in a pane beside the list. */
   selectedId?: string;
   onSearch: (searchText: string) => void;
   onSelect: Action<[machine: MachineSummary]>;
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: spacing.lg },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.lg },
   firstHeader: { paddingTop: spacing.lg },
   empty: { paddingVertical: spacing.xxl },
-}));
+});
 
 /** The searchable list that the library and the picker share. */
 export function MachineList({
@@ -47,7 +48,7 @@ export function MachineList({
   onSearch,
   onSelect,
 }: MachineListProps): ReactElement {
-  const styles = useStyles();
+  const isInset = useWindowDimensions().width > sizes.maxContentWidth && selectedId === undefined;
   const listRef = useRef<FlashListRef<MachineSummary>>(null);
   const { rows, isPrevious, isError, loadMore, refetch } = machines;
   // One action for all rows, so that two rows cannot be chosen at once.
@@ -79,12 +80,16 @@ export function MachineList({
         data={rows}
         keyExtractor={(machine) => machine.id}
         renderItem={({ item }) => (
-          <MachineRow machine={item} isSelected={item.id === selectedId} onPress={selectMachine} />
+          <MachineRow machine={item} isSelected={item.id === selectedId} isInset={isInset} onPress={selectMachine} />
         )}
         ListHeaderComponent={
           <>
             {header ? <View style={[styles.header, hasNoMachines && styles.firstHeader]}>{header}</View> : null}
-            {!isEmpty && <Divider />}
+            {!isEmpty && (
+              <View style={isInset && styles.inset}>
+                <Divider />
+              </View>
+            )}
           </>
         }
         ListEmptyComponent={

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { commonText } from '../../services/i18n/common';
@@ -16,6 +16,8 @@ import { MachineThumbnail } from './MachineThumbnail';
 interface MachineRowProps {
   machine: MachineSummary;
   isSelected: boolean;
+  /** The list does not reach the edges of the screen. */
+  isInset: boolean;
   onPress: (machine: MachineSummary) => void;
 }
 
@@ -30,16 +32,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  inset: { marginHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
   selected: { backgroundColor: colors.accentSoft },
   pressed: { backgroundColor: colors.surfaceMuted },
   result: { marginTop: spacing.xs, rowGap: spacing.xs },
 }));
 
-export const MachineRow = memo(function MachineRowElement({
-  machine,
-  isSelected,
-  onPress,
-}: MachineRowProps): ReactElement {
+export function MachineRow({ isInset, machine, isSelected, onPress }: MachineRowProps): ReactElement {
   const styles = useStyles();
   const { name, demo, lastStatus, lastBasis, lastAlignedAt } = machine;
   const identity = describeMachineIdentity(machine);
@@ -52,7 +51,12 @@ export const MachineRow = memo(function MachineRowElement({
       testID="machine-row"
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(machine)}
-      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.row,
+        isInset && styles.inset,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+      ]}
     >
       <MachineThumbnail machine={machine} />
       <Column gap="none" isFlexible>
@@ -72,4 +76,4 @@ export const MachineRow = memo(function MachineRowElement({
       </Column>
     </Pressable>
   );
-});
+}

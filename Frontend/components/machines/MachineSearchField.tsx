@@ -25,7 +25,7 @@ export function MachineSearchField({ onSearch }: { onSearch: (searchText: string
     <TextField
       isLabelHidden
       label={machinesText.search}
-      placeholder={machinesText.searchPlaceholder}
+      placeholder={machinesText.search}
       value={text}
       onChangeText={changeText}
       maxLength={MAX_QR_VALUE_LENGTH}

@@ -19,7 +19,12 @@ const PLACEHOLDER: Diagram = {
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { width: 64, height: 48, justifyContent: 'center' },
-  placeholder: { borderRadius: radii.control, backgroundColor: colors.background },
+  placeholder: {
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
 }));
 
 export function MachineThumbnail({ machine }: { machine: Pick<Machine, 'name' | 'photoUri'> }): ReactElement {

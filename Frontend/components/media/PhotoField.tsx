@@ -21,7 +21,7 @@ import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
-import { radii, sizes, spacing } from '../ui/tokens';
+import { radii, spacing } from '../ui/tokens';
 import type { Action } from '../ui/useAction';
 import { useDialog } from '../ui/useDialog';
 import { MediaImage } from './MediaImage';
@@ -39,7 +39,6 @@ interface PhotoFieldProps {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  preview: { width: '100%', maxWidth: sizes.maxDialogWidth },
   remove: {
     position: 'absolute',
     top: spacing.sm,
@@ -92,7 +91,7 @@ export function PhotoField({
     <Column gap="sm">
       <Text variant="label">{label}</Text>
       {mediaUri !== null && (
-        <View style={styles.preview}>
+        <View>
           <MediaImage mediaUri={mediaUri} label={label} kind={kind} />
           <View style={styles.remove}>
             <IconButton icon={Trash} label={mediaText.remove[kind]} onPress={() => onChange(null)} />

@@ -12,11 +12,11 @@ import { useCodeLookup } from './useCodeLookup';
 export function ScanScreen({ startsAlignment }: { startsAlignment: boolean }): ReactElement {
   const lookUpCode = useCodeLookup(startsAlignment);
   const [text, setText] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [wasBlankSubmitted, setWasBlankSubmitted] = useState(false);
   const typedValue = normalizeQrValue(text);
 
   function submitText(): void {
-    setIsSubmitted(typedValue === null);
+    setWasBlankSubmitted(typedValue === null);
     if (typedValue !== null) lookUpCode(typedValue, 'keyboard');
   }
 
@@ -24,14 +24,14 @@ export function ScanScreen({ startsAlignment }: { startsAlignment: boolean }): R
     <Screen
       title={qrText.title}
       mode="form"
-      aside={<QrViewfinder onScan={(qrValue) => lookUpCode(qrValue, 'camera')} />}
       footer={<Button variant="primary" label={qrText.find} onPress={submitText} />}
     >
+      <QrViewfinder onScan={(qrValue) => lookUpCode(qrValue, 'camera')} />
       <TextField
         label={qrText.code}
-        placeholder={qrText.codePlaceholder}
+        hint={qrText.codeHint}
         value={text}
-        error={isSubmitted && typedValue === null ? qrText.codeRequired : undefined}
+        error={wasBlankSubmitted && typedValue === null ? qrText.codeRequired : undefined}
         onChangeText={setText}
         onSubmitEditing={submitText}
         autoCapitalize="none"

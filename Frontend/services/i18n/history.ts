@@ -7,7 +7,7 @@ import { formatCount } from './machines';
 export const historyText = {
   title: 'History',
   emptyTitle: 'No reports yet',
-  emptyMessage: 'Each job adds one here, with the values as found and as left.',
+  emptyMessage: 'Each finished job adds its report here.',
   driftTitle: 'This machine keeps drifting',
   previousValue: 'Previous value',
   nextValue: 'Next value',
@@ -47,7 +47,7 @@ export function describeDrift({ count, comparisonCount, commonChange }: NonNulla
   const frequency =
     count === comparisonCount ? `${count} times in a row` : `${count} of the last ${comparisonCount} times`;
   return [
-    `Found out of tolerance ${frequency}.`,
+    `Drifted out of tolerance ${frequency}.`,
     commonChange && `Each time the ${describeDirection(commonChange).toLowerCase()} relative to the pump.`,
     'Check the base, soft foot and pipe strain.',
   ]

@@ -11,7 +11,6 @@ export const machinesText = {
   create: 'Create machine',
   scan: 'Scan QR',
   search: 'Search machines',
-  searchPlaceholder: 'Name, tag, location or code',
   clearSearch: 'Clear search',
   outOfToleranceFilter: 'Out of tolerance',
   hideDemoFilter: 'Hide demo',
@@ -20,9 +19,9 @@ export const machinesText = {
   empty: {
     noMachines: {
       title: 'No machines yet',
-      message: 'Each machine keeps its distances, photo and reports for the next job.',
+      message: 'Create one to start. It keeps its distances, photo and reports for the next job.',
     },
-    noSearchMatch: { title: 'No machine matches', message: 'Check the spelling, or use fewer words.' },
+    noSearchMatch: { title: 'No machine matches', message: 'Try part of its name, tag, location or QR value.' },
     noFilterMatch: { title: 'No machine matches', message: 'Turn off a filter to see more machines.' },
   },
   startAlignment: 'Start alignment',

@@ -9,7 +9,7 @@ export const qrText = {
   failedMessage: 'Type the code from the label, or try again.',
   allowCamera: 'Allow camera',
   code: 'Code on the label',
-  codePlaceholder: 'Type it if it will not scan',
+  codeHint: 'Type it if it will not scan.',
   find: 'Find machine',
   codeRequired: 'Type the code first',
   unknownTitle: 'No machine has this code',

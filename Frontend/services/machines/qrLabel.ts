@@ -30,14 +30,16 @@ const STYLE_SHEET = `
   .mark { width: 2.2em; margin-right: 0.5em; }
   .demo { margin-left: auto; padding: 0 0.4em; border: 1pt solid; font-weight: 700; }
 `;
-/** Longer values, such as URLs, are set in small type. */
-const MAX_LARGE_VALUE_LENGTH = 40;
+/** A longer value, such as a URL, is set in small type, and its denser code is printed in the large size only. */
+const MAX_SHORT_VALUE_LENGTH = 40;
 
 /** A page with the machine's label in two sizes. The value is also printed as text, for manual entry. */
 export function renderQrLabelHtml(
   machine: Pick<Machine, 'name' | 'tag' | 'location' | 'demo'> & { qrValue: string },
 ): string {
   const { name, demo, qrValue } = machine;
+  const isLongValue = qrValue.length > MAX_SHORT_VALUE_LENGTH;
+  const fontSizesPt = isLongValue ? LABEL_FONT_SIZES_PT.slice(0, 1) : LABEL_FONT_SIZES_PT;
   // Level Q recovers a quarter of the code, for labels that get scratched and dirty.
   const code = renderSVG(qrValue, { ecc: 'Q', border: QUIET_ZONE_MODULE_COUNT });
   const content = html`<div class="content">
@@ -45,7 +47,7 @@ export function renderQrLabelHtml(
     <div class="text">
       <div class="name">${name}</div>
       <div class="identity">${describeMachineIdentity(machine)}</div>
-      <div class="value ${qrValue.length > MAX_LARGE_VALUE_LENGTH && 'long'}">${qrValue}</div>
+      <div class="value ${isLongValue && 'long'}">${qrValue}</div>
       <div class="brand">
         <div class="mark">${trustMarkup(renderSvgMarkup(createBrandMark()))}</div>
         ${qrText.labelCaption} ${demo && html`<div class="demo">${commonText.demo}</div>`}
@@ -56,6 +58,6 @@ export function renderQrLabelHtml(
     title: `${qrText.labelTitle}: ${name}`,
     styleSheet: STYLE_SHEET,
     body: html`<p class="instruction">${qrText.labelInstruction}</p>
-      ${LABEL_FONT_SIZES_PT.map((sizePt) => html`<div class="label" style="font-size: ${sizePt}pt">${content}</div>`)}`,
+      ${fontSizesPt.map((sizePt) => html`<div class="label" style="font-size: ${sizePt}pt">${content}</div>`)}`,
   });
 }

@@ -23,11 +23,11 @@ import { RowSection } from '../../report/RowSection';
 import { ValueRow } from '../../ui/ListRow';
 import { Panel, PanelList, Section } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
-import { sizes, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 
 const LABELS = machineFormText.field;
 
-const styles = StyleSheet.create({ photo: { maxWidth: sizes.maxDialogWidth }, diagram: { padding: spacing.md } });
+const styles = StyleSheet.create({ diagram: { padding: spacing.md } });
 
 function DistanceSection({ distances }: { distances: InstrumentDistances }): ReactElement {
   const { lengthUnit } = useSettings();
@@ -59,9 +59,7 @@ export function MachineFacts({ machine }: { machine: Machine }): ReactElement {
   const correctionRows = describeCorrectionSetup(machine.correctionSetup, lengthUnit);
   return (
     <>
-      {photoUri !== null && (
-        <MediaImage mediaUri={photoUri} label={machinesText.formatPhotoLabel(name)} style={styles.photo} />
-      )}
+      {photoUri !== null && <MediaImage mediaUri={photoUri} label={machinesText.formatPhotoLabel(name)} />}
       <PanelList>
         {rpm !== null && <ValueRow label={LABELS.rpm} value={machinesText.formatRpm(rpm)} />}
         {qrValue !== null && <ValueRow label={LABELS.qrValue} value={qrValue} />}
