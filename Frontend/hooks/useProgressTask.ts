@@ -19,8 +19,6 @@ interface ProgressTask {
 
 const RENDER_INTERVAL_MS = 100;
 
-class TaskCancelledError extends Error {}
-
 /** Runs one long storage operation at a time, with the screen awake. */
 export function useProgressTask(): ProgressTask {
   const { clock } = useServices();
@@ -45,10 +43,10 @@ export function useProgressTask(): ProgressTask {
           await new Promise<void>((resolve) => clock.scheduleTimeout(resolve, 0));
           renderedAt = clock.getTimeMs();
         }
-        if (isCancelledRef.current) throw new TaskCancelledError();
+        if (isCancelledRef.current) throw new Error(`The task with label = ${label} was cancelled`);
       });
     } catch (error) {
-      if (error instanceof TaskCancelledError) return null;
+      if (isCancelledRef.current) return null;
       throw error;
     } finally {
       setProgress(null);

@@ -8,7 +8,6 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
-import { HandsFreeSwitch } from '../measure/HandsFreeSwitch';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
@@ -23,6 +22,7 @@ import {
   toleranceTableText,
 } from '../../services/i18n/settings';
 import { DefaultInstrumentRow } from '../dials/DefaultInstrumentRow';
+import { HandsFreeSwitch } from '../measure/HandsFreeSwitch';
 import { ListRow, ValueRow } from '../ui/ListRow';
 import { Panel, PanelList, Section } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
@@ -43,6 +43,7 @@ function PreferenceSections(): ReactElement {
       <Section title={settingsText.measuring}>
         <PanelList>
           <UnitPicker />
+          <HandsFreeSwitch />
           <ListRow
             icon={Target}
             title={toleranceTableText.title}
@@ -56,7 +57,6 @@ function PreferenceSections(): ReactElement {
             subtitle={settingsText.shimsHint}
             onPress={() => router.navigate('/settings/shims')}
           />
-          <HandsFreeSwitch />
         </PanelList>
       </Section>
       <Section title={settingsText.appearance}>

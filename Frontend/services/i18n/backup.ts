@@ -58,7 +58,8 @@ export const restoreText = {
   refusedTitle: 'This file cannot be restored',
   formatRefusal: (reason: string): string => `${reason} Nothing on this device was changed.`,
   refusal: {
-    foreign: 'It is not a Collinear backup. Choose the zip file made with Back up, not a zip file that contains it.',
+    foreign:
+      'It is not a Collinear backup. Choose a file made with Back up. If it is inside another zip, unpack that first.',
     damaged: 'It is incomplete or damaged. Copy or download it again, or choose another backup.',
     newerVersion: 'It comes from a newer version of Collinear. Update the app, then try again.',
     oversized: `It is too large. ${LIMITS}`,
