@@ -13,7 +13,7 @@ function ignoreNotFound(error: unknown): undefined {
   throw error;
 }
 
-export function createBlobSource(blob: Blob): FileSource {
+function createBlobSource(blob: Blob): FileSource {
   return {
     sizeBytes: blob.size,
     readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),

@@ -1,24 +1,14 @@
-import { getFootPositions, projectToFeet } from '../../Frontend/services/alignment';
 import {
   type CorrectionLog,
   type CorrectionSetup,
   DEFAULT_CORRECTION_SETUP,
   type DialSetup,
-  type InstrumentDistances,
   type ManualEntry,
-  type MeasurementSource,
   type ShimChange,
   type TargetSpec,
 } from '../../Frontend/services/domain';
-import {
-  ALIGNED_BEAMS,
-  computeBeamValues,
-  createLaserEvent,
-  JOB_DISTANCES,
-  JOB_START_MS,
-  MISALIGNED_BEAMS,
-  type TestJob,
-} from '../testing/reportFixtures';
+import { createLaserEvent, JOB_START_MS, MISALIGNED_BEAMS, type TestJob } from '../testing/reportFixtures';
+import { LIVE_JOB, METHOD_JOBS } from '../testing/reportJobs';
 
 const POSE = { vOffsetMm: 0.125, vAngle: 0.05, hOffsetMm: -0.3, hAngle: -0.1 };
 const THERMAL_SPEC = {
@@ -112,72 +102,30 @@ export const SAMPLE_READING = {
   covariance: COVARIANCE,
 };
 
-const SINUSOID = { constantMm: 0.4, verticalMm: 0.2, horizontalMm: -0.45 };
-
-/** The stored values are `POSE` whatever `source` holds: the job shows a format, not a calculation. */
-function createMethodJob(
-  source: MeasurementSource,
-  distances: InstrumentDistances,
-  target: TargetSpec | null = null,
-): TestJob {
-  const estimate = { values: projectToFeet(POSE, getFootPositions(distances)), uncertainty: null };
-  return {
-    machine: {
-      name: `Pump, ${source.method}`,
-      rpm: null,
-      otherDistances: distances.instrument === 'laser' ? [] : [distances],
-      correctionSetup: { ...DEFAULT_CORRECTION_SETUP, target },
-    },
-    settings: { instrument: distances.instrument },
-    events: [{ type: 'measurementCompleted', source, estimate }],
-  };
+function addTarget(job: TestJob, target: TargetSpec): TestJob {
+  return { ...job, machine: { ...job.machine, correctionSetup: { ...DEFAULT_CORRECTION_SETUP, target } } };
 }
 
-/** One job for each measurement method, kind of target and as-left basis. */
+/** With the default test job, one job for each measurement method, kind of target and as-left basis. */
 export const SAMPLE_JOBS: TestJob[] = [
-  createMethodJob(
-    {
-      method: 'laserSweep',
-      sampleCount: 200,
-      arcDeg: 120,
-      unitAngleDifferenceDeg: 0.1,
-      fit: { s: SINUSOID, m: SINUSOID },
-      covariance: { vertical: COVARIANCE, horizontal: COVARIANCE },
-      degreesOfFreedom: 42.5,
-      warnings: ['outliers'],
-    },
-    { instrument: 'laser', ...JOB_DISTANCES },
-    { kind: 'growth', growthMm: { front: 0.1, rear: 0.06, stationaryFront: 0.2, stationaryRear: 0.2 } },
-  ),
-  createMethodJob(
-    { method: 'reverseDial', setup: DIAL_SETUP, readings: DIAL_READINGS },
-    { instrument: 'reverseDial', ...JOB_DISTANCES },
-  ),
-  createMethodJob(
-    { method: 'rimFace', setup: DIAL_SETUP, readings: DIAL_READINGS },
-    { instrument: 'rimFace', faceDiameter: 140, couplingToM: 60, mToFrontFeet: 200, frontToRearFeet: 400 },
-  ),
-  createMethodJob(
-    { method: 'typed', values: POSE, gapDiameterMm: 160 },
-    { instrument: 'typed', couplingToFrontFeet: 350, frontToRearFeet: 400 },
-    { kind: 'coupling', values: POSE },
-  ),
+  addTarget(METHOD_JOBS.laserSweep, {
+    kind: 'growth',
+    growthMm: { front: 0.1, rear: 0.06, stationaryFront: 0.2, stationaryRear: 0.2 },
+  }),
+  METHOD_JOBS.reverseDial,
+  METHOD_JOBS.rimFace,
+  addTarget(METHOD_JOBS.typed, { kind: 'coupling', values: POSE }),
   {
     machine: {
       name: 'Hot oil pump',
       correctionSetup: FULL_CORRECTION_SETUP,
       toleranceOverride: { offsetMm: 0.04, angleMmPer100: 0.03 },
     },
-    events: [
-      createLaserEvent(MISALIGNED_BEAMS),
-      { type: 'correctionStarted' },
-      { type: 'correctionDataChanged', log: FULL_CORRECTION_LOG },
-      { type: 'liveValuesRecorded', values: computeBeamValues(ALIGNED_BEAMS) },
-    ],
+    events: [...(LIVE_JOB.events ?? []), { type: 'correctionDataChanged', log: FULL_CORRECTION_LOG }],
   },
   {
     machine: { name: 'Demo pump', demo: true, demoScenario: 'softFoot' },
     events: [createLaserEvent(MISALIGNED_BEAMS), { type: 'correctionStarted' }],
   },
-  { machine: { name: 'Unmeasured pump' }, events: [] },
+  { machine: { name: 'Unmeasured pump', rpm: null }, events: [] },
 ];

@@ -11,12 +11,9 @@ import { createSession } from '../../Frontend/services/session/createSession';
 import type { Storage } from '../../Frontend/services/storage/openStorage';
 import type { MachineSummary } from '../../Frontend/services/storage/repositories';
 import { createTestReport, JOB_START_MS } from '../testing/reportFixtures';
+import { LONGEST_NOTES, SPECIAL_TEXT } from '../testing/reportJobs';
 import type { StorageControls } from './instrumentBackends';
 import { FULL_CORRECTION_LOG, SAMPLE_JOBS, SAMPLE_MANUAL_ENTRIES, SAMPLE_READING } from './sampleJobs';
-
-/** Markup, quotes, SQL wildcards, accents, CJK and emoji. */
-export const SPECIAL_TEXT = `<b>Öl "A" 'B'; 100% a_b \\ 水泵 🔧`;
-export const LONGEST_NOTES = `${SPECIAL_TEXT}\r\n`.padEnd(2000, 'é');
 
 const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';

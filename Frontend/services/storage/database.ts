@@ -23,6 +23,8 @@ export interface Database {
     operation: Operation<Result>,
     prepare?: Operation<void>,
   ) => Promise<Result>;
+  /** Deletes a record with its dependants, and the exported files, which may be copies of it. */
+  removeRecord: (table: 'machines' | 'reports', id: string) => Promise<void>;
   publishChanges: (topics: readonly StorageTopic[]) => void;
   subscribeToChanges: Repositories['subscribeToChanges'];
 }
@@ -38,7 +40,7 @@ export function createDatabase(connection: SqlConnection, files: FileStore, proc
     for (const topic of topics) changes.emit(topic);
   }
 
-  return {
+  const database: Database = {
     processId,
     runExclusive: (operation) => mutex.runExclusive(() => operation(builder)),
     async runTransaction(topics, operation, prepare) {
@@ -54,7 +56,14 @@ export function createDatabase(connection: SqlConnection, files: FileStore, proc
       publishChanges(topics);
       return result;
     },
+    async removeRecord(table, id) {
+      await files.deleteDirectory('exports');
+      await database.runTransaction(RECORD_TOPICS, (transaction) =>
+        transaction.deleteFrom(table).where('id', '=', id).execute(),
+      );
+    },
     publishChanges,
     subscribeToChanges: changes.subscribe,
   };
+  return database;
 }

@@ -1,7 +1,7 @@
 import { parse } from 'papaparse';
 
-import { LONGEST_NOTES, SPECIAL_TEXT } from '../../../dev/storage/sampleLibrary';
 import { createLaserEvent, createTestReport, MISALIGNED_BEAMS } from '../../../dev/testing/reportFixtures';
+import { LONGEST_NOTES, SPECIAL_TEXT } from '../../../dev/testing/reportJobs';
 import { openTestStorage } from '../../../dev/testing/testStorage';
 import { exportHistoryCsv } from './historyCsv';
 

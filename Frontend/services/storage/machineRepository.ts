@@ -1,5 +1,5 @@
 import { type Machine, machineSchema } from '../domain';
-import { type Database, RECORD_TOPICS } from './database';
+import type { Database } from './database';
 import { listMachines } from './machineSearch';
 import { saveMachine } from './recordWriters';
 import type { MachineRepository } from './repositories';
@@ -24,10 +24,6 @@ export function createMachineRepository(database: Database): MachineRepository {
     listByQrValueIgnoringCase: (qrValue) =>
       selectMachines('lowercase_qr_value', normalizeQrValue(qrValue)?.toLowerCase() ?? null),
     save: (machine) => database.runTransaction(['machines', 'sessions'], (builder) => saveMachine(builder, machine)),
-    async remove(id) {
-      await database.runTransaction(RECORD_TOPICS, (builder) =>
-        builder.deleteFrom('machines').where('id', '=', id).execute(),
-      );
-    },
+    remove: (id) => database.removeRecord('machines', id),
   };
 }

@@ -41,10 +41,6 @@ export function createReportRepository(database: Database): ReportRepository {
     },
     save: (report) =>
       database.runTransaction(RECORD_TOPICS, (builder) => writeReports(builder, [reportSchema.parse(report)])),
-    async remove(id) {
-      await database.runTransaction(RECORD_TOPICS, (builder) =>
-        builder.deleteFrom('reports').where('id', '=', id).execute(),
-      );
-    },
+    remove: (id) => database.removeRecord('reports', id),
   };
 }

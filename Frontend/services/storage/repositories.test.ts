@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { z } from 'zod';
 
-import { LONGEST_NOTES, readLibrary, SPECIAL_TEXT, storeSampleLibrary } from '../../../dev/storage/sampleLibrary';
+import { readLibrary, storeSampleLibrary } from '../../../dev/storage/sampleLibrary';
 import { createLaserEvent, createTestReport, MISALIGNED_BEAMS } from '../../../dev/testing/reportFixtures';
+import { LONGEST_NOTES, SPECIAL_TEXT } from '../../../dev/testing/reportJobs';
 import { openTestStorage } from '../../../dev/testing/testStorage';
 import { DEFAULT_SETTINGS } from '../domain';
 import { createSession } from '../session/createSession';
@@ -93,7 +94,7 @@ test('a session abandoned with nothing measured is not listed', async () => {
   expect(await storage.sessions.listUnfinished(machine.id)).toEqual([]);
 });
 
-test('removing a machine removes its reports, sessions, drafts and media', async () => {
+test('removing a machine removes its reports, sessions, drafts, media and exported files', async () => {
   const { storage, controls } = await openTestStorage();
   const { machine, report } = createTestReport({ machine: { photoUri: await storage.media.add(IMAGE_BYTES, 'jpg') } });
   const session = createSession(randomUUID(), machine, DEFAULT_SETTINGS, 0);
@@ -102,11 +103,13 @@ test('removing a machine removes its reports, sessions, drafts and media', async
     await storage.drafts.write({ kind: 'test', ownerId }, 'text', [await storage.media.add(IMAGE_BYTES, 'jpg')]);
   }
   expect(await controls.countRows()).toMatchObject({ machines: 1, reports: 1, sessions: 1, drafts: 4 });
+  await storage.writeExportFile('Report.pdf', IMAGE_BYTES);
 
   await storage.machines.remove(machine.id);
   await storage.drafts.write({ kind: 'lateAutosave', ownerId: report.id }, 'text');
   expect(new Set(Object.values(await controls.countRows()))).toEqual(new Set([0]));
   expect(await controls.listFiles('media')).toEqual([]);
+  expect(await controls.listFiles('exports')).toEqual([]);
 });
 
 test('a file stays until its last reference goes', async () => {

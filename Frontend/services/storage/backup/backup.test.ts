@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createMemorySource } from '../../../../dev/storage/memoryFileStore';
-import { readLibrary, SPECIAL_TEXT, storeSampleLibrary } from '../../../../dev/storage/sampleLibrary';
+import { readLibrary, storeSampleLibrary } from '../../../../dev/storage/sampleLibrary';
 import { seedLibrary } from '../../../../dev/storage/seedLibrary';
 import { createTestReport } from '../../../../dev/testing/reportFixtures';
+import { SPECIAL_TEXT } from '../../../../dev/testing/reportJobs';
 import { createBackupBytes, restoreBackupBytes } from '../../../../dev/testing/testBackups';
 import { openTestStorage } from '../../../../dev/testing/testStorage';
 import { systemClock } from '../../device/clock';
@@ -40,7 +41,10 @@ test('backup, clearing and restore give back identical rows and media', async ()
 });
 
 test('the preview writes nothing, and states what the restore then does', async () => {
-  const bytes = await createBackupBytes((await openSampleDevice()).storage);
+  const { storage: sourceStorage } = await openSampleDevice();
+  const draftUri = await sourceStorage.media.add(Uint8Array.of(1), 'jpg');
+  await sourceStorage.drafts.write({ kind: 'form', ownerId: null }, 'text', [draftUri]);
+  const bytes = await createBackupBytes(sourceStorage);
   const { storage, controls } = await openTestStorage();
   const onWrite = jest.fn();
   const fractions = [];
@@ -48,6 +52,7 @@ test('the preview writes nothing, and states what the restore then does', async 
   const preview = await previewRestore(storage, createMemorySource(bytes), (fraction) => fractions.push(fraction));
 
   expect(onWrite).not.toHaveBeenCalled();
+  expect(preview.archive.mediaUris).not.toContain(draftUri);
   expect(fractions).toEqual([1, 2, 3, 4, 5, 6].map((stepNumber) => stepNumber / 6));
   const expected = { addedCounts: SAMPLE_COUNTS, unchangedCount: 0, conflicts: [] };
   expect(preview).toMatchObject({ ...expected, hasDifferentSettings: true, isDeviceUnused: true });

@@ -112,7 +112,12 @@ export function createBackup(
     let recordCount = 0;
     for (const kind of RECORD_KINDS) recordCount += await countRows(builder, kind);
     assertWithinLimit('recordCount', recordCount);
-    const mediaRows = await builder.selectFrom('media_references').select('media_uri').distinct().execute();
+    const mediaRows = await builder
+      .selectFrom('media_references')
+      .select('media_uri')
+      .distinct()
+      .where('owner_id', 'not in', builder.selectFrom('drafts').select('id'))
+      .execute();
     const mediaUris = mediaRows.map((row) => row.media_uri);
     const advanceProgress = createProgressCounter(recordCount + mediaUris.length, onProgress);
     const omittedIds = new Set<string>();
