@@ -6,7 +6,7 @@ import { useIndicatorLive } from '../../hooks/useIndicators';
 import { useLaserLiveSource } from '../../hooks/useLaserLiveSource';
 import { useLiveCorrection } from '../../hooks/useLiveCorrection';
 import { useSession } from '../../hooks/useSession';
-import { movesStationaryMachine } from '../../services/alignment';
+import { isPlanBound, movesStationaryMachine } from '../../services/alignment';
 import { computeFullScale } from '../../services/diagram/planeDiagram';
 import type { Measurement, Plane } from '../../services/domain';
 import { alignmentText } from '../../services/i18n/alignment';
@@ -36,7 +36,8 @@ import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { useDialog } from '../ui/useDialog';
 import { useLayout } from '../ui/useLayout';
-import { LiveCoupling, LiveDiagram, LiveGuidance, LiveMoves } from './LiveValues';
+import { LiveDiagram } from './LiveDiagram';
+import { LiveCoupling, LiveGuidance, LiveMoves } from './LiveValues';
 import { useShimConfirmation } from './useShimConfirmation';
 
 const SHORT_DIAGRAM_HEIGHT = 120;
@@ -69,6 +70,8 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
   const selectPlane = (nextPlane: Plane): Promise<void> =>
     leavePlane(() => dispatchEvent({ type: 'correctionPlaneSelected', plane: nextPlane }));
 
+  const isBound = isPlanBound(plan[plane]);
+  const notice = <PlanNotice plan={plan} planes={[plane]} />;
   const maxDiagramHeight = isShort ? SHORT_DIAGRAM_HEIGHT : DIAGRAM_HEIGHT;
   const machineView = (
     <>
@@ -119,6 +122,7 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
       }
     >
       {isLaser && <KitAlerts />}
+      {isBound && notice}
       <Column gap="sm">
         {indicators.live && <IndicatorLiveControls live={indicators.live} plane={plane} />}
         <LiveGuidance store={view} isReferenceLost={isLaser && session.isReferenceLost} />
@@ -137,7 +141,7 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
           {!isTwoPane && machineView}
         </Panel>
       </Column>
-      <PlanNotice plan={plan} planes={[plane]} />
+      {!isBound && notice}
       <DialCorrectionPanel measurement={measurement} plane={plane} goalPose={plan.goalPose} />
       <Text variant="caption" color="textMuted">
         {isVertical ? correctText.tightenReminder : `${alignmentText.viewpoint} ${correctText.tightenReminder}`}

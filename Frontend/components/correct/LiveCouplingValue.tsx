@@ -12,6 +12,7 @@ interface LiveCouplingValueProps {
   value: string;
   signWords: string;
   status: AlignmentStatus;
+  statusLabel: string;
   /** The ± and the limit. */
   note: string;
 }
@@ -22,19 +23,22 @@ export const LiveCouplingValue = memo(function LiveCouplingValueView({
   value,
   signWords,
   status,
+  statusLabel,
   note,
 }: LiveCouplingValueProps): ReactElement {
   return (
     <Column accessible testID={testID} gap="none">
       <Text variant="caption" color="textMuted">
-        {label}
+        {`${label}: ${signWords.toLowerCase()}`}
       </Text>
       <Text testID={`${testID}-value`} variant="strong" color={status}>
         {value}
       </Text>
       <Row gap="xs">
         <Icon glyph={STATUS_ICONS[status]} color={status} size={16} />
-        <Text variant="label">{signWords}</Text>
+        <Text variant="label" color={status}>
+          {statusLabel}
+        </Text>
       </Row>
       <Text variant="caption" color="textMuted">
         {note}

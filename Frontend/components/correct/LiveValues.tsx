@@ -1,19 +1,30 @@
+import Clock3 from 'lucide-react-native/icons/clock-3';
+import Clock6 from 'lucide-react-native/icons/clock-6';
+import Clock9 from 'lucide-react-native/icons/clock-9';
+import Clock12 from 'lucide-react-native/icons/clock-12';
+import Info from 'lucide-react-native/icons/info';
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useLengthUnit } from '../../hooks/useSettings';
-import { getToleranceLimit, isStationarySupport, mapPair, type PlanRequest } from '../../services/alignment';
+import {
+  type CorrectionView,
+  findClockPosition,
+  getToleranceLimit,
+  isStationarySupport,
+  mapPair,
+} from '../../services/alignment';
 import type { LiveCorrection } from '../../services/corrections/liveCorrection';
 import { FOOT_PAIRS, PLANE_KEYS, type Tolerance } from '../../services/domain';
 import { alignmentText, describeSign, getCouplingQuantity, getSupportLabel } from '../../services/i18n/alignment';
 import { correctText, describeGuidance } from '../../services/i18n/correct';
 import { resultsText } from '../../services/i18n/results';
 import { formatLimit, formatNumber, formatQuantity, formatUncertainty, getUnitLabel } from '../../services/units';
-import { PlaneDiagram } from '../diagram/PlaneDiagram';
 import { TargetComparison } from '../results/TargetComparison';
 import { Verdict } from '../results/Verdict';
 import { Column, Row } from '../ui/Flex';
 import { Grid } from '../ui/Grid';
+import type { IconGlyph } from '../ui/Icon';
 import { Badge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { LiveCouplingValue } from './LiveCouplingValue';
@@ -25,11 +36,20 @@ interface LiveProps {
 
 const MemoizedVerdict = memo(Verdict);
 
+const CLOCK_ICONS: Record<number, IconGlyph> = { 0: Clock12, 90: Clock3, 180: Clock6, 270: Clock9 };
+
+/** Undefined selects the icon of the status. */
+function getGuidanceIcon({ plane, mode, reading }: CorrectionView): IconGlyph | undefined {
+  if (mode === 'live') return undefined;
+  return reading?.angleDeg === undefined ? Info : CLOCK_ICONS[findClockPosition(reading.angleDeg, plane).positionDeg];
+}
+
 export function LiveGuidance({ store, isReferenceLost }: LiveProps & { isReferenceLost: boolean }): ReactElement {
   const view = useStore(store);
   return (
     <MemoizedVerdict
       status={view.mode === 'live' ? view.status : 'inconclusive'}
+      icon={getGuidanceIcon(view)}
       {...describeGuidance(view, isReferenceLost)}
     />
   );
@@ -75,61 +95,42 @@ export function LiveMoves({ store }: LiveProps): ReactElement {
   );
 }
 
-interface LiveDiagramProps extends LiveProps {
-  request: PlanRequest;
-  fullScaleMm: number;
-  maxHeight?: number;
-}
-
-export function LiveDiagram({ store, request, fullScaleMm, maxHeight }: LiveDiagramProps): ReactElement {
-  const { plane, mode, result, moves, isWithinTolerance } = useStore(store);
-  return (
-    <PlaneDiagram
-      plane={plane}
-      result={result}
-      tolerance={request.tolerance}
-      feet={request.feet}
-      // Moves without a direction draw no arrow, and keep the diagram's height.
-      moves={
-        isWithinTolerance ? moves.map(({ support }) => ({ support, move: { direction: 'none', amountMm: 0 } })) : moves
-      }
-      fullScaleMm={fullScaleMm}
-      isNeutral={mode !== 'live'}
-      isCompact
-      maxHeight={maxHeight}
-    />
-  );
-}
-
 export function LiveCoupling({ store, tolerance }: LiveProps & { tolerance: Tolerance }): ReactElement {
   const unit = useLengthUnit();
-  const { plane, result } = useStore(store);
+  const { plane, mode, result } = useStore(store);
   const { deviation, uncertainty, grades, measured, target } = result;
   const keys = [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle];
   return (
-    <Grid>
-      {keys.map((key) => {
-        const quantity = getCouplingQuantity(key);
-        const limit = getToleranceLimit(tolerance, key);
-        const name = quantity === 'length' ? alignmentText.offset : alignmentText.angularity;
-        const notes = [
-          uncertainty && formatUncertainty(uncertainty[key], quantity, unit),
-          resultsText.formatLimit(formatLimit(limit, quantity, unit)),
-        ];
-        return (
-          <Column key={key} gap="xs">
-            <LiveCouplingValue
-              testID={`live-${key}`}
-              label={target ? correctText.formatDeviation(name) : name}
-              value={formatQuantity(Math.abs(deviation[key]), quantity, unit, { limit })}
-              signWords={describeSign(key, deviation[key], unit)}
-              status={grades[key].status}
-              note={notes.filter(Boolean).join(' · ')}
-            />
-            {target && <TargetComparison valueKey={key} measured={measured} target={target} />}
-          </Column>
-        );
-      })}
-    </Grid>
+    <>
+      {target && <Text variant="label">{resultsText.deviationTitle}</Text>}
+      <Grid>
+        {keys.map((key) => {
+          const quantity = getCouplingQuantity(key);
+          const limit = getToleranceLimit(tolerance, key);
+          const { status } = grades[key];
+          const name = quantity === 'length' ? alignmentText.offset : alignmentText.angularity;
+          const notes = [
+            uncertainty && formatUncertainty(uncertainty[key], quantity, unit),
+            resultsText.formatLimit(formatLimit(limit, quantity, unit)),
+          ];
+          return (
+            <Column key={key} gap="xs">
+              <LiveCouplingValue
+                testID={`live-${key}`}
+                label={name}
+                value={formatQuantity(Math.abs(deviation[key]), quantity, unit, { limit })}
+                signWords={describeSign(key, deviation[key], unit)}
+                statusLabel={
+                  mode !== 'live' && status === 'inconclusive' ? correctText.withinLimit : alignmentText.status[status]
+                }
+                status={status}
+                note={notes.filter(Boolean).join(' · ')}
+              />
+              {target && <TargetComparison valueKey={key} measured={measured} target={target} />}
+            </Column>
+          );
+        })}
+      </Grid>
+    </>
   );
 }

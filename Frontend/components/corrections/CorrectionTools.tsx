@@ -4,7 +4,7 @@ import { toolsText } from '../../services/i18n/corrections';
 import { Section } from '../ui/Panel';
 import { ToolList } from './ToolList';
 
-export function CorrectionTools(_props: { measurement?: unknown; result?: unknown }): ReactElement {
+export function CorrectionTools(): ReactElement {
   return (
     <Section title={toolsText.correctionTitle}>
       <ToolList tools={['shims', 'limits', 'lockedFeet', 'whatIf', 'targets', 'softFoot', 'preChecks']} />

@@ -25,16 +25,17 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { RadioRow } from '../ui/ListRow';
 import { PanelList, Section } from '../ui/Panel';
+import { useDialog } from '../ui/useDialog';
 import { useLayout } from '../ui/useLayout';
 import { MovePreview } from './MovePreview';
 import { PlaneSelector } from './PlaneSelector';
-import { PipingCaution } from './PlanNotice';
 import { LimitFields, StationaryDistanceSection, SupportDiagram } from './SupportFields';
 import { MeasurementGate, ToolScreen } from './ToolScreen';
 import { useToolForm } from './useToolForm';
 
 function LockedFeetForm({ request }: { request: PlanRequest }): ReactElement {
   const { session, dispatchEvent } = useSession();
+  const { askConfirmation } = useDialog();
   const { isTwoPane } = useLayout();
   const [form] = useState(() => createStationaryForm(request.setup, request.unit));
   const { control, value, submitForm } = useToolForm(form);
@@ -64,6 +65,17 @@ function LockedFeetForm({ request }: { request: PlanRequest }): ReactElement {
     });
   }
 
+  const movesPump = selected !== null && Object.values(selected).some(movesStationaryMachine);
+
+  async function confirmLocks(): Promise<void> {
+    const caution = {
+      title: limitsText.pipingTitle,
+      message: limitsText.pipingMessage,
+      confirmLabel: limitsText.pipingConfirm,
+    };
+    if (!movesPump || (await askConfirmation(caution))) await submitForm(saveLocks);
+  }
+
   function describeOption({ moves, reachesTolerance }: PlanePlan): string {
     if (!reachesTolerance) return limitsText.missesTolerance;
     return moves.map(({ move }) => describeFootMove(move, request.unit)).join(' · ');
@@ -81,7 +93,7 @@ function LockedFeetForm({ request }: { request: PlanRequest }): ReactElement {
           </>
         )
       }
-      footer={<Button variant="primary" label={limitsText.useMoves} onPress={() => submitForm(saveLocks)} />}
+      footer={<Button variant="primary" label={limitsText.useMoves} onPress={confirmLocks} />}
     >
       {boundPlanes.length > 0 && (
         <Banner
@@ -99,7 +111,6 @@ function LockedFeetForm({ request }: { request: PlanRequest }): ReactElement {
       )}
       {enteredRequest && selected && (
         <>
-          {Object.values(selected).some(movesStationaryMachine) && <PipingCaution />}
           <PlaneSelector plane={plane} onChange={setPlane} />
           <Section title={limitsText.lockTitle[plane]} hint={limitsText.lockHint}>
             <PanelList role="radiogroup" aria-label={limitsText.lockTitle[plane]}>

@@ -8,10 +8,6 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { openTool } from './tools';
 
-export function PipingCaution(): ReactElement {
-  return <Banner tone="warn" title={limitsText.pipingTitle} message={limitsText.pipingMessage} />;
-}
-
 function PlaneNotice({ plane, planePlan }: { plane: Plane; planePlan: PlanePlan }): ReactElement | null {
   const sessionId = useSession().session.id;
   const { isLimited, reachesTolerance, shimChanges } = planePlan;
@@ -40,12 +36,15 @@ export function PlanNotice({
   plan: CorrectionPlan;
   planes?: readonly Plane[];
 }): ReactElement {
+  const openPlanes = planes.filter((plane) => !plan[plane].isAligned);
   return (
     <>
-      {planes.map((plane) => (
+      {openPlanes.map((plane) => (
         <PlaneNotice key={plane} plane={plane} planePlan={plan[plane]} />
       ))}
-      {planes.some((plane) => movesStationaryMachine(plan[plane])) && <PipingCaution />}
+      {openPlanes.some((plane) => movesStationaryMachine(plan[plane])) && (
+        <Banner tone="warn" title={limitsText.pipingTitle} message={limitsText.pipingMessage} />
+      )}
     </>
   );
 }

@@ -83,6 +83,7 @@ export function SoftFootCheck({ distances }: { distances: Distances }): ReactEle
     setStep({ phase: 'tighten', footIndex: step.footIndex });
   }
 
+  const restartFoot = (): void => setStep({ phase: 'start', footIndex: step.footIndex });
   const text = softFootText.step[step.phase];
   const diagram = (
     <FeetDiagram valuesMm={footLiftsMm} limitMm={limitMm} activeFoot={step.phase === 'start' ? undefined : foot} />
@@ -100,18 +101,14 @@ export function SoftFootCheck({ distances }: { distances: Distances }): ReactEle
             {blocker ? softFootText.blocker[blocker] : softFootText.formatFootProgress(step.footIndex + 1, feet.length)}
           </Text>
           {blocker === 'shaftTurned' ? (
-            <Button
-              variant="primary"
-              label={softFootText.restartFoot}
-              onPress={() => setStep({ phase: 'start', footIndex: step.footIndex })}
-            />
+            <Button variant="primary" label={softFootText.restartFoot} onPress={restartFoot} />
           ) : (
             <Button variant="primary" label={text.action} isDisabled={blocker !== null} onPress={completeStep} />
           )}
         </>
       }
     >
-      <KitAlerts />
+      <KitAlerts onDiscardUnsavedReadings={tightReading ? restartFoot : undefined} />
       <Column gap="none">
         <Text testID="soft-foot-instruction" variant="title" headingLevel={2}>
           {text.formatTitle(softFootText.foot[foot])}

@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { PanelList, Section } from '../ui/Panel';
 import { FeetDiagram } from './FeetDiagram';
+import { SoftFootShims } from './SoftFootShims';
 import { FieldRow, ToolField } from './ToolField';
 import { TOOLS } from './tools';
 import { ToolScreen } from './ToolScreen';
@@ -35,6 +36,7 @@ export function SoftFootScreen(): ReactElement {
   const valuesMm = mergeFootValues(log.footLiftsMm, gapsMm);
   const pattern = classifySoftFoot(valuesMm, limitMm);
   const activeFoot = focusedFoot ?? FEET.find((foot) => isFootSoft(valuesMm[foot], limitMm));
+  const trainerFoot = activeFoot ?? FEET[0];
   const uncheckedFix = log.softFootFixes.findLast(({ foot }) => valuesMm[foot] === undefined);
   const fixes = FEET.filter((foot) => value !== null && isFootSoft(gapsMm[foot], limitMm))
     .map((foot) => ({ foot, sizesMm: selectSoftFootShims(gapsMm[foot] ?? 0, shimSets[unit]) }))
@@ -62,6 +64,15 @@ export function SoftFootScreen(): ReactElement {
     router.push(`/alignment/${session.id}/soft-foot-check`);
   }
 
+  // Typed gaps change the advice, so without kit values it goes below them, where it cannot shift the inputs.
+  const hasKitValues = Object.keys(log.footLiftsMm).length > 0;
+  const advice = pattern && (
+    <Banner
+      tone={pattern === 'none' ? 'ok' : 'warn'}
+      title={softFootText.pattern[pattern]}
+      message={softFootText.advice[pattern]}
+    />
+  );
   const gapFields = form.gapFields.map((field) => (
     <ToolField
       key={field.foot}
@@ -76,21 +87,15 @@ export function SoftFootScreen(): ReactElement {
     <ToolScreen
       title={toolsText.softFoot}
       mode="form"
-      aside={<FeetDiagram valuesMm={valuesMm} limitMm={limitMm} activeFoot={activeFoot} />}
+      aside={<FeetDiagram valuesMm={valuesMm} limitMm={limitMm} activeFoot={session.demo ? trainerFoot : activeFoot} />}
       footer={
         <>
-          <DemoTrainer task="softFoot" foot={activeFoot ?? FEET[0]} />
+          <DemoTrainer task="softFoot" foot={trainerFoot} />
           <Button variant="primary" label={commonText.save} onPress={() => submitForm(saveInput)} />
         </>
       }
     >
-      {pattern && (
-        <Banner
-          tone={pattern === 'none' ? 'ok' : 'warn'}
-          title={softFootText.pattern[pattern]}
-          message={softFootText.advice[pattern]}
-        />
-      )}
+      {hasKitValues && advice}
       {session.instrument === 'laser' && (
         <PanelList>
           <ListRow
@@ -105,6 +110,7 @@ export function SoftFootScreen(): ReactElement {
         <FieldRow>{gapFields.slice(0, 2)}</FieldRow>
         <FieldRow>{gapFields.slice(2)}</FieldRow>
       </Section>
+      {!hasKitValues && advice}
       {fixes.map(({ foot, sizesMm }) => (
         <Banner
           key={foot}
@@ -125,6 +131,7 @@ export function SoftFootScreen(): ReactElement {
         />
       )}
       <ToolField control={control} field={form.limitField} />
+      <SoftFootShims />
     </ToolScreen>
   );
 }

@@ -60,7 +60,7 @@ export function createSoftFootForm({ setup, log }: CorrectionData, unit: LengthU
   };
 }
 
-function omitFoot(values: FootValues, foot: Foot): FootValues {
+export function omitFoot<Value>(values: Partial<Record<Foot, Value>>, foot: Foot): Partial<Record<Foot, Value>> {
   return Object.fromEntries(Object.entries(values).filter(([key]) => key !== foot));
 }
 

@@ -74,7 +74,10 @@ export function createLinearField(name: string, label: string, { unit, min, max,
   function validateText(text: string): QuantityValidation {
     if (storedValue !== undefined && text === initialText) return { value: storedValue };
     const result = parseDecimal(text.replace(unit.suffixPattern, ''));
-    if (!result.ok) return { error: describeParseFailure(result) };
+    if (!result.ok)
+      return {
+        error: result.reason === 'invalid' ? toolsText.formatNotANumber(unit.label) : describeParseFailure(result),
+      };
     if (result.value < Number(formatLinearNumber(min, unit)) || result.value > Number(formatLinearNumber(max, unit))) {
       return { error: toolsText.formatRange(formatLinearNumber(min, unit), formatLinearValue(max, unit)) };
     }

@@ -19,7 +19,7 @@ export const correctText = {
   nextPlane: 'Next: horizontal',
   previousPlane: 'Back to vertical',
   tightenReminder: 'Tighten every foot bolt before you re-measure.',
-  formatDeviation: (name: string): string => `${name}: deviation from the cold target`,
+  withinLimit: 'Within limit',
 } as const;
 
 export interface Guidance {
@@ -72,10 +72,9 @@ export function describeGuidance(view: CorrectionView, isReferenceLost: boolean)
   if (reading.state === 'unavailable' && reading.reason !== 'turning') return FAULT_GUIDANCE[reading.reason];
   const turn = describeTurn(view);
   if (mode !== 'estimate') return turn;
-  if (isWithinTolerance) {
-    return { title: 'Stop and check', message: `The estimate is close. ${turn.title}, or re-measure.` };
-  }
-  return { ...turn, message: `${turn.message} No room? Use the estimate, then re-measure.` };
+  if (isWithinTolerance)
+    return { title: 'Stop and check', message: 'The estimate is close. Tighten the bolts and re-measure.' };
+  return { ...turn, message: `${turn.message} If it cannot, use the estimate and re-measure.` };
 }
 
 const SPOKEN_UNITS: Record<LengthUnit, string> = { mm: 'millimetres', mil: 'mils' };

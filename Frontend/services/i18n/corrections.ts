@@ -25,6 +25,7 @@ export const toolsText = {
   notMeasuredTitle: 'Nothing measured yet',
   notMeasuredMessage: 'This tool works from a result. Measure first, then open it from Results.',
   formatProgress: (doneCount: number, totalCount: number): string => `${doneCount} of ${totalCount} checked`,
+  formatNotANumber: (unitLabel: string): string => `Enter a number in ${unitLabel}`,
   formatRange: (min: string, max: string): string => `Must be from ${min} to ${max}`,
   formatFieldLabel: (subject: string, property: string): string => `${subject}: ${property.toLowerCase()}`,
 } as const;
@@ -129,6 +130,7 @@ export const limitsText = {
   coarseShimsMessage: 'Add sizes to the shim set, or work from the exact amounts.',
   pipingTitle: 'Moving the pump strains its pipes',
   pipingMessage: 'Slacken the flanges first, and check pipe strain afterwards.',
+  pipingConfirm: 'Move the pump',
   supportDiagram: 'Pump and motor. On both, the front feet are nearer the coupling.',
   front: 'Front',
   rear: 'Rear',
@@ -158,7 +160,7 @@ export const moveCheckText = {
   } satisfies Record<Plane, string>,
   message: {
     swapped: 'The front feet are nearer the coupling. The new moves put it right.',
-    incomplete: 'Some feet have hardly moved. If they cannot go further, enter the move limits.',
+    incomplete: 'Some feet moved less than advised. If they cannot go further, enter the move limits.',
     softFoot: 'The motor did not end where it should. A soft foot shifts it as the bolts are tightened.',
   },
   checkDistances: 'Check distances',

@@ -1,6 +1,7 @@
-import { type Plane, type SupportPair, SUPPORTS } from '../../domain';
+import { EPSILON_MM, type Plane, type SupportPair, SUPPORTS } from '../../domain';
+import { AIMED_TOLERANCE_USAGE } from './boundedMove';
 import { type PlanePlan, planPlane, type PlanRequest } from './planner';
-import { isStationarySupport } from './supports';
+import { computeToleranceUsage, isStationarySupport } from './supports';
 
 /** The six ways to lock two of the four foot pairs, as the pairs that move; the movable machine's is first. */
 const SUPPORT_PAIRS = SUPPORTS.flatMap((first, index) =>
@@ -21,13 +22,16 @@ function sumStationaryMoves({ moves }: PlanePlan): number {
 }
 
 /**
- * Plans `plane` for every choice of locked feet, best first: those that reach tolerance, then those that move
- * the stationary machine least. Requires `setup.stationaryDistances`.
+ * Plans `plane` for every choice of locked feet, best first: those that reach tolerance, then those that do
+ * so with a margin, then those that move the stationary machine least. Requires `setup.stationaryDistances`.
  */
 export function listLockOptions(request: PlanRequest, plane: Plane): PlanePlan[] {
+  const hasMargin = ({ residual }: PlanePlan): boolean =>
+    computeToleranceUsage(residual, request.tolerance) <= AIMED_TOLERANCE_USAGE + EPSILON_MM;
   return SUPPORT_PAIRS.map((supports) => planPlane(request, plane, supports)).sort(
     (first, second) =>
       Number(second.reachesTolerance) - Number(first.reachesTolerance) ||
+      Number(hasMargin(second)) - Number(hasMargin(first)) ||
       sumStationaryMoves(first) - sumStationaryMoves(second),
   );
 }

@@ -17,6 +17,7 @@ import {
   computeToleranceUsage,
   getPlaneLine,
   isLineInTolerance,
+  mapPair,
   type Pair,
   type PlaneLine,
   solveMoves,
@@ -165,6 +166,19 @@ function findWrongDistance(
   return best && best.misfit <= 1 ? { cause: 'distance', distanceKey: best.distanceKey } : null;
 }
 
+/** Every move lies between zero and its advised amount, and one falls short by more than a soft foot explains. */
+function findShortfall({ expected, actual, toMoves, noiseMm }: PlaneComparison): MoveCause | null {
+  const actualMm = toMoves(actual);
+  const moves = mapPair(toMoves(expected), (expectedMm, index) => {
+    const madeMm = actualMm[index] * (expectedMm < 0 ? -1 : 1);
+    return { madeMm, missingMm: Math.abs(expectedMm) - madeMm };
+  });
+  const isPartial = moves.every(({ madeMm, missingMm }) => madeMm >= -noiseMm && missingMm >= -noiseMm);
+  return isPartial && moves.some(({ missingMm }) => missingMm > MAX_SOFT_FOOT_ERROR_MM)
+    ? { cause: 'incomplete' }
+    : null;
+}
+
 /** Names the likely cause when a re-measure differs from the prediction by more than the uncertainty explains. */
 export function diagnoseMove(input: MoveCheckInput): MoveDiagnosis | null {
   const comparisons = PLANES.map((plane) => comparePlane(input, plane));
@@ -175,7 +189,7 @@ export function diagnoseMove(input: MoveCheckInput): MoveDiagnosis | null {
   // Live values that were in tolerance rule out the move itself: the machine shifted afterwards.
   const cause = worst.isConfirmed
     ? null
-    : (findHandlingError(worst) ?? findWrongDistance(input.distances, worst, comparisons));
+    : (findHandlingError(worst) ?? findWrongDistance(input.distances, worst, comparisons) ?? findShortfall(worst));
   const { plane, expected, actual, toMoves } = worst;
   return { ...(cause ?? { cause: 'softFoot' }), plane, expectedMm: toMoves(expected), actualMm: toMoves(actual) };
 }

@@ -61,6 +61,8 @@ export interface PlanePlan {
   goal: PlaneLine;
   /** The deviation from the target that the moves leave. */
   residual: PlaneLine;
+  /** The plane is in tolerance before the moves. */
+  isAligned: boolean;
   /** The full correction would exceed a limit. */
   isLimited: boolean;
   reachesTolerance: boolean;
@@ -84,8 +86,15 @@ export function getSupportLayout({ feet, setup }: Pick<PlanRequest, 'feet' | 'se
   return { feet, stationaryDistances: setup.stationaryDistances };
 }
 
-export function createPlannedMove(support: Support, moveMm: number, plane: Plane, unit: LengthUnit): PlannedMove {
-  return { support, moveMm, move: computeFootMove(-moveMm, plane, unit) };
+/** The worded amount stays within `range`, even where a shim's thickness would round up past it. */
+export function createPlannedMove(
+  support: Support,
+  moveMm: number,
+  { minMm, maxMm }: MoveRange,
+  plane: Plane,
+  unit: LengthUnit,
+): PlannedMove {
+  return { support, moveMm, move: computeFootMove(-Math.min(Math.max(moveMm, minMm), maxMm), plane, unit) };
 }
 
 export function getMoveRange(limits: SupportLimits, plane: Plane): MoveRange {
@@ -179,7 +188,8 @@ export function planPlane(request: PlanRequest, plane: Plane, supports = request
   const usesPacks = plane === 'vertical' && setup.usesShimPacks;
   let idealMm = isLimited ? findSmallestMove(problem) : fullMm;
   let sufficientUsage = isLimited ? AIMED_TOLERANCE_USAGE : SUFFICIENT_PACK_USAGE;
-  const needsNoMove = (isLimited || usesPacks) && isLineInTolerance(deviation, tolerance);
+  const isAligned = isLineInTolerance(deviation, tolerance);
+  const needsNoMove = isAligned && (isLimited || usesPacks);
   if (needsNoMove) [idealMm, sufficientUsage] = [[0, 0], 1];
 
   const shimChanges = usesPacks ? chooseShimChanges(request, problem, idealMm, sufficientUsage) : null;
@@ -190,10 +200,13 @@ export function planPlane(request: PlanRequest, plane: Plane, supports = request
   const residual = computeResidual(problem, movesMm);
   return {
     supports,
-    moves: mapPair(supports, (support, index) => createPlannedMove(support, movesMm[index], plane, unit)),
+    moves: mapPair(supports, (support, index) =>
+      createPlannedMove(support, movesMm[index], ranges[index], plane, unit),
+    ),
     ranges,
     goal: addLines(targetLine, residual),
     residual,
+    isAligned,
     isLimited,
     reachesTolerance: isLineInTolerance(residual, tolerance),
     shimChanges,

@@ -38,10 +38,9 @@ function computeRemainingMoves(line: PlaneLine, { plan, plane, uncertainty }: Tr
   const madeMm = solveMoves(getSupportLayout(plan.request), supports, change);
   const noiseMm = computeMoveNoise(uncertainty, plane);
   return mapPair(moves, ({ support, moveMm }, index) => {
-    const minMm = -adjustClearance(-Math.min(ranges[index].minMm, moveMm), madeMm[index], noiseMm);
+    const minMm = -adjustClearance(-ranges[index].minMm, madeMm[index], noiseMm);
     const maxMm = adjustClearance(ranges[index].maxMm, -madeMm[index], noiseMm);
-    const remainingMm = Math.min(Math.max(moveMm - madeMm[index], minMm), maxMm);
-    return createPlannedMove(support, remainingMm, plane, plan.request.unit);
+    return createPlannedMove(support, moveMm - madeMm[index], { minMm, maxMm }, plane, plan.request.unit);
   });
 }
 
@@ -54,7 +53,9 @@ export function computeCorrectionView(
   reading: LiveReading | null,
   inputs: TrackerInputs,
 ): CorrectionView {
-  const { plane, uncertainty } = inputs;
+  const { plane } = inputs;
+  // The measurement's ± does not cover what leaks into an estimate from the other plane.
+  const uncertainty = mode === 'estimate' ? null : inputs.uncertainty;
   const { request } = inputs.plan;
   const line = shownLines[plane] ?? getPlaneLine(request.pose, plane);
   const graded = gradePose({ ...request, pose: replacePlaneLine(request.pose, plane, line) }, uncertainty);

@@ -47,6 +47,12 @@ export interface TrackerState extends TrackedPose {
   unexplained: ShaftProjection | null;
 }
 
+/**
+ * Up to this distance from its clock position, a change is attributed to the plane being corrected. Beyond the
+ * estimate's range that is not shown, but it keeps the move out of the other plane's values.
+ */
+const MAX_ATTRIBUTION_ANGLE_DEG = 75;
+
 export function createTrackerState(pose: CouplingValues, saved: TrackedPose | null): TrackerState {
   const tracked: TrackedPose = saved ?? { pose, basis: { vertical: 'measured', horizontal: 'measured' } };
   const livePlanes = PLANES.filter((plane) => tracked.basis[plane] === 'live');
@@ -105,8 +111,8 @@ function trackBetweenPositions(state: TrackerState, projection: ShaftProjection,
 
   const line = solvePlane(state, projection, plane);
   let next = state;
-  // Beyond the estimate's range the line is not shown, but it keeps this move out of the other plane's values.
-  if (mismatch > 1 || state.basis[plane] === 'unobserved') {
+  const hasMoved = mismatch > 1 || state.basis[plane] === 'unobserved';
+  if (hasMoved && isNearClockPosition(projection.angleDeg, plane, MAX_ATTRIBUTION_ANGLE_DEG)) {
     next = {
       ...next,
       pose: replacePlaneLine(state.pose, plane, line),
@@ -132,7 +138,7 @@ export function updateTracker(
       : trackBetweenPositions(state, reading, inputs);
   }
   // The screen is advising a move that nothing would register.
-  if ((state.basis[plane] === 'measured' || !reading) && needsMove(state.pose, inputs)) {
+  if (state.mode !== 'live' && needsMove(state.pose, inputs)) {
     return { ...state, basis: { ...state.basis, [plane]: 'unobserved' } };
   }
   return state;

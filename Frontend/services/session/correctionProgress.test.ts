@@ -1,0 +1,61 @@
+import { createCorrectionJob } from '../../../dev/testing/correctionJob';
+import { replaceShims } from '../alignment';
+import { alignmentSessionSchema, DEFAULT_CORRECTION_SETUP, PLANES } from '../domain';
+
+const POSE = { vOffsetMm: 0.125, vAngle: 0.05, hOffsetMm: 0.2, hAngle: 0 };
+const STACKED_SETUP = { ...replaceShims(DEFAULT_CORRECTION_SETUP, 'front', [2, 0.5]), usesShimPacks: true };
+
+function correctMachine(setup) {
+  const job = createCorrectionJob({ machine: { pose: POSE }, setup });
+  job.takeMeasurement();
+  job.dispatchEvent({ type: 'correctionStarted' });
+  const plan = job.getPlan();
+  PLANES.forEach((plane) => job.makeWordedMoves(plan[plane].moves));
+  return { job, plan };
+}
+
+test('a second pass may use only what the first one left', () => {
+  const limits = { ...DEFAULT_CORRECTION_SETUP.limits, front: { shimsMm: 0.35, leftRoomMm: 0.25, rightRoomMm: 1 } };
+  const { job } = correctMachine({ limits });
+  job.takeMeasurement();
+  const expectedLimits = {
+    shimsMm: expect.closeTo(0.05),
+    leftRoomMm: expect.closeTo(0.05),
+    rightRoomMm: expect.closeTo(1.2),
+  };
+  expect(job.getSession().correctionSetup.limits.front).toEqual(expectedLimits);
+  expect(job.getSession().correctionLog.statedLimits).toEqual(limits);
+  job.takeMeasurement();
+  job.dispatchEvent({ type: 'finished' });
+  expect(job.getSession().correctionSetup.limits.front).toEqual(expectedLimits);
+});
+
+describe.each([
+  ['a re-measure', (job) => job.takeMeasurement()],
+  ['Finish', (job) => job.dispatchEvent({ type: 'finished' })],
+])('at %s', (_name, endCorrection) => {
+  test('confirmed shims become the stack', () => {
+    const { job, plan } = correctMachine(STACKED_SETUP);
+    job.dispatchEvent({ type: 'correctionDataChanged', log: { pendingShimChanges: plan.vertical.shimChanges } });
+    endCorrection(job);
+    const session = alignmentSessionSchema.parse(job.getSession());
+    expect(session.correctionSetup.shimStacksMm).toEqual({ front: [2, 0.2] });
+    expect(session.correctionLog).toMatchObject({ shimChanges: plan.vertical.shimChanges, pendingShimChanges: [] });
+  });
+
+  test('shims that were only advised leave the stack unknown', () => {
+    const { job } = correctMachine(STACKED_SETUP);
+    endCorrection(job);
+    expect(job.getSession().correctionSetup.shimStacksMm).toEqual({});
+    expect(job.getSession().correctionLog.shimChanges).toEqual([]);
+  });
+});
+
+test('a side move leaves a known stack as it is', () => {
+  const job = createCorrectionJob({ machine: { pose: POSE }, setup: STACKED_SETUP, noiseMm: 0.002 });
+  job.takeMeasurement();
+  job.dispatchEvent({ type: 'correctionStarted' });
+  job.makeWordedMoves(job.getPlan().horizontal.moves);
+  job.takeMeasurement();
+  expect(job.getSession().correctionSetup.shimStacksMm).toEqual({ front: [2, 0.5] });
+});

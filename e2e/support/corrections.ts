@@ -1,0 +1,56 @@
+import { expect, type Page } from '@playwright/test';
+
+import { advanceToMeasure, expectScreen, getButton, openApp, openNewSession, pressButton } from './app';
+import { getVisible } from './correct';
+import { connectFakeKit } from './kit';
+import { callSimulator, takeReadings } from './measure';
+
+/** Opens Results of a laser job on the fake kit, for a simulated machine with `machineChanges`. */
+export async function measureMachine(page: Page, machineChanges = {}, machineFields = {}) {
+  await openApp(page);
+  await connectFakeKit(page);
+  const ids = await openNewSession(page, machineFields);
+  await callSimulator(page, 'applyChanges', { machine: machineChanges, kit: { noiseMm: 0.0002 } });
+  await advanceToMeasure(page);
+  await takeReadings(page);
+  return ids;
+}
+
+export async function openTool(page: Page, name: string) {
+  await pressButton(page, name);
+  await expectScreen(page, name);
+}
+
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** The numbers in the demo machine's fact that starts with `label`. */
+export async function readFactNumbers(page: Page, label: string) {
+  const text = await getVisible(page, 'scenario-fact')
+    .filter({ hasText: new RegExp(`^${label}:`) })
+    .textContent();
+  return text.match(/\d+(\.\d+)?/g);
+}
+
+/** Presses `buttonName` until the instruction changes: a press is ignored when the values are not steady. */
+async function completeSoftFootStep(page: Page, buttonName: string) {
+  await expect(async () => {
+    if (await getButton(page, buttonName).isVisible()) await getButton(page, buttonName).click({ timeout: 15_000 });
+    await expect(getButton(page, buttonName)).toBeHidden({ timeout: 3000 });
+  }).toPass({ timeout: 60_000 });
+}
+
+/** Follows the guided soft-foot check with the demo trainer's keys, for as many feet as it names. */
+export async function followSoftFootCheck(page: Page) {
+  const progress = await page.getByText(/^Foot 1 of \d$/).textContent();
+  await completeSoftFootStep(page, 'All bolts are tight');
+  for (let footIndex = 0; footIndex < Number(progress.at(-1)); footIndex += 1) {
+    const [, foot] = /^Loosen the (.+) bolt$/.exec(await getVisible(page, 'soft-foot-instruction').textContent());
+    await pressButton(page, `Loosen bolt, ${foot}`);
+    await completeSoftFootStep(page, 'Bolt is loose: read');
+    await pressButton(page, `Tighten bolt, ${foot}`);
+    await completeSoftFootStep(page, 'Bolt is tight');
+  }
+  await expectScreen(page, 'Soft foot');
+}
