@@ -5,7 +5,7 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { createMachine, type Machine } from '../services/domain';
 import { machineFormText } from '../services/i18n/machines';
 import { applyMachineFields } from '../services/machines/applyMachineFields';
-import { getMachineDraftKey, writeMachineDraft } from '../services/machines/machineDraft';
+import { createMachineDraftWriter } from '../services/machines/machineDraft';
 import {
   createMachineFormSchema,
   formatMachineForm,
@@ -35,6 +35,7 @@ interface MachineFormBinding {
   saveMachine: () => Promise<Machine | null>;
   resetForm: () => Promise<void>;
   removeDraft: () => Promise<void>;
+  flushDraft: () => Promise<void>;
 }
 
 /** The state of the machine form. Every edit is also written to a draft, which survives the end of the app. */
@@ -45,6 +46,10 @@ export function useMachineForm({ context, restoredValues, prefilledValues }: Mac
   const [newMachineId] = useState(generateId);
   const [hasDraftFailed, setHasDraftFailed] = useState(false);
   const isSavedRef = useRef(false);
+  const { writeDraft, flushDraft } = useMemo(
+    () => createMachineDraftWriter(drafts, context, setHasDraftFailed),
+    [drafts, context],
+  );
   const resolver = useMemo(() => zodResolver(createMachineFormSchema(context)), [context]);
 
   const storedValues = useMemo(() => formatMachineForm(context), [context]);
@@ -66,16 +71,13 @@ export function useMachineForm({ context, restoredValues, prefilledValues }: Mac
         callback: ({ values }) => {
           if (isSavedRef.current) return;
           const isEdited = listChangedKeys(values, initialValues).length > 0;
-          writeMachineDraft(drafts, isEdited ? values : storedValues, context).then(
-            () => setHasDraftFailed(false),
-            () => setHasDraftFailed(true),
-          );
+          void writeDraft(isEdited ? values : storedValues);
         },
       }),
-    [subscribe, drafts, context, storedValues, initialValues],
+    [subscribe, writeDraft, storedValues, initialValues],
   );
 
-  const removeDraft = (): Promise<void> => drafts.remove(getMachineDraftKey(context));
+  const removeDraft = (): Promise<void> => writeDraft(storedValues);
 
   async function storeFields(fields: MachineFields): Promise<Machine | null> {
     const updatedAt = clock.getTimeMs();
@@ -95,8 +97,7 @@ export function useMachineForm({ context, restoredValues, prefilledValues }: Mac
       return null;
     }
     isSavedRef.current = true;
-    // The machine is saved, so a draft that cannot be removed must not report a failed save.
-    await removeDraft().catch(() => undefined);
+    await removeDraft();
     return machine;
   }
 
@@ -116,5 +117,6 @@ export function useMachineForm({ context, restoredValues, prefilledValues }: Mac
       return removeDraft();
     },
     removeDraft,
+    flushDraft,
   };
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { instrumentSchema, lengthUnitSchema } from '../domain';
@@ -18,12 +19,11 @@ const machineDraftSchema = z.object({
   unit: lengthUnitSchema,
 });
 
-export function getMachineDraftKey({ machine, isDemo }: MachineFormContext): DraftKey {
+function getMachineDraftKey({ machine, isDemo }: MachineFormContext): DraftKey {
   return { kind: isDemo ? 'demoMachineForm' : 'machineForm', ownerId: machine?.id ?? null };
 }
 
-/** Stores the edits in `values`, or removes the draft when there are none. */
-export function writeMachineDraft(
+function writeMachineDraft(
   drafts: DraftRepository,
   values: MachineFormValues,
   context: MachineFormContext,
@@ -34,6 +34,40 @@ export function writeMachineDraft(
   const changes = Object.fromEntries(changedKeys.map((field) => [field, values[field]]));
   const { instrument, unit } = context;
   return drafts.write(key, { changes, instrument, unit }, values.photoUri ? [values.photoUri] : []);
+}
+
+export interface MachineDraftWriter {
+  /** Stores the edits in `values`, or removes the draft when there are none. */
+  writeDraft: (values: MachineFormValues) => Promise<void>;
+  flushDraft: () => Promise<void>;
+}
+
+/** Keystrokes made during a write cost one further write in total. `onResult` receives the outcome of each write. */
+export function createMachineDraftWriter(
+  drafts: DraftRepository,
+  context: MachineFormContext,
+  onResult: (hasFailed: boolean) => void,
+): MachineDraftWriter {
+  const mutex = new Mutex();
+  let pendingValues: MachineFormValues | null = null;
+
+  async function writePendingValues(): Promise<void> {
+    const values = pendingValues;
+    pendingValues = null;
+    if (!values) return;
+    await writeMachineDraft(drafts, values, context).then(
+      () => onResult(false),
+      () => onResult(true),
+    );
+  }
+
+  return {
+    writeDraft(values) {
+      pendingValues = values;
+      return mutex.runExclusive(writePendingValues);
+    },
+    flushDraft: () => mutex.runExclusive(writePendingValues),
+  };
 }
 
 /** Returns the stored edits. Numbers typed in another unit get that unit as a suffix, which keeps their value. */

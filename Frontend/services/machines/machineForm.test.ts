@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { openTestStorage } from '../../../dev/testing/testStorage';
 import { createMachine, DEFAULT_CORRECTION_SETUP, machineSchema } from '../domain';
 import { applyMachineFields } from './applyMachineFields';
-import { readMachineDraft, writeMachineDraft } from './machineDraft';
+import { createMachineDraftWriter, readMachineDraft } from './machineDraft';
 import { createMachineFormSchema, formatMachineForm, listChangedKeys, MACHINE_FORM_KEYS } from './machineForm';
 
 const DISTANCES = { sToM: 300, couplingToM: 150, mToFrontFeet: 200, frontToRearFeet: 400 };
@@ -125,9 +125,25 @@ describe('drafts', () => {
   async function restoreDraft(context) {
     const { storage, reopenStorage } = await openTestStorage();
     await storage.machines.save(MACHINE);
-    await writeMachineDraft(storage.drafts, { ...formatMachineForm(CONTEXT), ...EDITS }, CONTEXT);
+    await createMachineDraftWriter(storage.drafts, CONTEXT, jest.fn()).writeDraft({
+      ...formatMachineForm(CONTEXT),
+      ...EDITS,
+    });
     return readMachineDraft((await reopenStorage()).drafts, context);
   }
+
+  test('fast typing costs few writes and stores the last text, and a failed write is reported', async () => {
+    const { storage, controls } = await openTestStorage();
+    const context = { ...CONTEXT, machine: null };
+    const onResult = jest.fn();
+    const { writeDraft, flushDraft } = createMachineDraftWriter(storage.drafts, context, onResult);
+    for (const name of ['P', 'Pu', 'Pum', 'Pump']) void writeDraft({ ...formatMachineForm(context), name });
+    await flushDraft();
+    controls.setDiskFull(true);
+    await writeDraft({ ...formatMachineForm(context), name: 'Pump 2' });
+    expect(onResult.mock.calls).toEqual([[false], [true]]);
+    expect(await readMachineDraft(storage.drafts, context)).toEqual({ name: 'Pump' });
+  });
 
   test('a draft holds the edited fields only', async () => {
     expect(await restoreDraft(CONTEXT)).toEqual(EDITS);

@@ -38,7 +38,7 @@ function ErrorSummary({ control }: Pick<MachineFormApi, 'control'>): ReactElemen
 export function MachineForm({ title, seed, startsAlignment }: MachineFormProps): ReactElement {
   const { context, restoredValues, prefilledValues } = seed;
   const { machine } = context;
-  const { form, hasChanges, hasDraftFailed, saveMachine, resetForm, removeDraft } = useMachineForm(seed);
+  const { form, hasChanges, hasDraftFailed, saveMachine, resetForm, removeDraft, flushDraft } = useMachineForm(seed);
   const { control } = form;
   const [isRestored, setIsRestored] = useState(Object.keys(restoredValues).length > 0);
   const releaseGuard = useDiscardGuard(hasChanges, removeDraft);
@@ -92,6 +92,7 @@ export function MachineForm({ title, seed, startsAlignment }: MachineFormProps):
             mediaUri={field.value}
             onChange={field.onChange}
             returnHref={returnHref}
+            onBeforePick={flushDraft}
           />
         )}
       />
