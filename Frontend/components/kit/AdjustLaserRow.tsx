@@ -1,4 +1,4 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 
 import { useKitState } from '../../hooks/useKitConnection';
@@ -18,7 +18,7 @@ export function AdjustLaserRow(): ReactElement {
       {phase === 'connected' && (
         <PanelList>
           <ListRow
-            icon={Crosshair}
+            icon={ScanLine}
             title={kitText.adjustLaser}
             subtitle={kitText.adjustHint}
             onPress={() => setIsOpen(true)}

@@ -1,7 +1,7 @@
-import { useLastKit } from '../../hooks/useKitConnection';
+import { useDeviceConnections } from '../../hooks/useKitConnection';
 
 /** Mounted once, in the shell. */
 export function KitAutoConnect(): null {
-  useLastKit();
+  useDeviceConnections();
   return null;
 }

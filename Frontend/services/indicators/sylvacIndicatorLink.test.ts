@@ -1,5 +1,8 @@
+import { createStore } from 'zustand/vanilla';
+
 import { createTestBluetooth } from '../../../dev/testing/testBluetooth';
 import { traceDial } from '../simulator/dialTracing';
+import { disconnectIndicatorsOnSessionEnd } from './indicatorRelease';
 
 const ROLES = ['stationaryDial', 'movableDial'];
 
@@ -137,9 +140,17 @@ describe('the Sylvac indicator link', () => {
     expect(pressedSlots).toEqual(['movableDial']);
   });
 
-  test('leaves no timer or subscription after disconnecting', async () => {
+  test('disconnects when the session ends, leaving no timer or subscription', async () => {
     const { clock, controls, link } = await assignIndicators();
-    link.getState().indicators.forEach(({ deviceId }) => link.disconnectIndicator(deviceId));
+    const sessionState = createStore(() => ({ active: null }));
+    const setSession = (id, state) => sessionState.setState({ active: { session: { id, state } } });
+    disconnectIndicatorsOnSessionEnd(link, sessionState);
+    setSession('current', 'measuring');
+    setSession('earlier', 'done');
+    setSession('current', 'results');
+    expect(link.getState().indicators).toHaveLength(2);
+
+    setSession('current', 'done');
     await clock.advanceTimeAsync(0);
     expect(clock.getTimerCount()).toBe(0);
     expect(controls.getActivity()).toMatchObject({ openResourceCount: 0, violations: [] });
