@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value' |
   value: string;
   onChangeText: (text: string) => void;
   error?: string;
+  /** For a field whose message is shown elsewhere. */
+  isInvalid?: boolean;
   hint?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -64,6 +66,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  isInvalid = Boolean(error),
   hint,
   leading,
   trailing,
@@ -78,11 +81,11 @@ export function TextField({
   return (
     <Column gap="xs" style={style}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {leading}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={isInvalid}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
