@@ -5,11 +5,13 @@ import type { ClockPosition } from '../../services/domain';
 import { createStyles } from '../ui/theme';
 import { radii, spacing } from '../ui/tokens';
 
-/** `fixedWidth` is a cell's controls and padding, and `textWidth` the part that grows with the font. */
 const CELL_METRICS = {
-  input: { fixedWidth: 78, textWidth: 60, minWidth: '45%', columnGap: spacing.xl, ringOffset: 20 },
-  button: { fixedWidth: 32, textWidth: 84, minWidth: 0, columnGap: 2 * spacing.xl, ringOffset: 0 },
+  input: { minWidth: '45%', columnGap: spacing.xl, ringOffset: 20 },
+  button: { minWidth: 116, columnGap: spacing.xxl, ringOffset: 0 },
 } as const;
+/** An input does not size itself: it needs room for its sign control, and for six characters of the font. */
+const INPUT_CONTROL_WIDTH = 78;
+const INPUT_TEXT_WIDTH = 60;
 const HUB_DIAMETER = 12;
 
 const useStyles = createStyles(({ colors }) => ({
@@ -41,8 +43,9 @@ export function ClockLayout({ cellKind, renderCell }: ClockLayoutProps): ReactEl
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [isStacked, setIsStacked] = useState(false);
-  const { fixedWidth, textWidth, minWidth, columnGap, ringOffset } = CELL_METRICS[cellKind];
-  const cell = [styles.cell, { minWidth, width: fixedWidth + textWidth * fontScale }];
+  const { minWidth, columnGap, ringOffset } = CELL_METRICS[cellKind];
+  const width = cellKind === 'input' ? INPUT_CONTROL_WIDTH + INPUT_TEXT_WIDTH * fontScale : undefined;
+  const cell = [styles.cell, { minWidth, width }];
   return (
     <View style={styles.face}>
       {!isStacked && (

@@ -8,6 +8,7 @@ import { createDialModel } from '../../services/alignment';
 import { mountSimulatedDials, readZeroedDial } from '../../services/dials/demoDials';
 import { getDialNoun } from '../../services/dials/dialFormatting';
 import { type DialMeasurement, isDialMeasurement } from '../../services/dials/dialMeasurement';
+import { isSagMissing } from '../../services/dials/dialSetup';
 import { PLANE_POSITIONS } from '../../services/dials/indicatorLive';
 import { type DialRow, tabulateDials, tabulateExpectedReadings } from '../../services/dials/readingTables';
 import type { CouplingValues, Measurement, Plane } from '../../services/domain';
@@ -32,7 +33,9 @@ function WatchedReadings({
   const { session } = useSession();
   const unit = useLengthUnit();
   const simulatorState = useStore(useServices().demo.simulator.state);
-  const [position] = PLANE_POSITIONS[plane];
+  // A position without a reading may be out of reach on a real machine.
+  const [usualPosition, otherPosition] = PLANE_POSITIONS[plane];
+  const position = session.demo || source.readings.first[usualPosition] !== null ? usualPosition : otherPosition;
   const model = createDialModel(source, distances);
   const demoRow: DialRow = [
     dialText.watchDemo,
@@ -59,17 +62,19 @@ export function DialCorrectionPanel({ measurement, plane, goalPose }: DialCorrec
   const unit = useLengthUnit();
   if (measurement.source.method === 'typed') return <Text color="textMuted">{typedText.remeasureHint}</Text>;
   if (!isDialMeasurement(measurement)) return null;
-  const canWatchDials = measurement.source.setup.input === 'keyboard' && !session.isReferenceLost;
+  const { method, setup } = measurement.source;
+  const hint = dialText.formatExpectedHint(getDialNoun(method, 'first'), isSagMissing(method, setup));
+  const canWatchDials = setup.input === 'keyboard' && !session.isReferenceLost;
   return (
     <>
       {canWatchDials && <WatchedReadings measurement={measurement} plane={plane} goalPose={goalPose} />}
-      {measurement.source.method === 'rimFace' && (
+      {method === 'rimFace' && (
         <Text variant="caption" color="textMuted">
           {dialText.axialMoveHint}
         </Text>
       )}
       <Panel>
-        <Section title={dialText.expectedTitle} hint={dialText.expectedHint}>
+        <Section title={dialText.expectedTitle} hint={hint}>
           <ReadingTable label={dialText.expectedTitle} table={tabulateExpectedReadings(measurement, goalPose, unit)} />
         </Section>
       </Panel>

@@ -73,15 +73,19 @@ function PositionControls({ live, plane }: IndicatorLiveControlsProps): ReactEle
       </Row>
     );
   }
-  const condition = indicatorText.formatLiveCondition(firstDial, dialText.position[position]);
+  const isTurned = doubt.kind === 'turned';
+  const formatMessage = isTurned ? indicatorText.formatTurnTo : indicatorText.formatLiveCondition;
+  const message = formatMessage(firstDial, dialText.position[position]);
   return (
-    <Banner tone="warn" title={describeDoubt(doubt, position, method, unit)} message={condition}>
+    <Banner tone="warn" title={describeDoubt(doubt, position, method, unit)} message={message}>
       <Row isWrapping>
-        <Button
-          isFlexible
-          label={indicatorText.remeasure}
-          onPress={() => dispatchEvent({ type: 'measurementRequested' })}
-        />
+        {!isTurned && (
+          <Button
+            isFlexible
+            label={indicatorText.remeasure}
+            onPress={() => dispatchEvent({ type: 'measurementRequested' })}
+          />
+        )}
         <Button isFlexible label={indicatorText.onlyMachineMoved} isDisabled={!hasValues} onPress={live.dismissDoubt} />
         {stopButton}
       </Row>

@@ -25,6 +25,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.borderStrong,

@@ -1,5 +1,4 @@
-import { createFakeBluetooth } from '../../../dev/bluetooth/fakeBluetooth';
-import { createManualClock } from '../../../dev/testing/manualClock';
+import { createTestBluetooth } from '../../../dev/testing/testBluetooth';
 import { CLOCK_ANGLES_DEG, evaluateManualSource, projectPose } from '../alignment';
 import { ALIGNMENT_KEYS, CLOCK_POSITIONS, DIAL_ROLES } from '../domain';
 import { mountSimulatedDials } from './demoDials';
@@ -13,10 +12,8 @@ const CONNECTION_TIME_MS = 15_000;
 
 /** Two connected and assigned fake indicators, of which the second counts down. */
 async function createRig(method = 'reverseDial', setupChanges = {}) {
-  const clock = createManualClock();
-  const { services, controls } = createFakeBluetooth(clock);
+  const { clock, controls, indicatorLink: link } = createTestBluetooth();
   const { indicators, simulator } = controls;
-  const link = services.indicatorLink;
   const distances = { ...simulator.state.getState().machine.distances, instrument: method, faceDiameter: 200 };
   const blankEntry = restoreDialEntry({ measurements: [], manualEntry: null }, method, 'mm');
   const entry = changeDialSetup(blankEntry, {

@@ -108,7 +108,6 @@ export const dialText = {
   divisionsConfirm: 'They are millimetres',
 
   expectedTitle: 'Dial readings when aligned',
-  expectedHint: 'Zero each dial where it shows 0, then turn the shafts. Bracket sag is included.',
   watchTitle: 'Move by the dials',
   axialMoveHint: 'The face dial also follows any end movement of the motor, so confirm with a re-measure.',
   watchMeasured: 'Measured',
@@ -138,6 +137,8 @@ export const dialText = {
     `Top + bottom is ${verticalSum}, but left + right is ${horizontalSum}.`,
   formatSuspects: (positions: readonly string[]): string =>
     `A wrong sign at ${positions.join(' or ')} would explain it.`,
+  formatExpectedHint: (dial: string, isSagMissing: boolean): string =>
+    `After zeroing both with the ${dial} at 12 o’clock. ${isSagMissing ? 'No sag was entered.' : 'Sag is included.'}`,
   formatWatchHint: (dial: string, position: string): string =>
     `Turn the ${dial} to ${position} and leave both dials as you measured, without zeroing.`,
   formatPositionLabel: (hour: string, side: string): string => `${hour} · ${side}`,

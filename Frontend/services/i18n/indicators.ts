@@ -57,6 +57,7 @@ export const indicatorText = {
   formatLiveAt: (position: string): string => `Live at ${position}. Do not turn the shafts.`,
   formatChanged: (dial: string, amount: string, position: string): string =>
     `The ${dial} is ${amount} from its last reading at ${position}.`,
+  formatTurnTo: (dial: string, position: string): string => `Turn the ${dial} to ${position} for live values.`,
   formatLiveCondition: (dial: string, position: string): string =>
     `Live values hold only with the ${dial} at ${position}, and neither indicator zeroed or remounted.`,
 } as const;

@@ -1,4 +1,5 @@
 import { randomLcg, randomUniform } from 'd3-random';
+import { quantile } from 'simple-statistics';
 
 import { createManualClock } from '../../../../dev/testing/manualClock';
 import { measureSimulatedDials } from '../../../../dev/testing/simulatedDials';
@@ -26,14 +27,18 @@ const MOUNTINGS = [
 function createRandomSimulators(count) {
   const drawUniform = randomUniform.source(randomLcg(8));
   const draw = (min, max) => drawUniform(min, max)();
-  return Array.from({ length: count }, () => {
-    const sToM = draw(350, 900);
+  const drawDistances = () => {
+    const sToM = draw(120, 900);
     const distances = {
       sToM,
       couplingToM: sToM * draw(0.1, 0.9),
       mToFrontFeet: draw(80, 600),
       frontToRearFeet: draw(150, 1500),
     };
+    return distances.mToFrontFeet + distances.frontToRearFeet <= 6 * sToM ? distances : drawDistances();
+  };
+  return Array.from({ length: count }, () => {
+    const distances = drawDistances();
     const pose = {
       vOffsetMm: draw(-0.8, 0.8),
       vAngle: draw(-0.15, 0.15),
@@ -137,23 +142,18 @@ describe('evaluateManualSource', () => {
   });
 
   it.each(['reverseDial', 'rimFace'])(
-    'covers 95 to 98 percent of true values from rounded %s readings',
+    'covers 95% of the errors of rounded %s readings, at under 1.5 times the width needed',
     (instrument) => {
       const drawRandom = randomLcg(3);
-      const outcomes = createRandomSimulators(500).flatMap((simulator) => {
+      const errorRatios = createRandomSimulators(500).flatMap((simulator) => {
         const { source, distances } = measureDials(simulator, instrument);
-        const { values, uncertainty } = evaluateManualSource(
-          roundSource(
-            source,
-            buildDialPair(() => drawRandom()),
-          ),
-          distances,
-        );
-        return ALIGNMENT_KEYS.map((key) => Math.abs(values[key] - simulator.getTrueValues()[key]) <= uncertainty[key]);
+        const zeroMm = buildDialPair(() => drawRandom());
+        const { values, uncertainty } = evaluateManualSource(roundSource(source, zeroMm), distances);
+        return ALIGNMENT_KEYS.map((key) => Math.abs(values[key] - simulator.getTrueValues()[key]) / uncertainty[key]);
       });
-      const coverage = outcomes.filter(Boolean).length / outcomes.length;
-      expect(coverage).toBeGreaterThan(0.95);
-      expect(coverage).toBeLessThan(0.98);
+      const widthRatio = 1 / quantile(errorRatios, 0.95);
+      expect(widthRatio).toBeGreaterThan(1);
+      expect(widthRatio).toBeLessThan(1.5);
     },
   );
 
