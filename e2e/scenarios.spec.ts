@@ -9,7 +9,7 @@ import {
   makeShownMoves,
   openHorizontal,
 } from './support/correct';
-import { followSoftFootCheck, openTool, readFactNumbers, selectOption } from './support/corrections';
+import { followSoftFootCheck, readFactNumbers, selectOption } from './support/corrections';
 import { expect, test } from './support/fixtures';
 import { fillFields } from './support/machines';
 import { callSimulator, takeReadings } from './support/measure';
@@ -72,7 +72,7 @@ test('tight space scenario: side moves are estimates and never green', async ({ 
 test('soft foot scenario: the kit finds the foot, and the feeler gauge gives its shim', async ({ page }) => {
   test.slow();
   await startScenario(page, 'Soft foot');
-  await openTool(page, 'Soft foot');
+  await pressButton(page, 'Open soft foot');
   await pressButton(page, 'Check with the laser kit');
   await followSoftFootCheck(page);
   await expect(getText(page, 'One soft foot')).toBeVisible();
@@ -80,8 +80,7 @@ test('soft foot scenario: the kit finds the foot, and the feeler gauge gives its
   const diagramLabel = await page.getByRole('img', { name: /feet from above/ }).getAttribute('aria-label');
   const [, foot] = /(\w+ \w+), Soft/.exec(diagramLabel);
   await pressButton(page, `Loosen bolt, ${foot.toLowerCase()}`);
-  const [gap] = (await getText(page, /^Feeler gauge: /).textContent()).match(/[\d.]+/);
-  await getField(page, foot).fill(gap);
+  await getField(page, foot).fill(await readFeelerGauge(page));
   await expect(getText(page, 'Put 0.25 mm under the rear right foot')).toBeVisible();
   await pressButton(page, 'Fit 0.25 mm, rear right');
   await pressButton(page, 'Shims fitted, rear right');
@@ -98,7 +97,7 @@ test('soft foot scenario: the kit finds the foot, and the feeler gauge gives its
 
 test('hot pump scenario: aligning to the cold target puts the hot machine in tolerance', async ({ page }) => {
   await startScenario(page, 'Hot pump');
-  await openTool(page, 'Thermal growth and targets');
+  await pressButton(page, 'Open thermal growth and targets');
   await selectOption(page, 'Material and temperatures');
   for (const machine of ['Pump', 'Motor']) {
     const [height, cold, front, rear] = await readFactNumbers(page, machine);
@@ -121,7 +120,7 @@ test('hot pump scenario: aligning to the cold target puts the hot machine in tol
 
 test('bolt-bound scenario: the limits lead to a move that includes the pump', async ({ page }) => {
   await startScenario(page, 'Bolt-bound');
-  await openTool(page, 'Move limits');
+  await pressButton(page, 'Open move limits');
   for (const feet of ['Motor front feet', 'Motor rear feet']) {
     const [shims, left, right] = await readFactNumbers(page, feet);
     await fillFields(page, {

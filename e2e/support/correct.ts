@@ -6,7 +6,14 @@ import { callSimulator } from './measure';
 type Plane = 'vertical' | 'horizontal';
 
 const MM_PER_MIL = 0.0254;
-const ACTION_SIGNS = { 'Add shims': 1, 'Remove shims': -1, 'Move right': 1, 'Move left': -1, 'No change': 0 };
+const ACTION_SIGNS = {
+  'Add shims': 1,
+  'Remove shims': -1,
+  'Move right': 1,
+  'Move left': -1,
+  'No change': 0,
+  'Close enough': 0,
+};
 
 export function getVisible(page: Page, testId: string | RegExp) {
   return page.getByTestId(testId).filter({ visible: true });
@@ -26,9 +33,8 @@ export async function readMoves(page: Page) {
     elements.map((element) => ({ testId: element.getAttribute('data-testid'), text: element.textContent })),
   );
   return cells.map(({ testId, text }) => {
-    const [, action, amount, unit] = /(Add shims|Remove shims|Move right|Move left|No change)([\d.]+)(mm|mil)/.exec(
-      text,
-    );
+    const [, action, amount, unit] =
+      /(Add shims|Remove shims|Move right|Move left|No change|Close enough)([\d.]+)(mm|mil)/.exec(text);
     const moveMm = ACTION_SIGNS[action] * Number(amount) * (unit === 'mil' ? MM_PER_MIL : 1);
     return { support: testId.replace('live-move-', ''), moveMm };
   });

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { advanceToMeasure, expectScreen, getButton, openApp, openNewSession, pressButton } from './app';
+import { advanceToMeasure, expectScreen, getText, openApp, openNewSession, pressButton } from './app';
 import { getVisible } from './correct';
 import { connectFakeKit } from './kit';
-import { callSimulator, takeReadings } from './measure';
+import { callSimulator, pressUntilHidden, takeReadings } from './measure';
 
 /** Opens Results of a laser job on the fake kit, for a simulated machine with `machineChanges`. */
 export async function measureMachine(page: Page, machineChanges = {}, machineFields = {}) {
@@ -33,24 +33,22 @@ export async function readFactNumbers(page: Page, label: string) {
   return text.match(/\d+(\.\d+)?/g);
 }
 
-/** Presses `buttonName` until the instruction changes: a press is ignored when the values are not steady. */
-async function completeSoftFootStep(page: Page, buttonName: string) {
-  await expect(async () => {
-    if (await getButton(page, buttonName).isVisible()) await getButton(page, buttonName).click({ timeout: 15_000 });
-    await expect(getButton(page, buttonName)).toBeHidden({ timeout: 3000 });
-  }).toPass({ timeout: 60_000 });
+export async function readFeelerGauge(page: Page) {
+  return (await getText(page, /^Feeler gauge: /).textContent()).match(/[\d.]+/)[0];
 }
 
 /** Follows the guided soft-foot check with the demo trainer's keys, for as many feet as it names. */
 export async function followSoftFootCheck(page: Page) {
   const progress = await page.getByText(/^Foot 1 of \d$/).textContent();
-  await completeSoftFootStep(page, 'All bolts are tight');
+  await pressUntilHidden(page, 'All bolts are tight');
   for (let footIndex = 0; footIndex < Number(progress.at(-1)); footIndex += 1) {
     const [, foot] = /^Loosen the (.+) bolt$/.exec(await getVisible(page, 'soft-foot-instruction').textContent());
     await pressButton(page, `Loosen bolt, ${foot}`);
-    await completeSoftFootStep(page, 'Bolt is loose: read');
+    const gapMm = Number(await readFeelerGauge(page));
+    await expect.poll(async () => Number(await getVisible(page, 'live-lift').textContent())).toBeCloseTo(gapMm, 1);
+    await pressUntilHidden(page, 'Bolt is loose: read');
     await pressButton(page, `Tighten bolt, ${foot}`);
-    await completeSoftFootStep(page, 'Bolt is tight');
+    await pressUntilHidden(page, 'Bolt is tight');
   }
   await expectScreen(page, 'Soft foot');
 }

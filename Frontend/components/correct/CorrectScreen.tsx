@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
 import { useIndicatorLive } from '../../hooks/useIndicators';
@@ -55,6 +56,7 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
   const indicators = useIndicatorLive(measurement, plane);
   const source = useLaserLiveSource(measurement) ?? indicators.source;
   const { view, saveProgress } = useLiveCorrection({ measurement, plan, source, onSaveError: showError });
+  const isWithinTolerance = useStore(view, (state) => state.isWithinTolerance);
   const shims = useShimConfirmation(plan);
 
   const { supports, moves, shimChanges } = plan[plane];
@@ -70,6 +72,16 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
   const selectPlane = (nextPlane: Plane): Promise<void> =>
     leavePlane(() => dispatchEvent({ type: 'correctionPlaneSelected', plane: nextPlane }));
 
+  const shimAdvice = shimChanges && shims.hasChanges && (
+    <ShimAdvice changes={shimChanges} isMuted={shims.isFitted || isWithinTolerance}>
+      <CheckboxRow
+        title={shimText.fitted}
+        subtitle={shimText.fittedHint}
+        isChecked={shims.isFitted}
+        onChange={shims.setFitted}
+      />
+    </ShimAdvice>
+  );
   const isBound = isPlanBound(plan[plane]);
   const notice = <PlanNotice plan={plan} planes={[plane]} />;
   const maxDiagramHeight = isShort ? SHORT_DIAGRAM_HEIGHT : DIAGRAM_HEIGHT;
@@ -126,20 +138,12 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
       <Column gap="sm">
         {indicators.live && <IndicatorLiveControls live={indicators.live} plane={plane} />}
         <LiveGuidance store={view} isReferenceLost={isLaser && session.isReferenceLost} />
-        {shimChanges && shims.hasChanges && (
-          <ShimAdvice changes={shimChanges}>
-            <CheckboxRow
-              title={shimText.fitted}
-              subtitle={shimText.fittedHint}
-              isChecked={shims.isFitted}
-              onChange={shims.setFitted}
-            />
-          </ShimAdvice>
-        )}
         <Panel style={styles.panel}>
           <LiveMoves store={view} />
-          {!isTwoPane && machineView}
+          {!isTwoPane && !shimAdvice && machineView}
         </Panel>
+        {shimAdvice}
+        {!isTwoPane && shimAdvice && <Panel style={styles.panel}>{machineView}</Panel>}
       </Column>
       {!isBound && notice}
       <DialCorrectionPanel measurement={measurement} plane={plane} goalPose={plan.goalPose} />

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import type { MoveDirection } from '../../services/alignment';
 import { alignmentText } from '../../services/i18n/alignment';
+import { correctText } from '../../services/i18n/correct';
 import { MOVE_ICONS } from '../results/FootMoves';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -12,6 +13,8 @@ interface LiveMoveProps {
   label: string;
   direction: MoveDirection;
   amount: string;
+  /** The coupling is within tolerance, so the amount must not read as an instruction. */
+  isOptional: boolean;
   /** The unit and the ±. */
   note: string;
   /** `ok`: no further move is needed. `textMuted`: the value no longer follows the machine. */
@@ -24,18 +27,19 @@ export const LiveMove = memo(function LiveMoveView({
   label,
   direction,
   amount,
+  isOptional,
   note,
   color,
 }: LiveMoveProps): ReactElement {
-  const actionColor = color === 'text' ? 'accent' : 'textMuted';
+  const actionColor = color === 'text' && !isOptional ? 'accent' : 'textMuted';
   return (
     <Column accessible testID={testID} gap="none">
       <Text variant="label">{label}</Text>
       <Text testID={`${testID}-action`} variant="title" color={actionColor}>
-        {alignmentText.moveAction[direction]}
+        {isOptional && direction !== 'none' ? correctText.closeEnough : alignmentText.moveAction[direction]}
       </Text>
       <Row gap="none">
-        <Icon glyph={MOVE_ICONS[direction]} color={actionColor} size={36} />
+        <Icon glyph={MOVE_ICONS[isOptional ? 'none' : direction]} color={actionColor} size={36} />
         <Text testID={`${testID}-amount`} variant="live" color={color}>
           {amount}
         </Text>

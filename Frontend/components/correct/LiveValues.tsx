@@ -57,7 +57,7 @@ export function LiveGuidance({ store, isReferenceLost }: LiveProps & { isReferen
 
 export function LiveMoves({ store }: LiveProps): ReactElement {
   const unit = useLengthUnit();
-  const { plane, mode, moves, status, result } = useStore(store);
+  const { plane, mode, moves, status, result, isWithinTolerance } = useStore(store);
   const supports = moves.map(({ support }) => support);
   // The measurement's ± at the feet applies only when the motor's own feet move.
   const uncertainty = supports.some(isStationarySupport) ? null : result.uncertainty;
@@ -75,7 +75,11 @@ export function LiveMoves({ store }: LiveProps): ReactElement {
       <Grid>
         {mapPair(moves, ({ support, move }, index) => {
           const halfWidth = uncertainty?.[PLANE_KEYS[plane][FOOT_PAIRS[index]]];
-          const unitLabel = getUnitLabel('length', unit);
+          const notes = [
+            getUnitLabel('length', unit),
+            isWithinTolerance && correctText.optionalMove[move.direction],
+            halfWidth !== undefined && formatUncertainty(halfWidth, 'length', unit),
+          ];
           return (
             <LiveMove
               key={support}
@@ -83,9 +87,8 @@ export function LiveMoves({ store }: LiveProps): ReactElement {
               label={getSupportLabel(support, supports)}
               direction={move.direction}
               amount={formatNumber(move.amountMm, 'length', unit)}
-              note={
-                halfWidth === undefined ? unitLabel : `${unitLabel} ${formatUncertainty(halfWidth, 'length', unit)}`
-              }
+              isOptional={isWithinTolerance}
+              note={notes.filter(Boolean).join(' ')}
               color={status === 'ok' ? 'ok' : pendingColor}
             />
           );

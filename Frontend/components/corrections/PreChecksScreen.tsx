@@ -9,6 +9,7 @@ import { CheckboxRow } from '../ui/ListRow';
 import { navigateBack } from '../ui/navigation';
 import { PanelList } from '../ui/Panel';
 import { Text } from '../ui/Text';
+import { LockoutReminder } from './LockoutReminder';
 import { ToolList } from './ToolList';
 import { ToolScreen } from './ToolScreen';
 
@@ -36,6 +37,7 @@ export function PreChecksScreen(): ReactElement {
       title={toolsText.preChecks}
       footer={<Button variant="primary" label={commonText.done} onPress={navigateBack} />}
     >
+      <LockoutReminder />
       <Text color="textMuted">{preCheckText.intro}</Text>
       <PanelList>
         {PRE_CHECKS.map((check) => (

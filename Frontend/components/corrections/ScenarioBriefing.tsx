@@ -6,16 +6,36 @@ import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import { type FactTopic, listScenarioFacts } from '../../services/corrections/demoScenarios';
+import { describeToolStatus, type ToolName } from '../../services/corrections/toolStatus';
+import type { DemoScenario } from '../../services/domain';
+import { toolsText } from '../../services/i18n/corrections';
 import { scenarioText } from '../../services/i18n/scenarios';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { openTool } from './tools';
 
-/** The task of a demo scenario. Null for any other machine. */
-export function ScenarioBriefing(): ReactElement | null {
-  const { demoScenario } = useSession().machine;
-  if (!demoScenario) return null;
-  const { title, briefing } = scenarioText.scenario[demoScenario];
-  return <Banner icon={GraduationCap} title={title} message={briefing} />;
+const SCENARIO_TOOLS: Partial<Record<DemoScenario, ToolName>> = {
+  softFoot: 'softFoot',
+  hotPump: 'targets',
+  boltBound: 'limits',
+};
+
+/** The task of a demo scenario; null for any other machine. A reminder shows only while its tool is unused. */
+export function ScenarioBriefing({ isReminder }: { isReminder?: boolean }): ReactElement | null {
+  const { session, machine } = useSession();
+  if (!machine.demoScenario) return null;
+  const tool = SCENARIO_TOOLS[machine.demoScenario];
+  const isToolPending = tool !== undefined && describeToolStatus(session, tool) === null;
+  if (isReminder && !isToolPending) return null;
+  const { title, briefing } = scenarioText.scenario[machine.demoScenario];
+  return (
+    <Banner icon={GraduationCap} title={title} message={briefing}>
+      {isToolPending && (
+        <Button label={scenarioText.formatOpenTool(toolsText[tool])} onPress={() => openTool(session.id, tool)} />
+      )}
+    </Banner>
+  );
 }
 
 /** The values that a trainee would find at the machine, shown where they are typed. Null in a real session. */

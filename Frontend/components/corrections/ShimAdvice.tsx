@@ -12,27 +12,29 @@ import { spacing } from '../ui/tokens';
 
 const styles = StyleSheet.create({ change: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });
 
-/** What to take out and put in under each foot. `children` are further rows of the same panel. */
-export function ShimAdvice({
-  changes,
-  children,
-}: {
+interface ShimAdviceProps {
   changes: readonly ShimChange[];
+  /** Shows the changes as a record, no longer as an instruction. */
+  isMuted?: boolean;
+  /** Further rows of the same panel. */
   children?: ReactNode;
-}): ReactElement {
+}
+
+/** What to take out and put in under each foot. */
+export function ShimAdvice({ changes, isMuted, children }: ShimAdviceProps): ReactElement {
   const unit = useLengthUnit();
   const supports = changes.map(({ support }) => support);
   return (
     <PanelList>
       {changes.map((change) => {
-        const outcome = describeShimOutcome(change, unit);
+        const outcome = isMuted && !change.stackMm ? null : describeShimOutcome(change, unit);
         return (
           <Column key={change.support} accessible testID={`shims-${change.support}`} gap="none" style={styles.change}>
             <Text variant="label" color="textMuted">
               {shimText.formatEachFoot(getSupportLabel(change.support, supports))}
             </Text>
             {describeShimChange(change, unit).map((step) => (
-              <Text key={step} testID="shim-step" variant="title">
+              <Text key={step} variant={isMuted ? 'body' : 'title'} color={isMuted ? 'textMuted' : 'text'}>
                 {step}
               </Text>
             ))}

@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { PanelList, Section } from '../ui/Panel';
 import { FeetDiagram } from './FeetDiagram';
+import { LockoutReminder } from './LockoutReminder';
 import { SoftFootShims } from './SoftFootShims';
 import { FieldRow, ToolField } from './ToolField';
 import { TOOLS } from './tools';
@@ -28,7 +29,7 @@ export function SoftFootScreen(): ReactElement {
   const { lengthUnit: unit, shimSets } = useSettings();
   const { correctionSetup: setup, correctionLog: log } = session;
   const [form] = useState(() => createSoftFootForm({ setup, log }, unit));
-  const { control, texts, value, resetTexts, submitForm } = useToolForm(form);
+  const { control, texts, value, setText, resetTexts, submitForm } = useToolForm(form);
   const [focusedFoot, setFocusedFoot] = useState<Foot>();
 
   const input = value ?? { gapsMm: log.footGapsMm, limitMm: setup.softFootLimitMm };
@@ -50,9 +51,15 @@ export function SoftFootScreen(): ReactElement {
     });
 
   async function recordFix(foot: Foot, sizesMm: number[]): Promise<void> {
-    for (const event of listSoftFootFixEvents(session, input, foot, sizesMm)) await dispatchEvent(event);
-    setFocusedFoot(foot);
+    // Cleared first, so that a Save during the write cannot store the filled gap again.
     resetTexts({ ...texts, [foot]: '' });
+    setFocusedFoot(foot);
+    try {
+      for (const event of listSoftFootFixEvents(session, input, foot, sizesMm)) await dispatchEvent(event);
+    } catch (error) {
+      setText(foot, texts[foot] ?? '');
+      throw error;
+    }
   }
 
   async function openKitCheck(): Promise<void> {
@@ -95,7 +102,7 @@ export function SoftFootScreen(): ReactElement {
         </>
       }
     >
-      {hasKitValues && advice}
+      {hasKitValues ? advice : <LockoutReminder />}
       {session.instrument === 'laser' && (
         <PanelList>
           <ListRow

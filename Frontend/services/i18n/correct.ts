@@ -19,6 +19,15 @@ export const correctText = {
   nextPlane: 'Next: horizontal',
   previousPlane: 'Back to vertical',
   tightenReminder: 'Tighten every foot bolt before you re-measure.',
+  closeEnough: 'Close enough',
+  /** Follows the unit of a move that is no longer needed. */
+  optionalMove: {
+    up: 'to add',
+    down: 'to remove',
+    left: 'to go left',
+    right: 'to go right',
+    none: '',
+  } satisfies Record<MoveDirection, string>,
   withinLimit: 'Within limit',
 } as const;
 

@@ -22,6 +22,7 @@ export const toolsText = {
   whatIf: 'What if',
   whatIfHint: 'Try a move before you touch a bolt',
   plane: 'Plane',
+  lockout: 'Lock out the drive before you touch the machine.',
   notMeasuredTitle: 'Nothing measured yet',
   notMeasuredMessage: 'This tool works from a result. Measure first, then open it from Results.',
   formatProgress: (doneCount: number, totalCount: number): string => `${doneCount} of ${totalCount} checked`,
@@ -43,7 +44,7 @@ export const preCheckText = {
     pipeStrain: 'The pump shaft stays put as the flanges are tightened.',
     couplingGap: 'The hubs are as far apart as the coupling maker says.',
   } satisfies Record<PreCheck, string>,
-  intro: 'These faults spoil an alignment. The report lists what you tick.',
+  intro: 'Check these before you measure. The report lists what you tick.',
   done: 'Confirmed',
   notDone: 'Not confirmed',
 } as const;

@@ -9,11 +9,12 @@ interface ScenarioText {
 
 export const scenarioText = {
   listTitle: 'Practice jobs',
+  formatOpenTool: (tool: string): string => `Open ${tool.toLowerCase()}`,
   factsTitle: 'At the demo machine',
   scenario: {
     basic: {
       title: 'Basic alignment',
-      summary: 'Start here: measure, shim, move, report',
+      summary: 'Start here: the whole job',
       machineName: 'Cooling water pump',
       briefing: 'The motor has just been replaced. Measure it, then shim and move it into tolerance.',
     },
@@ -27,21 +28,19 @@ export const scenarioText = {
       title: 'Soft foot',
       summary: 'One foot does not sit flat',
       machineName: 'Booster pump',
-      briefing: 'The motor rocks with its bolts loose. Open Soft foot, then find and shim the foot before you measure.',
+      briefing: 'The motor rocks with its bolts loose. Find and shim the foot before you measure.',
     },
     hotPump: {
       title: 'Hot pump',
       summary: 'Align cold so that it runs true hot',
       machineName: 'Boiler feed pump',
-      briefing:
-        'This pump grows as it heats up. Open Thermal growth and targets, and enter the temperatures shown there.',
+      briefing: 'This pump grows as it heats up. Enter its temperatures to get a cold target.',
     },
     boltBound: {
       title: 'Bolt-bound',
       summary: 'The motor runs out of room',
       machineName: 'Transfer pump',
-      briefing:
-        'The motor has few shims and little room at its bolts. Open Move limits, and enter the values shown there.',
+      briefing: 'The motor has few shims and little room at its bolts. Enter those limits before you move it.',
     },
   } satisfies Record<DemoScenario, ScenarioText>,
 } as const;

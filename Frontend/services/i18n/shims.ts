@@ -25,7 +25,7 @@ export const shimText = {
   usePacks: 'Use these packs',
   useExact: 'Use exact amounts',
   fitted: 'I fitted these shims',
-  fittedHint: 'Keeps them on record for the report and the next job',
+  fittedHint: 'For the report and the next job',
   fittedQuestion: 'Did you fit the listed shims?',
   fittedAsListed: 'Fitted as listed',
   notAsListed: 'Not as listed',

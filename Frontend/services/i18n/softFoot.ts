@@ -29,7 +29,7 @@ export const softFootText = {
       'Clean under every foot and replace bent or stacked-up shims. If that does not help, the base needs machining.',
   } satisfies Record<SoftFootPattern, string>,
   checkWithKit: 'Check with the laser kit',
-  checkWithKitHint: 'Loosen, read and tighten each foot in turn',
+  checkWithKitHint: 'Loosen, read, tighten each foot',
   kitCheckTitle: 'Soft foot check',
   gapsTitle: 'Feeler gauge',
   gapsHint: 'Loosen one bolt, measure the gap under that foot, and tighten it again.',
