@@ -1,5 +1,6 @@
 import { type Page } from '@playwright/test';
 
+import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
   getField,
@@ -77,6 +78,7 @@ test('a user in inches aligns by reverse dial with Bluetooth denied, and signs t
   await pressButton(page, 'Change sign of S dial, 3 o’clock');
   await expect(getText(page, 'A wrong sign at 3 o’clock would explain it.')).toBeVisible();
   await expect(getField(page, 'S dial, 3 o’clock')).toHaveAttribute('aria-invalid', 'true');
+  await expectAccessible(page);
   await pressButton(page, 'Calculate');
   await pressButton(page, 'Check readings');
   await pressButton(page, 'Change sign of S dial, 3 o’clock');
@@ -170,6 +172,7 @@ test('typed results take their signs from the pictured directions', async ({ pag
   await getRadio(page, 'Rear high').click();
   await pressButton(page, 'Calculate');
   await expect(getText(page, 'Choose the direction below')).toBeVisible();
+  await expectAccessible(page);
   await getRadio(page, 'Motor left').click();
 
   await calculateResults(page);

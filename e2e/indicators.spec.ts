@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import { expectScreen, getButton, getText, openApp, openNewSession, pressButton, updateSettings } from './support/app';
 import { expectGuidance, expectLiveMode, getVisible, makeShownMoves, openHorizontal } from './support/correct';
 import {
@@ -29,6 +30,7 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
     await callIndicators(page, 'configure', 0, { mode: 'maximum' });
     await expect(getText(page, 'The S dial is in maximum mode')).toBeVisible();
     await expect(getButton(page, 'Capture at 12 o’clock')).toBeDisabled();
+    await expectAccessible(page);
     await callIndicators(page, 'configure', 0, { mode: 'normal' });
     await pressButton(page, 'Capture at 12 o’clock');
   });
