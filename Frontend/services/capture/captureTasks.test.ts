@@ -105,6 +105,17 @@ describe('capture', () => {
     expect(turnAndCapture(20).kind).toBe(expected);
   });
 
+  it('widens the interval to cover a step that is too small to refuse', () => {
+    const { simulator, turnAndCapture } = startCapture();
+    turnAndCapture(-20);
+    turnAndCapture(20);
+    simulator.shiftBeam('S', 0.012);
+    const { values, uncertainty } = turnAndCapture(20).event.estimate;
+    const errorMm = Math.abs(values.rearVMm - simulator.getTrueValues().rearVMm);
+    expect(errorMm).toBeGreaterThan(0.2);
+    expect(uncertainty.rearVMm).toBeGreaterThan(errorMm);
+  });
+
   it('refuses to continue stored readings after a beam has shifted', () => {
     const { testKit, simulator, readings, turnAndCapture } = startCapture();
     turnAndCapture(0);

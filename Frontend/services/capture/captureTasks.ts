@@ -1,9 +1,10 @@
 import {
+  addCovariances,
   areReadingsConsistent,
   createReadingsSource,
   createSweepSource,
   evaluateLaserSource,
-  hasSlipBetweenReadings,
+  inspectTrace,
   SingularFitError,
 } from '../alignment';
 import { type Distances, type LaserSource, MIN_READING_COUNT, type Reading } from '../domain';
@@ -74,8 +75,13 @@ function captureReading(
 ): CaptureOutcome {
   const rotationDeg = computeRotation(readings, means.angleDeg, trace.getRotationDeg());
   const reading: Reading = { ...means, index: readings.length + 1, takenAt, rotationDeg };
-  if (reading.index === 1) trace.restart(reading);
-  else if (hasSlipBetweenReadings(trace.getSamples())) return refuseMeasurement('bracketSlip');
+  if (reading.index === 1) {
+    trace.restart(reading);
+  } else {
+    const { hasSlip, stepCovariance } = inspectTrace(trace.getSamples());
+    if (hasSlip) return refuseMeasurement('bracketSlip');
+    reading.covariance = addCovariances(means.covariance, stepCovariance);
+  }
   if (reading.index < MIN_READING_COUNT) return { kind: 'accepted', event: { type: 'readingCaptured', reading } };
 
   const allReadings = [...readings, reading];

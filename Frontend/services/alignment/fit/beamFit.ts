@@ -7,13 +7,11 @@ import type {
   Distances,
   FitCovariance,
   PairCovariance,
-  Plane,
   Sinusoid,
 } from '../../domain';
 import { toRadians } from '../angles';
 import { computeTwoPlaneValues } from '../geometry';
-import { addCovariances, createJointCovariance } from './covariance';
-import { evaluateSinusoid, fitSinusoidPair, type PairObservation } from './sinusoidFit';
+import { addSystematicError, evaluateSinusoid, fitSinusoidPair, type PairObservation } from './sinusoidFit';
 import { propagateUncertainty } from './uncertainty';
 
 export const BEAM_KEYS = ['sMm', 'mMm'] as const;
@@ -74,10 +72,8 @@ export function fitBeams(observations: readonly BeamObservation[]): Omit<Uncerta
     })),
   );
   const fit = { s: first, m: second };
-  const bias = fitSinusoidPair(observations.map((observation) => computeBacklashError(fit, observation)));
-  const addBias = (plane: Plane): PairCovariance =>
-    addCovariances(covariance[plane], createJointCovariance(bias.first[`${plane}Mm`], bias.second[`${plane}Mm`]));
-  return { fit, covariance: { vertical: addBias('vertical'), horizontal: addBias('horizontal') } };
+  const backlashErrors = observations.map((observation) => computeBacklashError(fit, observation));
+  return { fit, covariance: addSystematicError(covariance, backlashErrors) };
 }
 
 export function evaluateBeamFit(

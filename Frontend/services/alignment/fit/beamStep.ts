@@ -6,6 +6,7 @@ import type { BeamKey } from './beamFit';
 import { createNoiseEstimator } from './residualNoise';
 import { addSinusoids, createSinusoidDesign, type SinusoidDesign, ZERO_SINUSOID } from './sinusoidFit';
 
+const MIN_STEP_MM = 0.003;
 const MIN_STEP_STANDARD_ERRORS = 5;
 /** Vibration adds almost nothing to the long-run variance, but half a cycle of it resembles a step. */
 const VIBRATION_VARIANCE_FACTOR = 2.5;
@@ -17,13 +18,6 @@ export interface BeamStep extends Record<BeamKey, number> {
   index: number;
   /** The variance of one sample, divided by the variance of the step's estimate. */
   effectiveSampleCount: number;
-}
-
-export interface StepLimits {
-  /** The smallest step that counts. */
-  minMm: number;
-  /** From this size on, slow residuals cannot hide a step: they may be a second slip. */
-  largeMm: number;
 }
 
 /** Fits a sinusoid plus a step at every index, by running sums, and returns the step that explains most. */
@@ -56,19 +50,22 @@ function scanForStep(samples: readonly SweepSample[], { rows, computeResiduals }
   return bestStep;
 }
 
-/** `samples` are in time order and free of outliers. Returns null when no step reaches `limits`. */
-export function findBeamStep(samples: readonly SweepSample[], limits: StepLimits): BeamStep | null {
+/**
+ * `samples` are in time order and free of outliers. Returns null when no step stands clear of the residuals.
+ * From `largeMm` on, slow residuals cannot hide a step: they may be a second slip.
+ */
+export function findBeamStep(samples: readonly SweepSample[], largeMm: number): BeamStep | null {
   const design = createSinusoidDesign(samples.map(({ angleDeg }) => angleDeg));
   const step = scanForStep(samples, design);
   if (!step) return null;
   const key = Math.abs(step.sMm) > Math.abs(step.mMm) ? 'sMm' : 'mMm';
   const sizeMm = Math.abs(step[key]);
-  if (sizeMm < limits.minMm) return null;
+  if (sizeMm < MIN_STEP_MM) return null;
 
   const steplessMm = samples.map((sample, index) => sample[key] - (index < step.index ? 0 : step[key]));
   const residualVariance = variance(design.computeResiduals(steplessMm));
   const longRunVariance =
-    sizeMm >= limits.largeMm ? 0 : createNoiseEstimator(design).estimateCovariance(steplessMm, steplessMm).first;
+    sizeMm >= largeMm ? 0 : createNoiseEstimator(design).estimateCovariance(steplessMm, steplessMm).first;
   const noiseVariance = Math.max(longRunVariance, VIBRATION_VARIANCE_FACTOR * residualVariance);
   return sizeMm >= MIN_STEP_STANDARD_ERRORS * Math.sqrt(noiseVariance / step.effectiveSampleCount) ? step : null;
 }

@@ -13,4 +13,4 @@ export { propagateUncertainty } from './uncertainty';
 export * from './angleRules';
 export * from './quality';
 export { countSwings } from './series';
-export { computeSweepAlignment, createSweepSource, hasSlipBetweenReadings, type SweepAlignment } from './sweepFit';
+export { computeSweepAlignment, createSweepSource, inspectTrace, type SweepAlignment } from './sweepFit';

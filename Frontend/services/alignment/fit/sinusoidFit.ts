@@ -2,7 +2,7 @@ import { determinant, inverse, Matrix } from 'ml-matrix';
 
 import type { FitCovariance, PairCovariance, Sinusoid } from '../../domain';
 import { toRadians } from '../angles';
-import { addCovariances, ZERO_COVARIANCE } from './covariance';
+import { addCovariances, createJointCovariance, ZERO_COVARIANCE } from './covariance';
 
 const COEFFICIENT_COUNT = 3;
 /** Limit on the determinant of the 3×3 system of three readings. */
@@ -105,5 +105,14 @@ export function fitSinusoidPair(observations: readonly PairObservation[]): Sinus
     first: fitValues(observations.map(({ firstMm }) => firstMm)),
     second: fitValues(observations.map(({ secondMm }) => secondMm)),
     covariance: { vertical: sumCovariances('verticalMm'), horizontal: sumCovariances('horizontalMm') },
+  };
+}
+
+/** Adds the effect of a systematic error, given for each observation, as one standard error. */
+export function addSystematicError(covariance: FitCovariance, errors: readonly PairObservation[]): FitCovariance {
+  const { first, second } = fitSinusoidPair(errors);
+  return {
+    vertical: addCovariances(covariance.vertical, createJointCovariance(first.verticalMm, second.verticalMm)),
+    horizontal: addCovariances(covariance.horizontal, createJointCovariance(first.horizontalMm, second.horizontalMm)),
   };
 }

@@ -85,8 +85,17 @@ describe('computeSweepAlignment', () => {
     });
   });
 
-  it('flags a disturbance that is too long to be an outlier, or widens the interval to cover it', () => {
-    const disturbSamples = (samples) => addStep(addStep(samples, 0.4, { sMm: 0.2 }), 0.55, { sMm: -0.2 });
+  it.each([
+    [
+      'a disturbance too long to be an outlier',
+      (samples) => addStep(addStep(samples, 0.4, { sMm: 0.2 }), 0.55, { sMm: -0.2 }),
+    ],
+    [
+      'a drift of 0.04 mm',
+      (samples) => samples.map((sample, index) => ({ ...sample, mMm: sample.mMm + 0.0002 * index })),
+    ],
+    ['a step of 0.009 mm', (samples) => addStep(samples, 0.3, { sMm: 0.009 })],
+  ])('flags %s, or widens the interval to cover it', (_, disturbSamples) => {
     forEachSweep({ disturbSamples }, ({ uncertainty, warnings }, errorMm) => {
       expect(warnings.includes('bracketSlip') || errorMm < Math.max(...Object.values(uncertainty))).toBe(true);
     });

@@ -1,18 +1,20 @@
 import { extent } from 'simple-statistics';
 
-import type { Distances, LaserSweepSource, SweepSample, SweepWarning } from '../../domain';
+import type { Distances, LaserSweepSource, PairCovariance, SweepSample, SweepWarning } from '../../domain';
 import { computeAngleDifference } from '../angles';
 import { MIN_SPACING_DEG, MIN_SPAN_DEG } from './angleRules';
+import { estimateDriftErrors } from './beamDrift';
 import { evaluateBeamFit, fitBeams, type LaserEstimate } from './beamFit';
-import type { StepLimits } from './beamStep';
+import type { BeamStep } from './beamStep';
+import { createJointCovariance, ZERO_COVARIANCE } from './covariance';
 import { createNoiseEstimator } from './residualNoise';
 import { countSwings, unwrapAngles } from './series';
-import { createSinusoidDesign, SingularFitError } from './sinusoidFit';
-import { computeSweptArc, isUsableSample, screenSweep } from './sweepScreening';
+import { addSystematicError, createSinusoidDesign, type PairObservation, SingularFitError } from './sinusoidFit';
+import { computeSweptArc, isUsableSample, screenSweep, type StepLimits } from './sweepScreening';
 
-const SWEEP_STEP_LIMITS: StepLimits = { minMm: 0.012, largeMm: 0.03 };
+const SWEEP_STEP_LIMITS: StepLimits = { slipMm: 0.012, largeMm: 0.03 };
 /** Higher than a sweep's: a bracket that flexes only while the shaft is being turned does not affect the readings. */
-const READINGS_STEP_LIMITS: StepLimits = { minMm: 0.02, largeMm: 0.2 };
+const READINGS_STEP_LIMITS: StepLimits = { slipMm: 0.02, largeMm: 0.2 };
 const MIN_REVERSAL_DEG = 3;
 const MIN_GAP_MS = 500;
 const MIN_GAP_DEG = 3;
@@ -39,18 +41,29 @@ function hasSufficientSpread(unwrappedAnglesDeg: number[]): boolean {
   );
 }
 
+function listStepErrors(anglesDeg: readonly number[], step: BeamStep | null): PairObservation[] {
+  return anglesDeg.map((angleDeg, index) =>
+    !step || index < step.index
+      ? { angleDeg, firstMm: 0, secondMm: 0 }
+      : { angleDeg, firstMm: step.sMm, secondMm: step.mMm },
+  );
+}
+
 /** `allSamples` are in time order. Throws `SingularFitError`. */
 export function createSweepSource(allSamples: readonly SweepSample[]): LaserSweepSource {
-  const { samples, unitAngleDifferenceDeg, outlierFraction, hasBacklash, hasSlip } = screenSweep(
+  const { samples, unitAngleDifferenceDeg, outlierFraction, hasBacklash, hasSlip, step } = screenSweep(
     allSamples,
     SWEEP_STEP_LIMITS,
   );
   const anglesDeg = unwrapAngles(samples);
-  const { degreesOfFreedom, estimateCovariance } = createNoiseEstimator(createSinusoidDesign(anglesDeg));
-  const covariance = estimateCovariance(
+  const design = createSinusoidDesign(anglesDeg);
+  const noiseEstimator = createNoiseEstimator(design);
+  const noise = noiseEstimator.estimateCovariance(
     samples.map(({ sMm }) => sMm),
     samples.map(({ mMm }) => mMm),
   );
+  const { fit, covariance } = fitBeams(samples.map((sample) => ({ ...sample, covariance: noise })));
+  const systematicErrors = [listStepErrors(anglesDeg, step), estimateDriftErrors(samples, design, noiseEstimator)];
   const conditions: [SweepWarning, boolean][] = [
     ['bracketSlip', hasSlip],
     ['shortArc', !hasSufficientSpread(anglesDeg)],
@@ -64,8 +77,9 @@ export function createSweepSource(allSamples: readonly SweepSample[]): LaserSwee
     sampleCount: samples.length,
     arcDeg: computeSweptArc(samples),
     unitAngleDifferenceDeg,
-    ...fitBeams(samples.map((sample) => ({ ...sample, covariance }))),
-    degreesOfFreedom,
+    fit,
+    covariance: systematicErrors.reduce(addSystematicError, covariance),
+    degreesOfFreedom: noiseEstimator.degreesOfFreedom,
     warnings: conditions.filter(([, isPresent]) => isPresent).map(([warning]) => warning),
   };
 }
@@ -76,12 +90,16 @@ export function computeSweepAlignment(samples: readonly SweepSample[], distances
   return { ...evaluateBeamFit(source, distances), warnings: source.warnings };
 }
 
-/** Whether the samples from the turns between readings show a slip, which three readings alone never can. */
-export function hasSlipBetweenReadings(samples: readonly SweepSample[]): boolean {
+/**
+ * Looks for a step in the samples between readings, which three readings alone can never show.
+ * `stepCovariance` is the error to allow for when the step is too small to count as a slip.
+ */
+export function inspectTrace(samples: readonly SweepSample[]): { hasSlip: boolean; stepCovariance: PairCovariance } {
   try {
-    return screenSweep(samples, READINGS_STEP_LIMITS).hasSlip;
+    const { hasSlip, step } = screenSweep(samples, READINGS_STEP_LIMITS);
+    return { hasSlip, stepCovariance: step ? createJointCovariance(step.sMm, step.mMm) : ZERO_COVARIANCE };
   } catch (error) {
-    if (error instanceof SingularFitError) return false;
+    if (error instanceof SingularFitError) return { hasSlip: false, stepCovariance: ZERO_COVARIANCE };
     throw error;
   }
 }

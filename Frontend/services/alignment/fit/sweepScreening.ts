@@ -3,7 +3,7 @@ import { extent, median } from 'simple-statistics';
 import type { SweepSample } from '../../domain';
 import { computeAngleDifference } from '../angles';
 import { isBacklashTakenUp } from './beamFit';
-import { type BeamStep, findBeamStep, type StepLimits } from './beamStep';
+import { type BeamStep, findBeamStep } from './beamStep';
 import { removeOutliers } from './outliers';
 import { unwrapAngles } from './series';
 
@@ -13,6 +13,13 @@ const MAX_BACKLASH_STEP_COUNT = 4;
 /** Limit on the difference between the two detectors' steps, relative to their sum, for a step to be backlash. */
 const MAX_BACKLASH_IMBALANCE = 0.25;
 
+export interface StepLimits {
+  /** The smallest step that counts as a slip. */
+  slipMm: number;
+  /** See `findBeamStep`. */
+  largeMm: number;
+}
+
 export interface ScreenedSweep {
   /** The samples to fit. */
   samples: readonly SweepSample[];
@@ -20,6 +27,8 @@ export interface ScreenedSweep {
   outlierFraction: number;
   hasBacklash: boolean;
   hasSlip: boolean;
+  /** The step that remains in `samples`, which may be too small to count as a slip. */
+  step: BeamStep | null;
 }
 
 export function isUsableSample({ angleDeg, sMm, mMm, isOutOfRange }: SweepSample): boolean {
@@ -51,7 +60,7 @@ function isBacklashStep({ sMm, mMm }: BeamStep): boolean {
 }
 
 /** Selects the samples that belong to one sinusoid for each beam. Throws `SingularFitError`. */
-export function screenSweep(allSamples: readonly SweepSample[], stepLimits: StepLimits): ScreenedSweep {
+export function screenSweep(allSamples: readonly SweepSample[], { slipMm, largeMm }: StepLimits): ScreenedSweep {
   const usableSamples = allSamples.filter(isUsableSample);
   const prevailingDeg = findPrevailingDifference(usableSamples);
   const engagedSamples = usableSamples.filter(
@@ -61,18 +70,24 @@ export function screenSweep(allSamples: readonly SweepSample[], stepLimits: Step
   );
   const inliers = removeOutliers(engagedSamples);
 
+  const reachesSlipLimit = ({ sMm, mMm }: BeamStep): boolean => Math.max(Math.abs(sMm), Math.abs(mMm)) >= slipMm;
   let samples = inliers;
-  let step = findBeamStep(samples, stepLimits);
-  for (let count = 0; step && isBacklashStep(step) && count < MAX_BACKLASH_STEP_COUNT; count += 1) {
+  let step = findBeamStep(samples, largeMm);
+  for (
+    let count = 0;
+    step && reachesSlipLimit(step) && isBacklashStep(step) && count < MAX_BACKLASH_STEP_COUNT;
+    count += 1
+  ) {
     const [before, after] = [samples.slice(0, step.index), samples.slice(step.index)];
     samples = computeSweptArc(before) > computeSweptArc(after) ? before : after;
-    step = findBeamStep(samples, stepLimits);
+    step = findBeamStep(samples, largeMm);
   }
   return {
     samples,
     unitAngleDifferenceDeg: prevailingDeg,
     outlierFraction: 1 - inliers.length / engagedSamples.length,
     hasBacklash: engagedSamples.length < usableSamples.length || samples !== inliers,
-    hasSlip: step !== null,
+    hasSlip: step !== null && reachesSlipLimit(step),
+    step,
   };
 }
