@@ -73,7 +73,7 @@ function TableRow({ control, columns, index, isUnbounded, isStacked, onRemoveRow
                 ref={ref}
                 label={text.formatCellLabel(label, unitLabel)}
                 isLabelHidden={!isStacked}
-                aria-invalid={controllers[key].fieldState.invalid}
+                isInvalid={controllers[key].fieldState.invalid}
                 value={value}
                 onChangeText={onChange}
                 onBlur={onBlur}

@@ -18,15 +18,14 @@ import { commonText } from '../../services/i18n/common';
 import { toleranceTableText as text } from '../../services/i18n/settings';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flex';
-import { navigateBack } from '../ui/navigation';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { useDialog } from '../ui/useDialog';
-import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { ToleranceTable } from './ToleranceTable';
+import { useSaveSettings } from './useSaveSettings';
 
 export function ToleranceTableScreen(): ReactElement {
-  const { storage, generateId } = useServices();
+  const { generateId } = useServices();
   const { tolerances, lengthUnit } = useSettings();
   const { askConfirmation } = useDialog();
   const { control, handleSubmit, formState } = useForm({
@@ -35,7 +34,7 @@ export function ToleranceTableScreen(): ReactElement {
     mode: 'onTouched',
   });
   const { fields, insert, remove, replace } = useFieldArray({ control, name: 'rows' });
-  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const saveSettings = useSaveSettings(formState.isDirty);
 
   async function saveTable({ rows }: { rows: ToleranceRow[] }): Promise<void> {
     const request = {
@@ -45,9 +44,7 @@ export function ToleranceTableScreen(): ReactElement {
       cancelLabel: commonText.keepEditing,
     };
     if (hasLooserLimitAtHigherSpeed(rows) && !(await askConfirmation(request))) return;
-    await storage.settings.updateSettings({ tolerances: rows });
-    releaseGuard();
-    navigateBack();
+    await saveSettings({ tolerances: rows });
   }
 
   return (

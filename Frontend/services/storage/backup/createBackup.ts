@@ -22,7 +22,7 @@ import {
 } from './backupFormat';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
-export interface CreatedBackup {
+interface CreatedBackup {
   uri: string;
   /** Stored records that fail validation, with those that depend on them. A restore would refuse them. */
   omittedRecordCount: number;

@@ -22,7 +22,7 @@ export interface MergeSummary {
 }
 
 /** Decides, part by part, which records of a backup the device lacks. Parts come in `RECORD_KINDS` order. */
-export interface MergePlanner {
+interface MergePlanner {
   summary: MergeSummary;
   planMachines: (machines: readonly Machine[]) => Promise<Machine[]>;
   /** `displacedSessions` are the device's unfinished sessions whose ids the new reports take. */
