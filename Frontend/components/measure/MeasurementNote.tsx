@@ -5,21 +5,17 @@ import type { ReactElement } from 'react';
 
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
-import type { MeasurementVerdict } from '../../services/alignment';
-import { assessMeasurement } from '../../services/capture/measurementAssessment';
+import { assessMeasurement, type MeasurementAssessment } from '../../services/capture/measurementAssessment';
 import type { Measurement } from '../../services/domain';
 import { explainVerdict, qualityText } from '../../services/i18n/measurementQuality';
 import { Column, Row } from '../ui/Flex';
 import { Icon, type IconGlyph } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const VERDICT_ICONS: Record<MeasurementVerdict, IconGlyph> = {
+const VERDICT_ICONS: Partial<Record<MeasurementAssessment['verdict'], IconGlyph>> = {
   good: ShieldCheck,
   rough: Info,
   unrated: Info,
-  unconfirmed: CircleQuestionMark,
-  tooClose: CircleQuestionMark,
-  tooUncertain: CircleQuestionMark,
 };
 
 export function QualityNote({
@@ -56,7 +52,7 @@ export function MeasurementNote({
   const message = [explainVerdict(assessment, useLengthUnit()), ...details].filter(Boolean).join(' ');
   return (
     <QualityNote
-      icon={VERDICT_ICONS[assessment.verdict]}
+      icon={VERDICT_ICONS[assessment.verdict] ?? CircleQuestionMark}
       title={qualityText.verdict[assessment.verdict]}
       message={message}
     />

@@ -5,10 +5,13 @@ import {
   rateMeasurement,
   type RunDifference,
 } from '../alignment';
+import { type DialDefect, findDialDefect } from '../dials/dialMeasurement';
 import type { AlignmentSession, Measurement } from '../domain';
 import { gradeMeasurement, listRuns } from '../session/sessionResults';
 
-export interface MeasurementAssessment extends MeasurementRating {
+export interface MeasurementAssessment extends Omit<MeasurementRating, 'verdict'> {
+  /** A defect of dial readings comes first, because the ± does not cover it. */
+  verdict: MeasurementRating['verdict'] | DialDefect;
   /** Comparison with the run before; null when `measurement` is the first since the machine was last moved. */
   runDifferences: RunDifference[] | null;
 }
@@ -19,10 +22,8 @@ export function assessMeasurement(session: AlignmentSession, measurement: Measur
   const runDifferences = previousRun
     ? listRunDifferences(previousRun.values, measurement.values, session.tolerance)
     : null;
-  return {
-    ...rateMeasurement(gradeMeasurement(session, measurement), session.tolerance, runDifferences ?? []),
-    runDifferences,
-  };
+  const rating = rateMeasurement(gradeMeasurement(session, measurement), session.tolerance, runDifferences ?? []);
+  return { ...rating, verdict: findDialDefect(measurement) ?? rating.verdict, runDifferences };
 }
 
 /** Where to add a reading to `measurement`; null unless it consists of laser readings. */

@@ -1,5 +1,5 @@
-import type { MeasurementRating, MeasurementVerdict, RunDifference } from '../alignment';
-import { assessMeasurement } from '../capture/measurementAssessment';
+import type { RunDifference } from '../alignment';
+import { assessMeasurement, type MeasurementAssessment } from '../capture/measurementAssessment';
 import type { AlignmentSession, CouplingKey, Instrument, LengthUnit, Measurement, SweepWarning } from '../domain';
 import type { ReportRow } from '../report/reportSection';
 import { formatQuantity, formatUncertainty, getUnitLabel } from '../units';
@@ -26,8 +26,10 @@ export const qualityText = {
     unconfirmed: 'Unconfirmed measurement',
     tooClose: alignmentText.tooCloseToCall,
     tooUncertain: 'Uncertain measurement',
+    sagMissing: 'Sag not allowed for',
+    validityFailed: 'Readings do not add up',
     unrated: 'Accuracy not known',
-  } satisfies Record<MeasurementVerdict, string>,
+  } satisfies Record<MeasurementAssessment['verdict'], string>,
   sweepWarning: {
     bracketSlip: 'A bracket slipped.',
     shortArc: 'The arc was too short.',
@@ -61,7 +63,7 @@ function joinNames(names: readonly string[]): string {
 
 /** One sentence that gives the reason for the verdict. */
 export function explainVerdict(
-  { verdict, undecidedKeys, footHalfWidthMm }: MeasurementRating,
+  { verdict, undecidedKeys, footHalfWidthMm }: MeasurementAssessment,
   unit: LengthUnit,
 ): string {
   const names = joinNames(undecidedKeys.map((key) => VALUE_NAMES[key]));
@@ -77,6 +79,10 @@ export function explainVerdict(
       return `The ${names} could be on either side of the limit.`;
     case 'tooUncertain':
       return `The ± on the ${names} is wider than the tolerance.`;
+    case 'sagMissing':
+      return 'No bracket sag was entered, so the vertical values can be out by more than their ±.';
+    case 'validityFailed':
+      return 'The dial readings failed the validity check.';
     case 'unrated':
       return 'These values were entered without a ±.';
   }
