@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
   getButton,
@@ -188,6 +189,7 @@ test('a supervisor finds the machines left out of tolerance, and the one that ke
   const latestJob = page.getByTestId('history-item').filter({ hasText: 'Motor moved down 0.31 mm' });
   await expect(latestJob).toContainText('Drifted out of tolerance in 91 days');
   await expect(latestJob).toContainText(/0\.28Motor low0\.02Motor high/);
+  await expectAccessible(page);
   await latestJob.getByRole('button').click();
   await expectScreen(page, 'Report');
   await pressButton(page, 'Back');

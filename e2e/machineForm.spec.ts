@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
   getButton,
@@ -51,6 +52,7 @@ test('the form saves every field, and a failed save loses nothing', async ({ pag
   await page.getByRole('switch', { name: 'Own tolerance' }).click();
   await pressButton(page, 'Save');
   await expect(getText(page, 'Not saved. Check: Distances, Tolerance')).toBeVisible();
+  await expectAccessible(page);
   await expect(getText(page, 'Must be less than S unit to M unit')).toBeVisible();
   await fillFields(page, { 'Coupling centre to M unit': '150', 'Offset limit': '0,04', 'Angularity limit': '0.03' });
   await expect(getText(page, 'Not saved')).toBeHidden();

@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
   getButton,
@@ -94,6 +95,7 @@ test('without camera access, a typed code finds the machine in any case', async 
   await expect(getText(page, 'Camera access is off')).toBeVisible();
   await pressButton(page, 'Find machine');
   await expect(getText(page, 'Type the code first')).toBeVisible();
+  await expectAccessible(page);
 
   await getField(page, 'Code on the label').fill('PMP-0024');
   await pressButton(page, 'Find machine');
