@@ -9,7 +9,7 @@ import {
   makeShownMoves,
   openHorizontal,
 } from './support/correct';
-import { followSoftFootCheck, readFactNumbers, selectOption } from './support/corrections';
+import { followSoftFootCheck, readFactNumbers, readFeelerGauge, selectOption } from './support/corrections';
 import { expect, test } from './support/fixtures';
 import { fillFields } from './support/machines';
 import { callSimulator, takeReadings } from './support/measure';

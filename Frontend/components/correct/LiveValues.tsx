@@ -7,13 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useLengthUnit } from '../../hooks/useSettings';
-import {
-  type CorrectionView,
-  findClockPosition,
-  getToleranceLimit,
-  isStationarySupport,
-  mapPair,
-} from '../../services/alignment';
+import { getToleranceLimit, isStationarySupport, mapPair } from '../../services/alignment';
 import type { LiveCorrection } from '../../services/corrections/liveCorrection';
 import { FOOT_PAIRS, PLANE_KEYS, type Tolerance } from '../../services/domain';
 import { alignmentText, describeSign, getCouplingQuantity, getSupportLabel } from '../../services/i18n/alignment';
@@ -38,19 +32,15 @@ const MemoizedVerdict = memo(Verdict);
 
 const CLOCK_ICONS: Record<number, IconGlyph> = { 0: Clock12, 90: Clock3, 180: Clock6, 270: Clock9 };
 
-/** Undefined selects the icon of the status. */
-function getGuidanceIcon({ plane, mode, reading }: CorrectionView): IconGlyph | undefined {
-  if (mode === 'live') return undefined;
-  return reading?.angleDeg === undefined ? Info : CLOCK_ICONS[findClockPosition(reading.angleDeg, plane).positionDeg];
-}
-
 export function LiveGuidance({ store, isReferenceLost }: LiveProps & { isReferenceLost: boolean }): ReactElement {
   const view = useStore(store);
+  const { positionDeg, ...texts } = describeGuidance(view, isReferenceLost);
+  if (view.mode === 'live') return <MemoizedVerdict status={view.status} {...texts} />;
   return (
     <MemoizedVerdict
-      status={view.mode === 'live' ? view.status : 'inconclusive'}
-      icon={getGuidanceIcon(view)}
-      {...describeGuidance(view, isReferenceLost)}
+      status="inconclusive"
+      icon={positionDeg === undefined ? Info : CLOCK_ICONS[positionDeg]}
+      {...texts}
     />
   );
 }

@@ -6,7 +6,7 @@ import type { CorrectionProgress } from './liveCorrection';
 export interface ProgressRecorder {
   /** Saves each change once the values are steady, until the returned function is called. */
   startRecording: (onError: (error: unknown) => void) => Unsubscribe;
-  /** Saves the present progress at once. */
+  /** Saves any change at once. */
   saveProgress: () => Promise<void>;
 }
 
@@ -47,6 +47,7 @@ export function createProgressRecorder({
 
   async function saveProgress(): Promise<void> {
     const progress = getProgress();
+    if (!hasUnsavedChange(progress)) return;
     const { trackedPose, goalPose, confirmedPlanes, reportableValues } = progress;
     const log = { trackedPose, prediction: { correctionCount, goalPose, confirmedPlanes } };
     await Promise.all([
@@ -85,7 +86,7 @@ export function createProgressRecorder({
         const progress = getProgress();
         const isSteady = computePoseDistance(previousPose, progress.trackedPose.pose) <= MAX_STEADY_CHANGE;
         previousPose = progress.trackedPose.pose;
-        if (!isSaving && (isSteady || !progress.reportableValues) && hasUnsavedChange(progress)) void attemptSave();
+        if (!isSaving && (isSteady || !progress.reportableValues)) void attemptSave();
       }, POLL_PERIOD_MS);
     },
   };

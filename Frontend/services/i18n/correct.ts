@@ -34,6 +34,8 @@ export const correctText = {
 export interface Guidance {
   title: string;
   message: string;
+  /** The clock position that the user is to turn to. */
+  positionDeg?: number;
 }
 
 const FAULT_GUIDANCE: Record<Exclude<LiveFault, 'turning'>, Guidance> = {
@@ -58,6 +60,7 @@ function describeTurn({ plane, reading }: CorrectionView): Guidance {
   const { positionDeg, rotationDeg } = findClockPosition(angleDeg, plane);
   const rotation = `${Math.abs(rotationDeg)}° ${rotationDeg > 0 ? 'clockwise' : 'anticlockwise'}`;
   return {
+    positionDeg,
     title: `Turn to ${positionDeg / 30 || 12} o’clock`,
     message: isNearClockPosition(angleDeg, plane) ? 'Hold the shaft still here.' : `${rotation} for live values.`,
   };
@@ -79,6 +82,9 @@ export function describeGuidance(view: CorrectionView, isReferenceLost: boolean)
     return { title: 'Make these moves once', message: 'Then tighten the bolts and re-measure.' };
   }
   if (reading.state === 'unavailable' && reading.reason !== 'turning') return FAULT_GUIDANCE[reading.reason];
+  if (mode === 'held' && isWithinTolerance && plane === 'vertical') {
+    return { title: 'No more shims', message: 'The vertical is held. Go on with Next.' };
+  }
   const turn = describeTurn(view);
   if (mode !== 'estimate') return turn;
   if (isWithinTolerance)

@@ -41,7 +41,7 @@ export function isStationarySupport(support: Support): boolean {
 }
 
 /** Distance in mm from the coupling centre; negative on the stationary machine. */
-export function getSupportPosition({ feet, stationaryDistances }: SupportLayout, support: Support): number {
+function getSupportPosition({ feet, stationaryDistances }: SupportLayout, support: Support): number {
   if (support === 'front') return feet.frontMm;
   if (support === 'rear') return feet.rearMm;
   if (!stationaryDistances) throw new RangeError(`support = ${support} requires stationaryDistances`);

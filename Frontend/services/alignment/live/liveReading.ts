@@ -24,7 +24,7 @@ export interface LiveSource {
 }
 
 /** Largest distance from a plane's clock positions at which its values are live. */
-export const MAX_LIVE_ANGLE_DEG = 2;
+const MAX_LIVE_ANGLE_DEG = 2;
 export const MAX_ESTIMATE_ANGLE_DEG = 45;
 
 /** The nearer of a plane's two clock positions, and the clockwise rotation to it in whole degrees. */
