@@ -159,6 +159,7 @@ test('readings survive a restart and a change of unit, and sag is asked for', as
   await pressButton(page, 'Calculate');
   await pressButton(page, 'Continue without sag');
   await expect(getVisible(page, 'move-vertical-rear')).toContainText(/Remove shims\s*19\.7\s*mil/);
+  await expect(getVisible(page, 'measurement-quality')).toContainText('Sag not allowed for');
 });
 
 test('typed results take their signs from the pictured directions', async ({ page }) => {
