@@ -4,7 +4,7 @@ import { timestampSchema } from './primitives';
 import { planeSchema } from './result';
 
 /** `sMm` is the S unit's beam on the M unit; `mMm` is the M unit's beam on the S unit. */
-export const beamReadingSchema = z.object({ angleDeg: z.number(), sMm: z.number(), mMm: z.number() });
+const beamReadingSchema = z.object({ angleDeg: z.number(), sMm: z.number(), mMm: z.number() });
 export type BeamReading = z.infer<typeof beamReadingSchema>;
 
 const backlashStateSchema = z.object({
@@ -47,10 +47,10 @@ export type Reading = z.infer<typeof readingSchema>;
 export const MIN_READING_COUNT = 3;
 
 /** Coefficients of `r(θ) = constantMm + verticalMm·cos θ + horizontalMm·sin θ`. */
-export const sinusoidSchema = z.object({ constantMm: z.number(), verticalMm: z.number(), horizontalMm: z.number() });
+const sinusoidSchema = z.object({ constantMm: z.number(), verticalMm: z.number(), horizontalMm: z.number() });
 export type Sinusoid = z.infer<typeof sinusoidSchema>;
 
-export const beamFitSchema = z.object({ s: sinusoidSchema, m: sinusoidSchema });
+const beamFitSchema = z.object({ s: sinusoidSchema, m: sinusoidSchema });
 export type BeamFit = z.infer<typeof beamFitSchema>;
 
 export const laserReadingsSourceSchema = z.object({
