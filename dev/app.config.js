@@ -12,5 +12,5 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
-  web: { output: 'single', favicon: '../Frontend/assets/icons/icon.png' },
+  web: { output: 'single', favicon: path.resolve(__dirname, '../Frontend/assets/icons/icon.png') },
 };

@@ -11,14 +11,21 @@ import { SetupGuide } from '../guide/SetupGuide';
 import { AdjustLaserRow } from '../kit/AdjustLaserRow';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/useLayout';
 import { FlowScreen } from './FlowScreen';
 
 export function SetupScreen(): ReactElement {
   const { session, dispatchEvent } = useSession();
+  const { isTwoPane } = useLayout();
   return (
     <FlowScreen
       step="setup"
-      aside={session.instrument === 'laser' ? <SetupGuide /> : <InstrumentSetup instrument={session.instrument} />}
+      aside={
+        <>
+          {!isTwoPane && <ScenarioBriefing />}
+          {session.instrument === 'laser' ? <SetupGuide /> : <InstrumentSetup instrument={session.instrument} />}
+        </>
+      }
       footer={
         <Button
           variant="primary"
@@ -28,7 +35,7 @@ export function SetupScreen(): ReactElement {
         />
       }
     >
-      <ScenarioBriefing />
+      {isTwoPane && <ScenarioBriefing />}
       <SessionInstrumentRow />
       {!session.demo && session.instrument === 'laser' && <AdjustLaserRow />}
       <PreparationTools />

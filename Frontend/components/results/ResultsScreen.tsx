@@ -14,6 +14,7 @@ import { formatNumber, getUnitLabel } from '../../services/units';
 import { CorrectionTools } from '../corrections/CorrectionTools';
 import { MoveCheck } from '../corrections/MoveCheck';
 import { PlanNotice } from '../corrections/PlanNotice';
+import { ScenarioBriefing } from '../corrections/ScenarioBriefing';
 import { FlowScreen } from '../flow/FlowScreen';
 import { useSessionExit } from '../flow/useSessionExit';
 import { MeasurementQuality } from '../measure/MeasurementQuality';
@@ -68,6 +69,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
         status={result.status}
         message={hasDisagreeingRuns ? resultsText.runsDisagree : resultsText.advice[result.status]}
       />
+      <ScenarioBriefing isReminder />
       <MoveCheck measurement={measurement} result={result} />
       <CouplingSummary result={result} />
       <MeasurementQuality measurement={measurement} />
