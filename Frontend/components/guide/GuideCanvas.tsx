@@ -8,7 +8,7 @@ import { PumpSetScene, RENDER_SETTINGS } from './scene/PumpSetScene';
 import { SCENE_GRAPH } from './scene/sceneGraph';
 import { listModels } from './scene/sceneNode';
 
-export interface GuideCanvasProps {
+interface GuideCanvasProps {
   playback: Playback;
   backgroundColor: string;
   onContextLost: () => void;

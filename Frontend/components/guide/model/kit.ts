@@ -24,7 +24,7 @@ export const UNIT_FACE_X = UNIT_DEPTH / 2 + 5;
 export const BEAM_LENGTH = 2 * (UNIT_OFFSET_X - UNIT_FACE_X);
 /** Height of each unit's beam above the unit's centre. The opposite detector is at the same height. */
 export const BEAM_OFFSETS_Y = { stationary: 21, movable: -21 } as const;
-export const CHAIN_RADIUS = SHAFT_RADIUS + 4;
+const CHAIN_RADIUS = SHAFT_RADIUS + 4;
 export const CHAIN_ANCHOR_Y = 30;
 export const TENSION_NUT_POSITION: Point = [0, 66, 51];
 

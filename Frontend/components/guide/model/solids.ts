@@ -179,7 +179,7 @@ export function createTube(
   return createCappedSolid(rings, color);
 }
 
-export function transformSolids(solids: readonly Solid[], transformPoint: (point: Point) => Point): Solid[] {
+function transformSolids(solids: readonly Solid[], transformPoint: (point: Point) => Point): Solid[] {
   return solids.map((solid) => ({ ...solid, rings: solid.rings.map((ring) => ring.map(transformPoint)) }));
 }
 

@@ -113,12 +113,13 @@ export function createMoveArrowNodes(pair: FootPair): SceneNode[] {
       name: `${pair}HorizontalArrow`,
       model: createMoveArrow,
       getPose: (values) => {
-        const arrowSign = values[`${pair}HorizontalArrow`];
+        const arrowSign = Math.sign(values[`${pair}HorizontalArrow`]);
+        const size = 2 * Math.abs(values[`${pair}HorizontalArrow`]);
         // The arrow stands behind the jack screw that pushes.
         return {
           position: [FOOT_X[pair], JACK_SCREW_Y, -arrowSign * SIDE_SIGNS.right * (FOOT_EDGE_Z + 220)],
           rotationDeg: getClockRotation(90 * arrowSign),
-          scale: [2, 2, 2],
+          scale: [size, size, size],
           opacity: Math.abs(arrowSign),
         };
       },

@@ -118,12 +118,13 @@ describe.each(DEVIATIONS_MM)('feet at $front mm (front) and $rear mm (rear)', (d
 
 test('the Left and Right labels, and 3 o’clock, are on their own sides of the screen', () => {
   const step = getGuideStep('moveSideways');
-  const scene = poseScene(step, getStepDuration(step));
+  const timeS = scheduleItems(step.cues)[1].endS - 0.1;
+  const scene = poseScene(step, timeS);
   const getLabelX = (text) =>
     scene.getScreenPoint('pumpSet', scene.labels.find((label) => label.text === text).position).x;
   expect(getLabelX('Left')).toBeLessThan(0);
   expect(getLabelX('Right')).toBeGreaterThan(0);
-  expect(computeSceneState(step, getStepDuration(step)).values.shaftAngleDeg).toBe(90);
+  expect(computeSceneState(step, timeS).values.shaftAngleDeg).toBe(90);
   expect(scene.getScreenPoint('movableUnit').x).toBeGreaterThan(0);
 });
 

@@ -14,7 +14,7 @@ import {
 import { fillValues, JACK_CLEARANCE_MM, type SceneValues } from '../sceneValues';
 import type { Cue, GuideStep, SceneLabel, Tween } from '../timeline';
 import { createReadingTweens, getReadingLabels } from './measurementSteps';
-import { VIEWS } from './views';
+import { createPushView, VIEWS } from './views';
 
 type FootMoves = Record<FootPair, FootMove>;
 
@@ -150,11 +150,13 @@ export function createMoveSidewaysStep(job?: JobMoves): GuideStep {
     if (travel[pair] === 0) return [];
     const pushedFoot = getLeadingFoot(pair, -travel[pair]);
     return [
-      [0.2, 1.4, fillValues([getLeadingFoot(pair, travel[pair])], 'JackMm', JACK_CLEARANCE_MM)],
-      [1.3, 1.8, fillValues([pushedFoot], 'JackMm', Math.abs(travel[pair]))],
-      [1.8, 3.8, { ...fillValues([pushedFoot], 'JackMm', 0), ...fillValues([pair], 'HMm', 0) }],
+      [1, 2.2, fillValues([getLeadingFoot(pair, travel[pair])], 'JackMm', JACK_CLEARANCE_MM)],
+      [2.1, 2.6, fillValues([pushedFoot], 'JackMm', Math.abs(travel[pair]))],
+      [2.6, 4.2, { ...fillValues([pushedFoot], 'JackMm', 0), ...fillValues([pair], 'HMm', 0) }],
     ];
   }
+
+  const stopCue = { caption: steps.moveSideways.stop, durationS: 4, view: VIEWS.behindMotor };
 
   return {
     title: steps.moveSideways.title,
@@ -174,11 +176,15 @@ export function createMoveSidewaysStep(job?: JobMoves): GuideStep {
       },
       ...FOOT_PAIRS.map((pair): Cue => ({
         caption: job ? guideText.formatJobMove(pair, moves[pair], job.unit) : steps.moveSideways[pair],
-        durationS: 4.5,
+        durationS: 5,
+        view: createPushView(pair, travel[pair]),
         tweens: createPushTweens(pair),
-        getLabels,
+        getLabels: () => [createMoveLabel(pair, moves[pair], job?.unit, [FOOT_X[pair], FOOT_TOP_Y, 0])],
       })),
-      { caption: steps.moveSideways.stop, durationS: 4, tweens: [], getLabels },
+      // A job's step rests on its moves. The example clears them, to show the finished state.
+      job
+        ? { ...stopCue, tweens: [], getLabels }
+        : { ...stopCue, tweens: [[0, 0.5, fillValues(FOOT_PAIRS, 'HorizontalArrow', 0)]] },
     ],
   };
 }

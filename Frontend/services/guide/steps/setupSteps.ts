@@ -99,7 +99,7 @@ export const MATCH_ANGLES_STEP: GuideStep = {
   cues: [
     {
       caption: steps.matchAngles.compare,
-      durationS: 4,
+      durationS: 5,
       view: VIEWS.alongShafts,
       tweens: [],
       getLabels: getAngleLabels,

@@ -1,5 +1,6 @@
+import type { FootPair } from '../../domain';
 import type { CameraView } from '../camera';
-import { ISOLATOR_POSITION, type Point } from '../layout';
+import { FOOT_TOP_Y, FOOT_X, ISOLATOR_POSITION, type Point, SIDE_SIGNS } from '../layout';
 
 function createView(target: Point, azimuthDeg: number, elevationDeg: number, frameHeightMm: number): CameraView {
   return { target, azimuthDeg, elevationDeg, frameHeightMm };
@@ -30,3 +31,8 @@ export const VIEWS = {
   behindMotor: createView([440, -30, 0], 90, 54, 940),
   bolts: createView([480, -90, 0], 90, 64, 860),
 } satisfies Record<string, CameraView>;
+
+/** Both jack screws of `pair` and the arrow beside the pushing one, from behind. Positive `travelMm` is to the right. */
+export function createPushView(pair: FootPair, travelMm: number): CameraView {
+  return createView([FOOT_X[pair], FOOT_TOP_Y, SIDE_SIGNS.left * Math.sign(travelMm) * 90], 90, 70, 570);
+}
