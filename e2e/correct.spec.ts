@@ -52,6 +52,10 @@ test('the vertical is held across a reload, the side shift shows, and the job me
 
   await pressButton(page, 'Job options');
   await pressButton(page, 'Finish now');
+  // A bracket that comes off during the reminder must not reach the report.
+  await expect(getText(page, 'Before start-up')).toBeVisible();
+  await callSimulator(page, 'shiftBeam', 'S', 0.3);
+  await expect.poll(async () => Math.abs((await readSession(page)).liveValues?.rearHMm)).toBeGreaterThan(0.2);
   await pressButton(page, 'Create report');
   expect(await readOutcome(page, sessionId)).toMatchObject({ asLeftBasis: 'live', asLeft: { status: 'ok' } });
   expect((await shareReportPdf(page)).text).toMatch(/not re-measured/i);
@@ -72,6 +76,18 @@ test('a silent kit is not live, and an estimate never becomes the as-left result
   await expectGuidance(page, 'Stop and check');
   await finishJob(page);
   expect(await readOutcome(page, sessionId)).toMatchObject({ asLeftBasis: 'unverified', asLeft: { status: 'fail' } });
+});
+
+test('Correct can be left without a move, and the measured result stands', async ({ page }) => {
+  const { sessionId } = await measureMachine(page, { pose: { vOffsetMm: 0.01, vAngle: 0, hOffsetMm: 0, hAngle: 0 } });
+  await pressButton(page, 'Correct');
+  await expectLiveMode(page, 'Live');
+  await pressButton(page, 'Back');
+  await expect(getVisible(page, 'verdict')).toHaveText('Measured before correcting');
+  await pressButton(page, 'I did not move the machine');
+  await expect(getVisible(page, 'verdict')).toHaveText('In tolerance');
+  await finishJob(page);
+  expect(await readOutcome(page, sessionId)).toMatchObject({ asLeftBasis: 'unchanged', asLeft: { status: 'ok' } });
 });
 
 test('hands-free speaks the remaining move, then "in tolerance"', async ({ page }) => {

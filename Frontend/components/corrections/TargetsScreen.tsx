@@ -4,10 +4,11 @@ import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import { needsStationaryDistances } from '../../services/alignment';
 import { describeTargetPreview } from '../../services/corrections/summary';
-import { createTargetForm, TARGET_KINDS } from '../../services/corrections/targetForm';
+import { createTargetForm, TARGET_KINDS, type TargetInput } from '../../services/corrections/targetForm';
 import { parseForm } from '../../services/corrections/toolForm';
 import { commonText } from '../../services/i18n/common';
 import { targetText, toolsText } from '../../services/i18n/corrections';
+import { getPresentCorrectionData } from '../../services/session/correctionProgress';
 import { Button } from '../ui/Button';
 import { RadioRow, ValueRow } from '../ui/ListRow';
 import { PanelList, Section } from '../ui/Panel';
@@ -38,6 +39,12 @@ export function TargetsScreen(): ReactElement {
     </Section>
   ));
 
+  /** Shims fitted for the earlier target are recorded first, so that the plan is free to change them. */
+  function saveTarget(input: TargetInput): Promise<void> {
+    const { setup, log } = getPresentCorrectionData(session);
+    return dispatchEvent({ type: 'correctionDataChanged', setup: { ...setup, ...input }, log });
+  }
+
   return (
     <ToolScreen
       title={toolsText.targets}
@@ -50,13 +57,7 @@ export function TargetsScreen(): ReactElement {
           </>
         )
       }
-      footer={
-        <Button
-          variant="primary"
-          label={commonText.save}
-          onPress={() => submitForm((setup) => dispatchEvent({ type: 'correctionDataChanged', setup }))}
-        />
-      }
+      footer={<Button variant="primary" label={commonText.save} onPress={() => submitForm(saveTarget)} />}
     >
       <PanelList role="radiogroup" aria-label={targetText.kindLabel}>
         {TARGET_KINDS.map((kind) => (

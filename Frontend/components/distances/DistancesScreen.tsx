@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useSession, useSessionKitLink } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import { createDistanceDiagram } from '../../services/diagram/distanceDiagram';
-import { areDistancesEqual, DISTANCE_KEYS, type DistanceKey, type InstrumentDistances } from '../../services/domain';
+import { DISTANCE_KEYS, type DistanceKey, type InstrumentDistances } from '../../services/domain';
 import { formatDistanceTexts, restoreDistanceTexts, validateDistances } from '../../services/forms/distanceForm';
 import { commonText } from '../../services/i18n/common';
 import { distancesText } from '../../services/i18n/distances';
-import { recalculateMeasurements } from '../../services/session/recalculation';
+import { type DistanceChangeCause, needsChangeCause } from '../../services/session/distanceChange';
 import { formatDistance } from '../../services/units';
 import { Drawing } from '../diagram/Drawing';
 import { FlowScreen } from '../flow/FlowScreen';
@@ -48,11 +48,9 @@ export function DistancesScreen(): ReactElement {
 
   async function confirmDistances(confirmed: InstrumentDistances): Promise<void> {
     const event = { type: 'distancesConfirmed', distances: confirmed } as const;
-    const measured = session.measurements.at(-1)?.distances;
-    if (measured?.instrument !== instrument) return dispatchEvent(event);
-    if (areDistancesEqual(measured, confirmed)) return dispatchEvent({ type: 'steppedBack' });
+    if (!needsChangeCause(session, confirmed)) return dispatchEvent(event);
 
-    const cause = await askChoice({
+    const cause = await askChoice<DistanceChangeCause | null>({
       title: distancesText.changedTitle,
       message: distancesText.changedMessage,
       choices: [
@@ -61,15 +59,7 @@ export function DistancesScreen(): ReactElement {
         { label: commonText.cancel, value: null, variant: 'plain' },
       ],
     });
-    if (cause === 'typo') {
-      await dispatchEvent({
-        ...event,
-        measurements: recalculateMeasurements(session.measurements, measured, confirmed),
-      });
-    } else if (cause === 'remount') {
-      await dispatchEvent({ type: 'instrumentMoved' });
-      await dispatchEvent(event);
-    }
+    if (cause) await dispatchEvent({ ...event, cause });
   }
 
   return (

@@ -27,10 +27,12 @@ export function useSessionExit(): SessionExit {
   const { askConfirmation } = useDialog();
   return {
     async finishSession() {
+      // Live values must not follow the brackets, which the user removes while the reminder is shown.
+      const { liveValues, correctionLog } = sessionStore.state.getState().active?.session ?? session;
       const message = getFinishMessage(session);
       if (!(await askConfirmation({ title: flowText.finishTitle, message, confirmLabel: flowText.finishConfirm })))
         return;
-      const report = await sessionStore.finishSession(session.id);
+      const report = await sessionStore.finishSession(session.id, { liveValues, correctionLog });
       router.replace(`/reports/${report.id}`);
     },
     async abandonSession() {

@@ -6,9 +6,9 @@ import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import type { RunDifference } from '../../services/alignment';
 import { assessMeasurement, suggestReadingAngle } from '../../services/capture/measurementAssessment';
-import type { AlignmentSession, Measurement } from '../../services/domain';
+import type { Measurement } from '../../services/domain';
 import { describeRunDifferences, describeSweepWarnings, qualityText } from '../../services/i18n/measurementQuality';
-import { reduceSession, type SessionEvent } from '../../services/session/sessionReducer';
+import { acceptsEvent, type SessionEvent } from '../../services/session/sessionReducer';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
@@ -16,14 +16,9 @@ import { Text } from '../ui/Text';
 import { MeasurementNote, QualityNote } from './MeasurementNote';
 
 const ADD_READING: SessionEvent = { type: 'extraReadingRequested' };
-const DECLARE_MOVE: SessionEvent = { type: 'moveDeclared' };
-
-function acceptsEvent(session: AlignmentSession, event: SessionEvent): boolean {
-  return reduceSession(session, event, session.lastActivityAt) !== session;
-}
 
 function Repeatability({ differences }: { differences: readonly RunDifference[] }): ReactElement {
-  const { session, dispatchEvent } = useSession();
+  const { session } = useSession();
   const message = describeRunDifferences(differences, useLengthUnit());
   if (differences.length === 0) return <QualityNote icon={Repeat} title={qualityText.repeats} message={message} />;
   return (
@@ -39,9 +34,6 @@ function Repeatability({ differences }: { differences: readonly RunDifference[] 
           </Row>
         ))}
       </Column>
-      {acceptsEvent(session, DECLARE_MOVE) && (
-        <Button label={qualityText.declareMove} onPress={() => dispatchEvent(DECLARE_MOVE)} />
-      )}
     </Banner>
   );
 }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
-import { assessMeasurement } from '../../services/capture/measurementAssessment';
-import { type AlignmentStatus, listDistances, type Measurement, PLANES } from '../../services/domain';
+import { listDistances, type Measurement, PLANES } from '../../services/domain';
 import { alignmentText, describeToleranceSource } from '../../services/i18n/alignment';
 import { flowText } from '../../services/i18n/flow';
 import { resultsText } from '../../services/i18n/results';
+import { describeResult } from '../../services/session/resultAdvice';
 import { gradeMeasurement, hasUnmeasuredCorrection } from '../../services/session/sessionResults';
 import { formatNumber, getUnitLabel } from '../../services/units';
 import { CorrectionTools } from '../corrections/CorrectionTools';
@@ -18,7 +18,6 @@ import { ScenarioBriefing } from '../corrections/ScenarioBriefing';
 import { FlowScreen } from '../flow/FlowScreen';
 import { useSessionExit } from '../flow/useSessionExit';
 import { MeasurementQuality } from '../measure/MeasurementQuality';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
@@ -29,16 +28,6 @@ import { CouplingSummary } from './CouplingSummary';
 import { PlaneMoves } from './PlaneMoves';
 import { Verdict } from './Verdict';
 
-type ActionName = 'measure' | 'correct' | 'finish';
-
-/** The actions for each status, most likely first. */
-const ACTION_ORDER: Record<AlignmentStatus, [ActionName, ActionName, ActionName]> = {
-  ok: ['finish', 'measure', 'correct'],
-  warn: ['correct', 'measure', 'finish'],
-  fail: ['correct', 'measure', 'finish'],
-  inconclusive: ['measure', 'finish', 'correct'],
-};
-
 export function ResultsScreen({ measurement }: { measurement: Measurement }): ReactElement {
   const { session, dispatchEvent } = useSession();
   const { finishSession } = useSessionExit();
@@ -46,13 +35,13 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   const { isTwoPane } = useLayout();
   const result = gradeMeasurement(session, measurement);
   const plan = useCorrectionPlan(measurement);
-  const hasDisagreeingRuns = Boolean(assessMeasurement(session, measurement).runDifferences?.length);
+  const { actionNames, statement, ...verdict } = describeResult(session, measurement, result);
   const isOutdated = hasUnmeasuredCorrection(session);
   const distanceTexts = listDistances(measurement.distances).map(({ valueMm }) =>
     formatNumber(valueMm, 'distance', unit),
   );
 
-  const [primaryName, secondaryName, tertiaryName] = ACTION_ORDER[hasDisagreeingRuns ? 'inconclusive' : result.status];
+  const [primaryName, secondaryName, tertiaryName] = actionNames;
   const actions = {
     measure: {
       label: isOutdated ? resultsText.remeasure : resultsText.repeat,
@@ -64,11 +53,8 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
 
   const summary = (
     <>
-      {isOutdated && <Banner title={resultsText.outdatedTitle} message={resultsText.outdatedMessage} />}
-      <Verdict
-        status={result.status}
-        message={hasDisagreeingRuns ? resultsText.runsDisagree : resultsText.advice[result.status]}
-      />
+      <Verdict {...verdict} />
+      {statement && <Button label={statement.label} onPress={() => dispatchEvent(statement.event)} />}
       <ScenarioBriefing isReminder />
       <MoveCheck measurement={measurement} result={result} />
       <CouplingSummary result={result} />

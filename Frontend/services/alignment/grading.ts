@@ -50,6 +50,15 @@ export function gradeAlignment(
   return { measured: values, uncertainty, target, deviation, grades, status: findWorstStatus(Object.values(grades)) };
 }
 
+/** Turns a pass in any of `keys` into `inconclusive`. */
+export function withholdPass(result: AlignmentResult, keys: readonly CouplingKey[]): AlignmentResult {
+  const grades = { ...result.grades };
+  for (const key of keys) {
+    if (grades[key].status === 'ok') grades[key] = { ...grades[key], status: 'inconclusive' };
+  }
+  return { ...result, grades, status: findWorstStatus(Object.values(grades)) };
+}
+
 export function getPlaneStatus(result: AlignmentResult, plane: Plane): AlignmentStatus {
   const keys = PLANE_KEYS[plane];
   return findWorstStatus([result.grades[keys.offset], result.grades[keys.angle]]);

@@ -1,13 +1,7 @@
-import {
-  findMostHelpfulAngle,
-  listRunDifferences,
-  type MeasurementRating,
-  rateMeasurement,
-  type RunDifference,
-} from '../alignment';
+import { findMostHelpfulAngle, type MeasurementRating, rateMeasurement, type RunDifference } from '../alignment';
 import { type DialDefect, findDialDefect } from '../dials/dialMeasurement';
 import type { AlignmentSession, Measurement } from '../domain';
-import { gradeMeasurement, listRuns } from '../session/sessionResults';
+import { compareWithPreviousRun, gradeMeasurement } from '../session/sessionResults';
 
 export interface MeasurementAssessment extends Omit<MeasurementRating, 'verdict'> {
   /** A defect of dial readings comes first, because the ± does not cover it. */
@@ -17,11 +11,7 @@ export interface MeasurementAssessment extends Omit<MeasurementRating, 'verdict'
 }
 
 export function assessMeasurement(session: AlignmentSession, measurement: Measurement): MeasurementAssessment {
-  const runs = listRuns(session, measurement.correctionCount);
-  const previousRun = runs[runs.indexOf(measurement) - 1];
-  const runDifferences = previousRun
-    ? listRunDifferences(previousRun.values, measurement.values, session.tolerance)
-    : null;
+  const runDifferences = compareWithPreviousRun(session, measurement);
   const rating = rateMeasurement(gradeMeasurement(session, measurement), session.tolerance, runDifferences ?? []);
   return { ...rating, verdict: findDialDefect(measurement) ?? rating.verdict, runDifferences };
 }

@@ -11,7 +11,13 @@ import {
   updateTracker,
 } from '../alignment';
 import type { Unsubscribe } from '../device/clock';
-import type { AlignmentValues, CouplingValues, Plane, TrackedPose } from '../domain';
+import {
+  type AlignmentValues,
+  type CouplingValues,
+  createUnobservedPose,
+  type Plane,
+  type TrackedPose,
+} from '../domain';
 
 /** What a correction has established so far. */
 export interface CorrectionProgress {
@@ -56,11 +62,9 @@ export function createLiveCorrection({ savedPose, measuresAngle, ...options }: L
     },
     getProgress() {
       const { plan } = inputs;
-      const unobserved: TrackedPose = {
-        pose: plan.request.pose,
-        basis: { vertical: 'unobserved', horizontal: 'unobserved' },
-      };
-      const known = measuresAngle ? state : createTrackerState(plan.request.pose, unobserved);
+      const known = measuresAngle
+        ? state
+        : createTrackerState(plan.request.pose, createUnobservedPose(plan.request.pose));
       return {
         trackedPose: { pose: known.pose, basis: known.basis },
         goalPose: plan.goalPose,

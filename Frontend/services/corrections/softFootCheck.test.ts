@@ -74,3 +74,18 @@ test('a shim fitted after a measurement makes that measurement out of date', () 
   });
   expect(computeSessionOutcome(job.getSession()).asLeftBasis).toBe('unverified');
 });
+
+test('live values from before a shim are not held after it', () => {
+  const job = createCorrectionJob();
+  job.takeMeasurement();
+  job.dispatchEvent({ type: 'correctionStarted' });
+  const trackedPose = { pose: job.getPlan().goalPose, basis: { vertical: 'live', horizontal: 'live' } };
+  job.dispatchEvent({ type: 'correctionDataChanged', log: { trackedPose } });
+  listSoftFootFixEvents(job.getSession(), { gapsMm: { rearLeft: 0.2 }, limitMm: 0.05 }, 'rearLeft', [0.2]).forEach(
+    job.dispatchEvent,
+  );
+  expect(job.getSession().correctionLog.trackedPose.basis).toEqual({
+    vertical: 'unobserved',
+    horizontal: 'unobserved',
+  });
+});

@@ -1,6 +1,7 @@
 import { getFootPositions, mapPair, MOVABLE_SUPPORTS, predictPose, sortShims, sumShims } from '../alignment';
 import {
   type AlignmentSession,
+  createUnobservedPose,
   FEET,
   type Foot,
   type FootValues,
@@ -95,6 +96,7 @@ export function listSoftFootFixEvents(
       footLiftsMm: omitFoot(log.footLiftsMm, foot),
       softFootFixes: [...log.softFootFixes, { foot, gapMm: gapsMm[foot] ?? 0, addedMm }],
       originPose,
+      trackedPose: originPose && createUnobservedPose(log.trackedPose?.pose ?? originPose),
       prediction: null,
     },
   };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { distanceSchema } from './distances';
 import { FEET, SUPPORTS } from './feet';
-import { couplingValuesSchema, planeSchema } from './result';
+import { type CouplingValues, couplingValuesSchema, planeSchema } from './result';
 import { shimChangeSchema, shimStackSchema } from './shims';
 
 const supportSchema = z.enum(SUPPORTS);
@@ -90,6 +90,10 @@ const trackedPoseSchema = z.object({
   basis: z.record(planeSchema, z.enum(['measured', 'live', 'unobserved'])),
 });
 export type TrackedPose = z.infer<typeof trackedPoseSchema>;
+
+export function createUnobservedPose(pose: CouplingValues): TrackedPose {
+  return { pose, basis: { vertical: 'unobserved', horizontal: 'unobserved' } };
+}
 
 const movePredictionSchema = z.object({
   /** The correction that the prediction belongs to. */

@@ -104,6 +104,7 @@ export const csvText = {
   demo: 'Demo',
   speed: 'Speed (rpm)',
   method: 'Method',
+  asLeftBasis: 'As left basis',
   technician: 'Technician',
   signed: 'Signed',
   notes: 'Notes',

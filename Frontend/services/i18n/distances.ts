@@ -12,7 +12,7 @@ export const distancesText = {
     typed: 'Measure along the shafts, to the centres of the bolts.',
   } satisfies Record<Instrument, string>,
   changedTitle: 'Why did the distances change?',
-  changedMessage: 'This job already has a result that used the earlier distances.',
+  changedMessage: 'This job already has readings taken with the earlier distances.',
   changedTypo: 'Mistyped: recalculate',
   changedRemount: 'Remounted: measure again',
 } as const;

@@ -17,6 +17,10 @@ export const outcomeText = {
   inconclusiveCaution: 'The measurement is too uncertain to pass.',
   closeCallCaution: 'At least one value is too close to its limit to call.',
   repeatCaution: 'The last two runs differ by more than half the tolerance.',
+  dialCaution: {
+    validityFailed: 'The dial readings failed the validity check.',
+    sagMissing: 'No bracket sag was entered, so the vertical values may be wrong.',
+  },
   lastMeasured: 'Before the last correction',
   high: 'High',
   low: 'Low',

@@ -49,7 +49,13 @@ describe('the verdict', () => {
       'too uncertain',
     ],
     ['a value at its limit', [createLaserEvent([0.069, 0, 0.069, 0])], 'ok', 'In tolerance', 'too close to its limit'],
-    ['a failed repeat', [misaligned, { type: 'measurementRequested' }, aligned], 'ok', 'In tolerance', 'runs differ'],
+    [
+      'a failed repeat',
+      [misaligned, { type: 'measurementRequested' }, aligned],
+      'inconclusive',
+      'Inconclusive',
+      'runs differ',
+    ],
   ])('after %s', async (_name, events, tone, label, basisPhrase) => {
     const verdict = describeReportVerdict(createStoredReport({ events }).snapshot);
     expect(verdict).toEqual({ tone, label, basis: expect.stringContaining(basisPhrase) });
@@ -100,7 +106,7 @@ test('each measurement states its own distances', () => {
   const events = [
     createLaserEvent(MISALIGNED_BEAMS),
     ...['correctionStarted', 'steppedBack', 'distancesReopened'].map((type) => ({ type })),
-    { type: 'distancesConfirmed', distances },
+    { type: 'distancesConfirmed', distances, cause: 'remount' },
     createLaserEvent(ALIGNED_BEAMS),
   ];
   return expectPhrases({ events }, ['S unit to M unit 300 mm', 'S unit to M unit 320 mm']);

@@ -1,7 +1,8 @@
 import { getToleranceLimit } from '../alignment';
-import { assessMeasurement } from '../capture/measurementAssessment';
+import { findDialDefect } from '../dials/dialMeasurement';
 import type {
   AlignmentResult,
+  AlignmentSession,
   AlignmentStatus,
   CouplingKey,
   LengthUnit,
@@ -11,6 +12,7 @@ import type {
 } from '../domain';
 import { alignmentText, describeSign, getCouplingQuantity } from '../i18n/alignment';
 import { outcomeText } from '../i18n/report';
+import { compareWithPreviousRun } from '../session/sessionResults';
 import { formatLimit, formatNumber, formatUncertainty, getUnitLabel } from '../units';
 
 export interface StatusDescription {
@@ -60,10 +62,21 @@ export function listStages({ asFound, asLeft, asLeftBasis }: SessionOutcome): [R
   ];
 }
 
-function findCaution({ status, grades }: AlignmentResult): string | null {
-  if (status === 'inconclusive') return outcomeText.inconclusiveCaution;
-  const isCloseCall = status !== 'fail' && Object.values(grades).some((grade) => grade.straddlesLimit);
-  return isCloseCall ? outcomeText.closeCallCaution : null;
+/** The reasons to doubt `result`, which rests on the session's last measurement. */
+export function listCautions(session: AlignmentSession, { status, grades }: AlignmentResult): string[] {
+  const measurement = session.measurements.at(-1);
+  if (!measurement) return [];
+  const defect = findDialDefect(measurement);
+  const hasDisagreeingRuns = Boolean(compareWithPreviousRun(session, measurement)?.length);
+  const isTooUncertain = status === 'inconclusive' && !hasDisagreeingRuns && defect !== 'validityFailed';
+  const isCloseCall =
+    (status === 'ok' || status === 'warn') && Object.values(grades).some((grade) => grade.straddlesLimit);
+  return [
+    hasDisagreeingRuns && outcomeText.repeatCaution,
+    defect && outcomeText.dialCaution[defect],
+    isTooUncertain && outcomeText.inconclusiveCaution,
+    isCloseCall && outcomeText.closeCallCaution,
+  ].flatMap((caution) => caution || []);
 }
 
 export function describeAsLeftStatus(status: AlignmentStatus, basis: SessionOutcome['asLeftBasis']): StatusDescription {
@@ -74,23 +87,17 @@ export function describeAsLeftStatus(status: AlignmentStatus, basis: SessionOutc
 }
 
 /** Describes the state in which the machine was left. */
-export function describeVerdict(outcome: SessionOutcome | null): ReportVerdict {
-  if (!outcome)
-    return { tone: 'inconclusive', label: outcomeText.noMeasurement, basis: outcomeText.noMeasurementBasis };
-  const { asLeft, asLeftBasis } = outcome;
-  const caution = asLeftBasis !== 'unverified' && findCaution(asLeft);
-  return {
-    ...describeAsLeftStatus(asLeft.status, asLeftBasis),
-    basis: [outcomeText.basis[asLeftBasis], caution].filter(Boolean).join(' '),
-  };
+export function describeVerdict(outcome: SessionOutcome | null): StatusDescription {
+  if (!outcome) return { tone: 'inconclusive', label: outcomeText.noMeasurement };
+  return describeAsLeftStatus(outcome.asLeft.status, outcome.asLeftBasis);
 }
 
-/** `describeVerdict`, with a warning when the last measurement contradicts the run before it. */
+/** `describeVerdict`, with its basis and every reason to doubt it. */
 export function describeReportVerdict({ outcome, session }: ReportSnapshot): ReportVerdict {
-  const verdict = describeVerdict(outcome);
-  const lastMeasurement = session.measurements.at(-1);
-  const runDifferences = lastMeasurement && assessMeasurement(session, lastMeasurement).runDifferences;
-  return runDifferences?.length ? { ...verdict, basis: `${verdict.basis} ${outcomeText.repeatCaution}` } : verdict;
+  if (!outcome) return { ...describeVerdict(outcome), basis: outcomeText.noMeasurementBasis };
+  const { asLeft, asLeftBasis } = outcome;
+  const cautions = asLeftBasis === 'unverified' ? [] : listCautions(session, asLeft);
+  return { ...describeVerdict(outcome), basis: [outcomeText.basis[asLeftBasis], ...cautions].join(' ') };
 }
 
 /** Describes one graded deviation of `stage`. */

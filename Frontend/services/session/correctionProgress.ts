@@ -1,4 +1,5 @@
 import {
+  addLines,
   applyMeasuredRise,
   applyShimChange,
   applySideMove,
@@ -6,6 +7,7 @@ import {
   getFootPositions,
   getPlaneLine,
   getSupportLayout,
+  listRunDifferences,
   mapPair,
   predictPose,
   replacePlaneLine,
@@ -17,8 +19,10 @@ import {
   type AlignmentSession,
   type CorrectionLog,
   type CorrectionSetup,
+  COUPLING_KEYS,
   type CouplingValues,
   couplingValuesSchema,
+  createUnobservedPose,
   isSessionOpen,
   type Measurement,
   PLANES,
@@ -108,17 +112,51 @@ function closeCorrection(session: AlignmentSession): CorrectionData {
   return { ...present, setup };
 }
 
+/** Whether shims, an entry in a tool or live values show that the machine moved since `measurement`. */
+export function hasRecordedMove(
+  { correctionLog: log, tolerance }: AlignmentSession,
+  measurement: Measurement,
+): boolean {
+  const { originPose, trackedPose, pendingShimChanges } = log;
+  if (pendingShimChanges.length > 0) return true;
+  if (originPose && COUPLING_KEYS.some((key) => originPose[key] !== measurement.values[key])) return true;
+  return trackedPose !== null && listRunDifferences(trackedPose.pose, measurement.values, tolerance).length > 0;
+}
+
+/** Keeps the moves recorded since a measurement whose values changed from `mistyped` to `corrected`. */
+function rebaseLog(log: CorrectionLog, mistyped: CouplingValues, corrected: CouplingValues): CorrectionLog {
+  const shiftPose = (pose: CouplingValues): CouplingValues =>
+    PLANES.reduce((shifted, plane) => {
+      const move = subtractLines(getPlaneLine(pose, plane), getPlaneLine(mistyped, plane));
+      return replacePlaneLine(shifted, plane, addLines(getPlaneLine(corrected, plane), move));
+    }, pose);
+  return {
+    ...log,
+    originPose: log.originPose && shiftPose(log.originPose),
+    trackedPose: log.trackedPose && createUnobservedPose(shiftPose(log.trackedPose.pose)),
+    prediction: null,
+  };
+}
+
+/** The data of `next`, in which `latest` has succeeded `replaced` as the last measurement. */
+function followMeasurement(next: AlignmentSession, latest: Measurement, replaced: Measurement): CorrectionData {
+  const { setup, log } =
+    latest.correctionCount > replaced.correctionCount
+      ? advanceCorrectionData(next, next.measurements.at(-2) ?? replaced, latest.values)
+      : { setup: next.correctionSetup, log: next.correctionLog };
+  // The limits already include the moves up to a re-measure that was then rejected.
+  const isRemeasureRejected = latest.correctionCount < replaced.correctionCount;
+  const originPose = isRemeasureRejected ? couplingValuesSchema.parse(replaced.values) : null;
+  return { setup, log: { ...log, originPose, trackedPose: null } };
+}
+
 /** Keeps the correction data of `next`, the successor of `previous`, true to the machine as it was moved. */
 export function carryCorrectionData(previous: AlignmentSession, next: AlignmentSession): AlignmentSession {
   let { correctionSetup: setup, correctionLog: log } = next;
-  const latest = next.measurements.at(-1);
-  if (latest && next.measurements !== previous.measurements) {
-    const beforeMove = next.measurements.findLast(({ correctionCount }) => correctionCount < latest.correctionCount);
-    if (beforeMove && latest.correctionCount !== previous.measurements.at(-1)?.correctionCount) {
-      ({ setup, log } = advanceCorrectionData(next, beforeMove, latest.values));
-    }
-    const prediction = next.distances === previous.distances ? log.prediction : null;
-    log = { ...log, originPose: null, trackedPose: null, prediction };
+  const [replaced, latest] = [previous.measurements.at(-1), next.measurements.at(-1)];
+  if (replaced && latest && next.measurements !== previous.measurements) {
+    if (next.distances === previous.distances) ({ setup, log } = followMeasurement(next, latest, replaced));
+    else log = rebaseLog(log, replaced.values, latest.values);
   } else if (isSessionOpen(previous) && !isSessionOpen(next) && hasUnmeasuredCorrection(next)) {
     ({ setup, log } = closeCorrection(next));
   } else {

@@ -2,6 +2,7 @@ import {
   type AlignmentEstimate,
   type AlignmentSession,
   type AlignmentValues,
+  areDistancesEqual,
   type CorrectionLog,
   type CorrectionSetup,
   type DistanceEntry,
@@ -9,12 +10,16 @@ import {
   type InstrumentDistances,
   isSessionOpen,
   type ManualEntry,
-  type Measurement,
   type MeasurementSource,
   type Plane,
   type Reading,
 } from '../domain';
-import { carryCorrectionData } from './correctionProgress';
+import { carryCorrectionData, hasRecordedMove } from './correctionProgress';
+import { type DistanceChangeCause, needsChangeCause, recalculateMeasurements } from './distanceChange';
+import { hasUnmeasuredCorrection } from './sessionResults';
+
+/** What live correction had recorded at one moment. */
+export type LiveProgress = Pick<AlignmentSession, 'liveValues' | 'correctionLog'>;
 
 export type SessionEvent =
   /** `distances` are the machine's stored distances for `instrument`. */
@@ -23,8 +28,8 @@ export type SessionEvent =
   | { type: 'distancesEntered'; distances: InstrumentDistances }
   | { type: 'lockoutConfirmed' }
   | { type: 'distanceEntryChanged'; distanceEntry: DistanceEntry }
-  /** `measurements` replaces the session's list when a mistyped distance was corrected. */
-  | { type: 'distancesConfirmed'; distances: InstrumentDistances; measurements?: Measurement[] }
+  /** Ignored without a `cause` where `needsChangeCause` asks for one. */
+  | { type: 'distancesConfirmed'; distances: InstrumentDistances; cause?: DistanceChangeCause }
   /** Ignored unless `reading.index` is the next index. The last reading of a set goes in `measurementCompleted`. */
   | { type: 'readingCaptured'; reading: Reading }
   | { type: 'readingsDiscarded' }
@@ -36,6 +41,8 @@ export type SessionEvent =
   /** The user states that the machine was moved before the last measurement, which was taken as a repeat. */
   | { type: 'moveDeclared' }
   | { type: 'correctionStarted' }
+  /** The user states that the machine was not moved since the last measurement. */
+  | { type: 'correctionCancelled' }
   | { type: 'correctionPlaneSelected'; plane: Plane }
   | { type: 'liveValuesRecorded'; values: AlignmentValues | null }
   /** The instrument was re-aimed or remounted: partial readings and the live reference no longer hold. */
@@ -45,7 +52,8 @@ export type SessionEvent =
   | { type: 'correctionDataChanged'; setup?: Partial<CorrectionSetup>; log?: Partial<CorrectionLog> }
   | { type: 'distancesReopened' }
   | { type: 'steppedBack' }
-  | { type: 'finished' }
+  /** `progress` replaces whatever was recorded after it. */
+  | { type: 'finished'; progress?: LiveProgress }
   | { type: 'abandoned' };
 
 type SessionChanges = Partial<AlignmentSession>;
@@ -75,6 +83,26 @@ export function canStepBack(session: AlignmentSession): boolean {
   return getBackChanges(session) !== null;
 }
 
+function getDistanceChanges(
+  session: AlignmentSession,
+  distances: InstrumentDistances,
+  cause: DistanceChangeCause | undefined,
+): SessionChanges | null {
+  if (!cause && needsChangeCause(session, distances)) return null;
+  const changes = { distances, distanceEntry: null };
+  if (cause === 'remount') return { ...changes, ...NO_PARTIAL_MEASUREMENT, isReferenceLost: true, state: 'measuring' };
+
+  const measurements = recalculateMeasurements(session.measurements, session.distances ?? distances, distances);
+  const isRecalculated = measurements.some((measurement, index) => measurement !== session.measurements[index]);
+  const lastMeasurement = measurements.at(-1);
+  const hasResult = lastMeasurement && areDistancesEqual(lastMeasurement.distances, distances);
+  return {
+    ...changes,
+    ...(isRecalculated && { measurements, liveValues: null }),
+    state: hasResult ? 'results' : 'measuring',
+  };
+}
+
 function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs: number): SessionChanges | null {
   const { state, measurements, distances, correctionCount } = session;
   const lastMeasurement = measurements.at(-1);
@@ -98,13 +126,7 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
       return state === 'distances' ? { distanceEntry: event.distanceEntry } : null;
     case 'distancesConfirmed':
       if (state !== 'distances' || event.distances.instrument !== session.instrument) return null;
-      return {
-        distances: event.distances,
-        distanceEntry: null,
-        ...(event.measurements
-          ? { state: 'results', measurements: event.measurements, liveValues: null }
-          : { state: 'measuring' }),
-      };
+      return getDistanceChanges(session, event.distances, event.cause);
     case 'readingCaptured':
       if (state !== 'measuring' || event.reading.index !== session.readings.length + 1) return null;
       return { readings: [...session.readings, event.reading] };
@@ -143,6 +165,16 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
       if (state !== 'results' || !lastMeasurement) return null;
       // Readings from before a move cannot be combined with readings from after it.
       return { ...NO_PARTIAL_MEASUREMENT, state: 'correcting', correctionCount: lastMeasurement.correctionCount + 1 };
+    case 'correctionCancelled':
+      if (!lastMeasurement || !hasUnmeasuredCorrection(session) || hasRecordedMove(session, lastMeasurement))
+        return null;
+      return {
+        state: 'results',
+        correctionCount: lastMeasurement.correctionCount,
+        correctionPlane: 'vertical',
+        liveValues: null,
+        correctionLog: { ...session.correctionLog, trackedPose: null, prediction: null },
+      };
     case 'correctionPlaneSelected':
       return state === 'correcting' ? { correctionPlane: event.plane } : null;
     case 'liveValuesRecorded':
@@ -166,10 +198,14 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
     case 'steppedBack':
       return getBackChanges(session);
     case 'finished':
-      return { state: 'done' };
+      return { ...event.progress, state: 'done' };
     case 'abandoned':
       return { state: 'abandoned' };
   }
+}
+
+export function acceptsEvent(session: AlignmentSession, event: SessionEvent): boolean {
+  return reduceSession(session, event, session.lastActivityAt) !== session;
 }
 
 /** Returns `session` itself when `event` does not apply in its state, which makes repeated events harmless. */

@@ -1,18 +1,45 @@
-import { computeTargetValues, getFootPositions, gradeAlignment } from '../alignment';
-import type { AlignmentResult, AlignmentSession, Measurement, SessionOutcome } from '../domain';
-
-/** Grades `measurement` against the session's tolerance and target. */
-export function gradeMeasurement(
-  session: AlignmentSession,
-  measurement: Pick<Measurement, 'values' | 'uncertainty' | 'distances'>,
-): AlignmentResult {
-  const target = computeTargetValues(session.correctionSetup, getFootPositions(measurement.distances));
-  return gradeAlignment(measurement, session.tolerance, target);
-}
+import {
+  computeTargetValues,
+  getFootPositions,
+  gradeAlignment,
+  listRunDifferences,
+  type RunDifference,
+  withholdPass,
+} from '../alignment';
+import { findDialDefect } from '../dials/dialMeasurement';
+import {
+  type AlignmentResult,
+  type AlignmentSession,
+  COUPLING_KEYS,
+  type Measurement,
+  type SessionOutcome,
+} from '../domain';
 
 /** The measurements taken after `correctionCount` corrections, oldest first; several are repeats. */
 export function listRuns(session: AlignmentSession, correctionCount: number): Measurement[] {
   return session.measurements.filter((measurement) => measurement.correctionCount === correctionCount);
+}
+
+/** Null when `measurement` is the first run since the machine was last moved. */
+export function compareWithPreviousRun(session: AlignmentSession, measurement: Measurement): RunDifference[] | null {
+  const runs = listRuns(session, measurement.correctionCount);
+  const previousRun = runs[runs.indexOf(measurement) - 1];
+  return previousRun ? listRunDifferences(previousRun.values, measurement.values, session.tolerance) : null;
+}
+
+/**
+ * Grades one of `session.measurements`, or live `values` that have it as their reference, against the session's
+ * tolerance and target. A value that does not repeat, or whose dial readings fail the validity rule, cannot pass.
+ */
+export function gradeMeasurement(
+  session: AlignmentSession,
+  measurement: Measurement,
+  values = measurement.values,
+): AlignmentResult {
+  const target = computeTargetValues(session.correctionSetup, getFootPositions(measurement.distances));
+  const result = gradeAlignment({ values, uncertainty: measurement.uncertainty }, session.tolerance, target);
+  if (findDialDefect(measurement) === 'validityFailed') return withholdPass(result, COUPLING_KEYS);
+  return withholdPass(result, compareWithPreviousRun(session, measurement)?.map(({ key }) => key) ?? []);
 }
 
 /** The last run before any correction. */
@@ -25,9 +52,14 @@ export function hasUnmeasuredCorrection(session: AlignmentSession): boolean {
   return session.correctionCount > (session.measurements.at(-1)?.correctionCount ?? 0);
 }
 
+/** Whether the session holds readings of a measurement that is not complete. */
+export function hasPartialMeasurement({ readings, manualEntry }: AlignmentSession): boolean {
+  return readings.length > 0 || manualEntry !== null;
+}
+
 /** Whether the session holds anything that the user measured. */
 export function hasMeasuredData(session: AlignmentSession): boolean {
-  return session.readings.length > 0 || session.measurements.length > 0 || session.manualEntry !== null;
+  return session.measurements.length > 0 || hasPartialMeasurement(session);
 }
 
 /** Returns null when the session has no measurement. */
@@ -37,10 +69,7 @@ export function computeSessionOutcome(session: AlignmentSession): SessionOutcome
   if (!asFoundMeasurement || !lastMeasurement) return null;
 
   const asFound = gradeMeasurement(session, asFoundMeasurement);
-  const asLeft = gradeMeasurement(session, {
-    ...lastMeasurement,
-    values: session.liveValues ?? lastMeasurement.values,
-  });
+  const asLeft = gradeMeasurement(session, lastMeasurement, session.liveValues ?? lastMeasurement.values);
   if (session.liveValues) return { asFound, asLeft, asLeftBasis: 'live' };
   if (hasUnmeasuredCorrection(session)) return { asFound, asLeft, asLeftBasis: 'unverified' };
   return { asFound, asLeft, asLeftBasis: lastMeasurement === asFoundMeasurement ? 'unchanged' : 'remeasured' };
@@ -51,5 +80,5 @@ export function dependsOnMounting(session: AlignmentSession): boolean {
   if (session.instrument === 'typed') return false;
   const hasLiveReference =
     session.instrument === 'laser' && session.measurements.length > 0 && !session.isReferenceLost;
-  return session.readings.length > 0 || session.manualEntry !== null || hasLiveReference;
+  return hasPartialMeasurement(session) || hasLiveReference;
 }

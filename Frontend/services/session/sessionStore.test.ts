@@ -4,7 +4,6 @@ import { createManualClock } from '../../../dev/testing/manualClock';
 import { openTestStorage } from '../../../dev/testing/testStorage';
 import { projectToFeet } from '../alignment';
 import { createMachine, SESSION_TIMEOUT_MS } from '../domain';
-import { recalculateMeasurements } from './recalculation';
 import { createSessionStore } from './sessionStore';
 
 const DISTANCES = { instrument: 'typed', couplingToFrontFeet: 350, frontToRearFeet: 400 };
@@ -28,7 +27,9 @@ async function startMeasuring() {
   const { id: sessionId } = await store.startSession(machine.id);
   await store.openSession(sessionId);
   const dispatchEvents = (...events) =>
-    Promise.all(events.map((event) => store.dispatchEvent(sessionId, typeof event === 'string' ? { type: event } : event)));
+    Promise.all(
+      events.map((event) => store.dispatchEvent(sessionId, typeof event === 'string' ? { type: event } : event)),
+    );
   await dispatchEvents('lockoutConfirmed', { type: 'distancesConfirmed', distances: DISTANCES });
   const getSession = () => store.state.getState().active.session;
   return { clock, storage, controls, store, machine, sessionId, dispatchEvents, getSession };
@@ -41,7 +42,12 @@ test.each([
   ['live', ['correctionStarted', { type: 'liveValuesRecorded', values: createValues(0.02) }], 0.5, 0.02],
   ['remeasured', ['correctionStarted', 'measurementRequested', createMeasurementEvent(0.01)], 0.5, 0.01],
   ['remeasured', ['measurementRequested', createMeasurementEvent(0.01), 'moveDeclared'], 0.5, 0.01],
-  ['remeasured', [0.2, 0.03].flatMap((offsetMm) => ['correctionStarted', 'measurementRequested', createMeasurementEvent(offsetMm)]), 0.5, 0.03],
+  [
+    'remeasured',
+    [0.2, 0.03].flatMap((offsetMm) => ['correctionStarted', 'measurementRequested', createMeasurementEvent(offsetMm)]),
+    0.5,
+    0.03,
+  ],
 ])('the as-left basis is %s in event sequence %#', async (asLeftBasis, events, asFoundMm, asLeftMm) => {
   const { store, sessionId, dispatchEvents } = await startMeasuring();
   await dispatchEvents(createMeasurementEvent(0.5), ...events);
@@ -59,7 +65,12 @@ test('a report without a measurement has no outcome', async () => {
 
 test('doubled events and a doubled Finish create one record each', async () => {
   const { store, storage, machine, sessionId, dispatchEvents, getSession } = await startMeasuring();
-  await dispatchEvents(createMeasurementEvent(0.5), createMeasurementEvent(0.5), 'correctionStarted', 'correctionStarted');
+  await dispatchEvents(
+    createMeasurementEvent(0.5),
+    createMeasurementEvent(0.5),
+    'correctionStarted',
+    'correctionStarted',
+  );
   const [first, second] = await Promise.all([store.finishSession(sessionId), store.finishSession(sessionId)]);
   expect(getSession()).toMatchObject({ measurements: { length: 1 }, correctionCount: 1, state: 'done' });
   expect(second.id).toBe(first.id);
@@ -91,7 +102,10 @@ test('a session is abandoned 24 h after its last activity, and keeps its measure
   expect(await store.listResumableSessions(false)).toHaveLength(1);
   clock.skipTime(1);
   expect(await store.listResumableSessions(false)).toEqual([]);
-  expect(await store.finishSession(sessionId)).toMatchObject({ createdAt: measuredAt, snapshot: { outcome: { asFound: { status: 'fail' } } } });
+  expect(await store.finishSession(sessionId)).toMatchObject({
+    createdAt: measuredAt,
+    snapshot: { outcome: { asFound: { status: 'fail' } } },
+  });
 });
 
 test("an open session follows a change of the machine's speed", async () => {
@@ -100,11 +114,27 @@ test("an open session follows a change of the machine's speed", async () => {
   expect((await store.openSession(sessionId)).session.tolerance).toMatchObject({ offsetMm: 0.13, source: 'table' });
 });
 
-test('correcting a mistyped distance recalculates the feet and returns to Results', async () => {
-  const { dispatchEvents, getSession } = await startMeasuring();
-  await dispatchEvents(createMeasurementEvent(0.5), 'distancesReopened');
-  const distances = { ...DISTANCES, frontToRearFeet: 650 };
-  const measurements = recalculateMeasurements(getSession().measurements, DISTANCES, distances);
-  await dispatchEvents({ type: 'distancesConfirmed', distances, measurements });
-  expect(getSession()).toMatchObject({ state: 'results', measurements: [{ distances, values: { rearVMm: expect.closeTo(0.6, 9) } }] });
+test.each([
+  ['a new session', () => undefined],
+  ['the timeout', ({ clock, store }) => (clock.skipTime(SESSION_TIMEOUT_MS + 1), store.listResumableSessions(false))],
+])('confirmed shims reach the next session when %s abandons theirs', async (_name, abandonSession) => {
+  const context = await startMeasuring();
+  const change = { support: 'front', changeMm: -0.5, removedMm: [0.5], removedStackMm: 0, addedMm: [], stackMm: [2] };
+  await context.dispatchEvents(createMeasurementEvent(0.5), 'correctionStarted', {
+    type: 'correctionDataChanged',
+    setup: { shimStacksMm: { front: [2, 0.5] } },
+    log: { pendingShimChanges: [change] },
+  });
+  await abandonSession(context);
+  expect((await context.store.startSession(context.machine.id)).correctionSetup.shimStacksMm).toEqual({ front: [2] });
+});
+
+test('abandoning a session keeps a setup that the machine got elsewhere', async () => {
+  const { store, storage, machine, dispatchEvents } = await startMeasuring();
+  await dispatchEvents(createMeasurementEvent(0.5), 'correctionStarted', {
+    type: 'correctionDataChanged',
+    setup: { usesShimPacks: true },
+  });
+  await storage.machines.save(machine);
+  expect((await store.startSession(machine.id)).correctionSetup).toEqual(machine.correctionSetup);
 });

@@ -5,6 +5,7 @@ import { resolveTolerance } from '../alignment';
 import type { Clock } from '../device/clock';
 import {
   type AlignmentSession,
+  correctionSetupSchema,
   isSessionOpen,
   type Machine,
   replaceMachineDistances,
@@ -14,7 +15,7 @@ import {
 import { createReport } from '../report/createReport';
 import type { Repositories } from '../storage/repositories';
 import { createSession } from './createSession';
-import { reduceSession, type SessionEvent } from './sessionReducer';
+import { type LiveProgress, reduceSession, type SessionEvent } from './sessionReducer';
 
 export interface ActiveSession {
   session: AlignmentSession;
@@ -30,7 +31,7 @@ export interface SessionStore {
   openSession: (sessionId: string) => Promise<ActiveSession | null>;
   dispatchEvent: (sessionId: string, event: SessionEvent) => Promise<void>;
   /** Ends the session and creates its report; a second call returns the same report. */
-  finishSession: (sessionId: string) => Promise<Report>;
+  finishSession: (sessionId: string, progress?: LiveProgress) => Promise<Report>;
   /** Open sessions, after abandoning those inactive for longer than `SESSION_TIMEOUT_MS`. */
   listResumableSessions: Repositories['sessions']['listOpen'];
 }
@@ -52,18 +53,34 @@ function getMachineUpdate(
     updated = replaceMachineDistances(updated, session.distances);
   if (session.correctionSetup !== previous.correctionSetup)
     updated = { ...updated, correctionSetup: session.correctionSetup };
-  return updated === machine ? undefined : { ...updated, updatedAt: session.lastActivityAt };
+  return updated === machine
+    ? undefined
+    : { ...updated, updatedAt: Math.max(machine.updatedAt, session.lastActivityAt) };
+}
+
+function serializeSetup({ correctionSetup }: Pick<Machine, 'correctionSetup'>): string {
+  return JSON.stringify(correctionSetupSchema.parse(correctionSetup));
 }
 
 export function createSessionStore({ storage, clock, generateId }: SessionStoreDependencies): SessionStore {
   const state = createStore<{ active: ActiveSession | null }>(() => ({ active: null }));
   const mutex = new Mutex();
 
-  async function abandonIfExpired(session: AlignmentSession): Promise<AlignmentSession> {
-    if (!isSessionOpen(session) || clock.getTimeMs() - session.lastActivityAt <= SESSION_TIMEOUT_MS) return session;
-    const abandoned: AlignmentSession = { ...session, state: 'abandoned' };
-    await storage.sessions.save(abandoned);
+  /** Abandons `session` as of its last activity, and passes the moves that it recorded on to its machine. */
+  async function abandonSession(session: AlignmentSession): Promise<AlignmentSession> {
+    const abandoned = reduceSession(session, { type: 'abandoned' }, session.lastActivityAt);
+    const stored = await storage.machines.findById(session.machineId);
+    // A restore or a new demo scenario may have given the machine another setup since.
+    const hasSessionSetup = stored && serializeSetup(stored) === serializeSetup(session);
+    const machine = hasSessionSetup ? getMachineUpdate(stored, session, abandoned) : undefined;
+    await storage.sessions.save(abandoned, { machine });
+    if (stored) publishSession({ session: abandoned, machine: machine ?? stored });
     return abandoned;
+  }
+
+  async function abandonIfExpired(session: AlignmentSession): Promise<AlignmentSession> {
+    const isExpired = isSessionOpen(session) && clock.getTimeMs() - session.lastActivityAt > SESSION_TIMEOUT_MS;
+    return isExpired ? abandonSession(session) : session;
   }
 
   /** Reads a session. While it is open, it follows the machine's current speed and tolerance. */
@@ -96,13 +113,11 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
     state,
     startSession: (machineId) =>
       mutex.runExclusive(async () => {
+        for (const previous of (await storage.sessions.listUnfinished(machineId)).filter(isSessionOpen)) {
+          await abandonSession(previous);
+        }
         const machine = await storage.machines.findById(machineId);
         if (!machine) throw new Error(`No machine has machineId = ${machineId}`);
-        for (const previous of (await storage.sessions.listUnfinished(machineId)).filter(isSessionOpen)) {
-          const abandoned: AlignmentSession = { ...previous, state: 'abandoned' };
-          await storage.sessions.save(abandoned);
-          publishSession({ session: abandoned, machine });
-        }
         const session = createSession(generateId(), machine, storage.settings.getSettings(), clock.getTimeMs());
         await storage.sessions.save(session);
         return session;
@@ -116,18 +131,19 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
     dispatchEvent: (sessionId, event) =>
       mutex.runExclusive(async () => {
         const current = getActiveSession(sessionId) ?? (await requireSession(sessionId));
-        const session = reduceSession(await abandonIfExpired(current.session), event, clock.getTimeMs());
+        if (!isSessionOpen(await abandonIfExpired(current.session))) return;
+        const session = reduceSession(current.session, event, clock.getTimeMs());
         if (session === current.session) return;
         const machine = getMachineUpdate(current.machine, current.session, session);
         await storage.sessions.save(session, { machine });
         publishSession({ session, machine: machine ?? current.machine });
       }),
-    finishSession: (sessionId) =>
+    finishSession: (sessionId, progress) =>
       mutex.runExclusive(async () => {
         const existingReport = await storage.reports.findBySessionId(sessionId);
         if (existingReport) return existingReport;
         const { session: unfinished, machine } = await requireSession(sessionId);
-        const session = reduceSession(unfinished, { type: 'finished' }, clock.getTimeMs());
+        const session = reduceSession(unfinished, { type: 'finished', progress }, clock.getTimeMs());
         const report = createReport(generateId(), session, machine, storage.settings.getSettings());
         await storage.sessions.save(session, { report, machine: getMachineUpdate(machine, unfinished, session) });
         publishSession({ session, machine });

@@ -53,6 +53,14 @@ test('a correction without values has no as-left values', async () => {
   expect(row).toMatchObject({ 'As left': 'Not re-measured', 'As left vertical offset (mm, + is motor high)': '' });
 });
 
+test("a pass that is too close to call carries the PDF's caution", async () => {
+  const { row } = await exportJob({ events: [createLaserEvent([0.069, 0, 0.069, 0])] });
+  expect(row).toMatchObject({
+    'As left': 'In tolerance',
+    'As left basis': expect.stringContaining('too close to its limit'),
+  });
+});
+
 test.each(['=1+1', '+1', '-2+3', '@SUM(A1)', ' =1', '\t=1', '=1\nsecond line', '＝1'])(
   '%j cannot become a formula',
   async (text) => {

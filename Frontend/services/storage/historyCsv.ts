@@ -6,7 +6,7 @@ import { type AlignmentValues, COUPLING_KEYS, type LengthUnit, type Report, repo
 import { alignmentText, getCouplingQuantity } from '../i18n/alignment';
 import { csvText } from '../i18n/backup';
 import { formatFileTimestamp } from '../report/reportDates';
-import { describeVerdict } from '../report/verdict';
+import { describeReportVerdict, describeVerdict } from '../report/verdict';
 import { formatLimit, formatNumber, getUnitLabel } from '../units';
 import { streamFile } from './files';
 import { selectValues } from './kysely';
@@ -80,6 +80,7 @@ function createColumns(unit: LengthUnit): CsvColumn[] {
       getCell: ({ snapshot }) => snapshot.outcome && alignmentText.status[snapshot.outcome.asFound.status],
     },
     { title: alignmentText.asLeft, getCell: ({ snapshot }) => describeVerdict(snapshot.outcome).label },
+    { title: csvText.asLeftBasis, getCell: ({ snapshot }) => describeReportVerdict(snapshot).basis },
     ...createValueColumns(alignmentText.asFound, unit, ({ asFound }) => asFound.measured),
     ...createValueColumns(alignmentText.asLeft, unit, ({ asLeft, asLeftBasis }) =>
       asLeftBasis === 'unverified' ? null : asLeft.measured,

@@ -1,4 +1,4 @@
-import { type AlignmentResult, type AlignmentStatus, type Plane, PLANE_KEYS, type ValueGrade } from '../../domain';
+import { type AlignmentResult, type AlignmentStatus, type Plane, PLANE_KEYS } from '../../domain';
 import {
   adjustClearance,
   computeMoveNoise,
@@ -14,7 +14,7 @@ import {
   solveMoves,
   subtractLines,
 } from '../corrections';
-import { getPlaneStatus } from '../grading';
+import { getPlaneStatus, withholdPass } from '../grading';
 import type { LiveReading } from './liveReading';
 import type { LiveMode, TrackerInputs, TrackerState } from './poseTracker';
 
@@ -44,10 +44,6 @@ function computeRemainingMoves(line: PlaneLine, { plan, plane, uncertainty }: Tr
   });
 }
 
-function withholdPass(grade: ValueGrade): ValueGrade {
-  return grade.status === 'ok' ? { ...grade, status: 'inconclusive' } : grade;
-}
-
 export function computeCorrectionView(
   { mode, shownLines }: TrackerState,
   reading: LiveReading | null,
@@ -59,16 +55,13 @@ export function computeCorrectionView(
   const { request } = inputs.plan;
   const line = shownLines[plane] ?? getPlaneLine(request.pose, plane);
   const graded = gradePose({ ...request, pose: replacePlaneLine(request.pose, plane, line) }, uncertainty);
-  const grades = { ...graded.grades };
-  if (mode !== 'live') {
-    for (const key of [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle]) grades[key] = withholdPass(grades[key]);
-  }
-  const status = getPlaneStatus({ ...graded, grades }, plane);
+  const result = mode === 'live' ? graded : withholdPass(graded, [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle]);
+  const status = getPlaneStatus(result, plane);
   return {
     plane,
     mode,
     reading,
-    result: { ...graded, grades, status },
+    result: { ...result, status },
     status,
     isWithinTolerance: status === 'ok' || status === 'inconclusive',
     moves: computeRemainingMoves(line, inputs),

@@ -1,0 +1,69 @@
+import {
+  createLaserEvent,
+  createTestReport,
+  JOB_DISTANCES,
+  MISALIGNED_BEAMS,
+} from '../../../dev/testing/reportFixtures';
+import { evaluateManualSource } from '../alignment';
+import { describeReportVerdict } from '../report/verdict';
+
+const REPEAT = { type: 'measurementRequested' };
+const createOffsetEvent = (offsetMm) => createLaserEvent([offsetMm, 0, offsetMm, 0]);
+
+function createDialJob({ sideMm = 0, sagMm = 0 }) {
+  const distances = { instrument: 'reverseDial', ...JOB_DISTANCES };
+  const source = {
+    method: 'reverseDial',
+    setup: {
+      mounting: 'together',
+      faceSide: 'near',
+      resolutionMm: 0.01,
+      sagMm: { first: sagMm, second: sagMm },
+      input: 'keyboard',
+    },
+    readings: {
+      first: { top: 0, right: sideMm, bottom: 0, left: sideMm },
+      second: { top: 0, right: 0, bottom: 0, left: 0 },
+    },
+  };
+  return {
+    machine: { otherDistances: [distances] },
+    settings: { instrument: 'reverseDial' },
+    events: [{ type: 'measurementCompleted', source, estimate: evaluateManualSource(source, distances) }],
+  };
+}
+
+test.each([
+  ['runs that agree', { events: [createOffsetEvent(0.03), REPEAT, createOffsetEvent(0)] }, 'ok', /as found\.$/],
+  [
+    'runs that disagree',
+    { events: [createOffsetEvent(0.2), REPEAT, createOffsetEvent(0)] },
+    'inconclusive',
+    /runs differ/,
+  ],
+  [
+    'a third run that confirms the second',
+    { events: [0.2, 0, 0.01].flatMap((offsetMm) => [REPEAT, createOffsetEvent(offsetMm)]) },
+    'ok',
+    /as found\.$/,
+  ],
+  [
+    'a declared move',
+    { events: [createOffsetEvent(0.2), REPEAT, createOffsetEvent(0), { type: 'moveDeclared' }] },
+    'ok',
+    /correction\.$/,
+  ],
+  [
+    'a failing run that disagrees',
+    { events: [createOffsetEvent(0), REPEAT, createLaserEvent(MISALIGNED_BEAMS)] },
+    'fail',
+    /runs differ/,
+  ],
+  ['valid dial readings', createDialJob({}), 'ok', /as found\.$/],
+  ['dial readings that break the validity rule', createDialJob({ sideMm: 0.08 }), 'inconclusive', /validity check/],
+  ['dial readings without a sag', createDialJob({ sagMm: null }), 'ok', /No bracket sag/],
+])('the as-left status after %s', (_name, job, status, basisPattern) => {
+  const { snapshot } = createTestReport(job).report;
+  expect(snapshot.outcome.asLeft.status).toBe(status);
+  expect(describeReportVerdict(snapshot)).toMatchObject({ tone: status, basis: expect.stringMatching(basisPattern) });
+});
