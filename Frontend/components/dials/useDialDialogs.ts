@@ -2,7 +2,7 @@ import { useSession } from '../../hooks/useSession';
 import { checkDialValidity, evaluateManualSource } from '../../services/alignment';
 import { changeDialSetup, describeValidityFailure, hasDivisionCounts } from '../../services/dials/dialEntry';
 import { getDialName } from '../../services/dials/dialFormatting';
-import { isSagMissing } from '../../services/dials/dialSetup';
+import { hasMeasuredSpans, isSagMissing } from '../../services/dials/dialSetup';
 import { listCaptures } from '../../services/dials/indicatorCapture';
 import {
   DEFAULT_DIAL_MOUNTING,
@@ -81,8 +81,7 @@ export function useDialSubmission(
       if (!(await askToProceed(dialText.invalidTitle, message, dialText.useReadings, checkReadings))) return;
     }
 
-    const isFirstMeasurement = session.measurements.at(-1)?.source.method !== method;
-    if (isFirstMeasurement && isSagMissing(method, setup)) {
+    if (!hasMeasuredSpans(session) && isSagMissing(method, setup)) {
       const answer = await askToProceed(
         dialText.noSagTitle,
         dialText.noSagMessage,

@@ -86,7 +86,16 @@ describe('restoreDialEntry', () => {
       input: 'indicators',
     };
     const source = { ...validateDialEntry(createEntry(['0', '1', '2', '1'], 'mm', 'rimFace')).source, setup };
-    const session = { ...NEW_SESSION, measurements: [{ source }] };
+    const distances = {
+      instrument: 'rimFace',
+      faceDiameter: 180,
+      couplingToM: 40,
+      mToFrontFeet: 200,
+      frontToRearFeet: 400,
+    };
+    const session = { ...NEW_SESSION, distances, measurements: [{ source, distances }] };
+    const remounted = { ...session, distances: { ...distances, couplingToM: 90 } };
+    expect(restoreDialEntry(remounted, 'rimFace', 'mm').setup.sagMm).toEqual({ first: null, second: null });
     const entry = restoreDialEntry(session, 'rimFace', 'mm');
     expect(entry.setup).toEqual(setup);
     expect(validateDialEntry(entry).source).toBeNull();

@@ -1,5 +1,6 @@
 import {
   type AlignmentSession,
+  areDistancesEqual,
   DEFAULT_DIAL_MOUNTING,
   DIAL_ROLES,
   DIAL_SLOTS,
@@ -24,23 +25,31 @@ const RESOLUTIONS_MM = {
 } as const satisfies Record<LengthUnit, readonly number[]>;
 
 const MAX_SAG_MM = 2;
+const NO_SAG = { first: null, second: null };
 
 /** The resolutions of `unit`, and `selectedMm` if it was chosen in the other unit. */
 export function listResolutions(unit: LengthUnit, selectedMm: number): number[] {
   return [...new Set([...RESOLUTIONS_MM[unit], selectedMm])];
 }
 
-/** The setup of the session's last measurement by `method`, or the default one. */
+/** Whether the session's last measurement had its present method and distances, and so the same bracket spans. */
+export function hasMeasuredSpans({ measurements, distances }: AlignmentSession): boolean {
+  const measured = measurements.at(-1)?.distances;
+  return Boolean(measured && distances && areDistancesEqual(measured, distances));
+}
+
+/** The setup of the session's last measurement by `method`, or the default one. A new span needs a new sag. */
 export function getInitialDialSetup(session: AlignmentSession, method: DialMethod, unit: LengthUnit): DialSetup {
   const source = session.measurements.at(-1)?.source;
   if (source?.method === method) {
+    const sagMm = hasMeasuredSpans(session) ? source.setup.sagMm : NO_SAG;
     // Remounted indicators may have changed places; choosing them again starts a new assignment.
-    return session.isReferenceLost ? { ...source.setup, input: 'keyboard' } : source.setup;
+    return { ...source.setup, sagMm, input: session.isReferenceLost ? 'keyboard' : source.setup.input };
   }
   return {
     ...DEFAULT_DIAL_MOUNTING,
     resolutionMm: RESOLUTIONS_MM[unit][0],
-    sagMm: { first: null, second: null },
+    sagMm: NO_SAG,
     input: 'keyboard',
   };
 }
