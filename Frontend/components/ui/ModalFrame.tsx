@@ -1,18 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 import { createStyles } from './theme';
 import { spacing } from './tokens';
 
-interface ModalFrameProps {
-  label: string;
-  onClose: () => void;
+interface ModalFrameProps extends ModalWindowProps {
   /** Positions the content within the window. */
   style: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -25,14 +23,7 @@ export function ModalFrame({ label, onClose, style, children }: ModalFrameProps)
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.frame, style, { paddingTop: insets.top + spacing.xl }]}>
           <Pressable aria-hidden accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
@@ -40,6 +31,6 @@ export function ModalFrame({ label, onClose, style, children }: ModalFrameProps)
         </View>
       </KeyboardAvoidingView>
       <DoubleTapGuard />
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonText } from '../../services/i18n/common';
-import { DialogProvider } from './DialogProvider';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
@@ -39,30 +38,28 @@ const useStyles = createStyles(({ colors }) => ({
   footer: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
 }));
 
-/** A bottom sheet, shown while mounted. It hosts its own dialogs, because iOS cannot present sibling modals. */
+/** A bottom sheet, shown while mounted. */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <ModalFrame label={title} onClose={onClose} style={styles.frame}>
       <GestureHandlerRootView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <DialogProvider>
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="title" headingLevel={2}>
-              {title}
-            </Text>
-            <IconButton icon={CloseIcon} label={commonText.close} onPress={onClose} />
-          </Row>
-          <ScrollView
-            tabIndex={0}
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </DialogProvider>
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="title" headingLevel={2}>
+            {title}
+          </Text>
+          <IconButton icon={CloseIcon} label={commonText.close} onPress={onClose} />
+        </Row>
+        <ScrollView
+          tabIndex={0}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </GestureHandlerRootView>
     </ModalFrame>
   );
