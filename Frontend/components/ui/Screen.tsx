@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createStyles } from './theme';
 import { sizes, spacing } from './tokens';
+import { useFormLayout } from './useFormLayout';
 import { useLayout } from './useLayout';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -18,12 +19,12 @@ export interface ScreenProps extends ScreenHeaderProps {
   isDemoRecord?: boolean;
   /** The left pane in a two-pane layout; otherwise it precedes `children`. */
   aside?: ReactNode;
-  /** In a single pane, keeps `aside` in view above the scrolling content. */
+  /** In a single pane, keeps `aside` in view above the scrolling content, unless a form needs the room. */
   isAsidePinned?: boolean;
   /** Pinned to the bottom; holds the primary action. */
   footer?: ReactNode;
   /**
-   * `scroll`: padded and scrolling. `form`: also keeps the focused input and the footer above the keyboard.
+   * `scroll`: padded and scrolling. `form`: also keeps the focused input above the keyboard, with the footer if it fits.
    * `fixed`: fills the screen without padding, for content that scrolls itself or must not scroll.
    */
   mode?: 'scroll' | 'form' | 'fixed';
@@ -64,7 +65,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasAsidePane = useLayout().isTwoPane && Boolean(aside);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const requestsPinnedAside = Boolean(isAsidePinned) && !hasAsidePane;
+  const { canPinAside, canLiftFooter, caretOffset, getLayoutHandler } = useFormLayout(
+    mode === 'form',
+    requestsPinnedAside,
+  );
+  const hasPinnedAside = requestsPinnedAside && canPinAside;
 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomInset = { paddingBottom: insets.bottom + spacing.lg };
@@ -75,16 +81,15 @@ export function Screen({
   } satisfies ScrollView['props'];
   const content = (
     <>
-      {!hasAsidePane && !isAsidePinned && aside}
+      {!hasAsidePane && !hasPinnedAside && aside}
       {children}
     </>
   );
   const footerBar = footer ? (
-    <View
-      style={[styles.footer, { paddingBottom: insets.bottom }]}
-      onLayout={mode === 'form' ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined}
-    >
-      <View style={[styles.column, styles.footerContent]}>{footer}</View>
+    <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.column, styles.footerContent]} onLayout={getLayoutHandler('footer')}>
+        {footer}
+      </View>
     </View>
   ) : null;
 
@@ -105,11 +110,15 @@ export function Screen({
             {aside}
           </ScrollView>
         )}
-        <View style={styles.pane}>
-          {!hasAsidePane && isAsidePinned && <View style={styles.pinnedAside}>{aside}</View>}
+        <View style={styles.pane} onLayout={getLayoutHandler('pane')}>
+          {hasPinnedAside && (
+            <View style={styles.pinnedAside} onLayout={getLayoutHandler('pinnedAside')}>
+              {aside}
+            </View>
+          )}
           {mode === 'scroll' && <ScrollView {...scrollProps}>{content}</ScrollView>}
           {mode === 'form' && (
-            <KeyboardAwareScrollView {...scrollProps} bottomOffset={footerHeight + spacing.xxl}>
+            <KeyboardAwareScrollView {...scrollProps} bottomOffset={caretOffset}>
               {content}
             </KeyboardAwareScrollView>
           )}
@@ -117,7 +126,9 @@ export function Screen({
             <View style={[styles.pane, !footer && { paddingBottom: insets.bottom }]}>{content}</View>
           )}
           {mode === 'form' ? (
-            <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerBar}</KeyboardStickyView>
+            <KeyboardStickyView enabled={canLiftFooter} offset={{ opened: insets.bottom }}>
+              {footerBar}
+            </KeyboardStickyView>
           ) : (
             footerBar
           )}
