@@ -17,7 +17,7 @@ export function ReadingTable({ label, table }: { label: string; table: ReportTab
   const styles = useStyles();
   return (
     <View role="table" aria-label={label}>
-      <Row role="row" align="flex-end" style={styles.header}>
+      <Row accessible role="row" align="flex-end" style={styles.header}>
         {table.columns.map((heading, index) => (
           <Text
             key={heading}
@@ -32,7 +32,7 @@ export function ReadingTable({ label, table }: { label: string; table: ReportTab
         ))}
       </Row>
       {table.rows.map(([heading, ...cells]) => (
-        <Row key={heading} role="row" style={styles.row}>
+        <Row key={heading} accessible role="row" style={styles.row}>
           <Text role="rowheader" style={styles.cell}>
             {heading}
           </Text>

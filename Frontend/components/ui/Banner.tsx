@@ -8,6 +8,7 @@ import { STATUS_ICONS, type Tone } from './StatusBadge';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   tone?: Tone;
@@ -22,11 +23,10 @@ const styles = StyleSheet.create({ banner: { padding: spacing.md, borderRadius: 
 
 export function Banner({ tone = 'accent', icon, title, message, children }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isAlert = tone === 'warn' || tone === 'fail';
+  useAnnouncement(isAlert ? (title ?? message) : undefined);
   return (
-    <Column
-      role={tone === 'warn' || tone === 'fail' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}
-    >
+    <Column role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
       <Row gap="md" align="flex-start">
         <Icon glyph={icon ?? (tone === 'accent' ? Info : STATUS_ICONS[tone])} color={tone} />
         <Column gap="none" isFlexible>

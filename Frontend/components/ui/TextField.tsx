@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { createStyles, useTheme } from './theme';
 import { fontFamilies, radii, sizes, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value' | 'onChangeText'> {
   label: string;
@@ -52,6 +53,7 @@ const useStyles = createStyles(({ colors }) => ({
 }));
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <Row role="alert" gap="xs" align="flex-start">
       <Icon glyph={CircleAlert} color="fail" size={18} />
