@@ -64,7 +64,9 @@ test('with the camera denied, the field stays empty and the gallery still gives 
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
   expect(onChange).not.toHaveBeenCalled();
 
+  const clearCaches = jest.spyOn(storage.files, 'clearCaches');
   await pressButton('Choose photo');
+  expect(clearCaches).toHaveBeenCalledWith('images');
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith({
     mediaTypes: ['images'],
     allowsEditing: Platform.OS === 'android',

@@ -59,7 +59,7 @@ export function PhotoField({
   kind = 'photo',
 }: PhotoFieldProps): ReactElement {
   const styles = useStyles();
-  const { drafts, media } = useServices().storage;
+  const { drafts, media, files } = useServices().storage;
   const { showError } = useDialog();
   const [failure, setFailure] = useState<PickFailure | null>(null);
   // The user can edit other fields while an image is encoded, which makes an earlier `onChange` stale.
@@ -70,6 +70,8 @@ export function PhotoField({
 
   async function applyOutcome(outcome: PickOutcome): Promise<void> {
     setFailure(outcome.status === 'failed' ? outcome.failure : null);
+    // The picker's copy still has its location data. If it cannot be deleted now, the next pick deletes it.
+    await Promise.allSettled([files.clearCaches('images')]);
     if (outcome.status !== 'picked') return;
     const storedUri = await media.add(outcome.bytes, outcome.extension);
     await onChangeRef.current(storedUri);

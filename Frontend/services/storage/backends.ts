@@ -41,8 +41,8 @@ export interface FileStore {
   getFileUri: (directory: FileDirectory, fileName: string) => Promise<string>;
   /** Opens a result of the document picker. Closing the source deletes any cached copy. */
   openPickedFile: (uri: string) => Promise<FileSource>;
-  /** Deletes the copies of user data that the pickers, the image manipulator and the PDF renderer cache. */
-  clearCaches: () => Promise<void>;
+  /** Deletes the copies of user data that Expo modules cache: of picked images, or also of picked files and PDFs. */
+  clearCaches: (scope: 'images' | 'all') => Promise<void>;
 }
 
 /** The subset of AsyncStorage that the flags use. */

@@ -8,7 +8,7 @@ import type { Storage } from './openStorage';
 export async function clearAllData({ database, files, settings, flags }: Storage): Promise<void> {
   // These come first, because they free space for the transaction on a full disk.
   for (const directory of ['exports', 'backups', 'recovery'] as const) await files.deleteDirectory(directory);
-  await files.clearCaches();
+  await files.clearCaches('all');
 
   await database.runTransaction(RECORD_TOPICS, async (builder) => {
     for (const table of ['machines', 'settings', 'drafts', 'media_references'] as const) {

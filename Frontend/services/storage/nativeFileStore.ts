@@ -3,8 +3,9 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileDirectory, FileSource, FileStore } from './backends';
 
 const PICKER_CACHE_NAME = 'DocumentPicker';
+const IMAGE_CACHE_NAMES = ['ImageManipulator', 'ImagePicker'];
 /** Subdirectories of the cache in which Expo modules leave their output. */
-const MODULE_CACHE_NAMES = [PICKER_CACHE_NAME, 'ImageManipulator', 'ImagePicker', 'Print'];
+const MODULE_CACHE_NAMES = { images: IMAGE_CACHE_NAMES, all: [...IMAGE_CACHE_NAMES, PICKER_CACHE_NAME, 'Print'] };
 
 function getDirectory(directory: FileDirectory): Directory {
   return new Directory(directory === 'media' || directory === 'recovery' ? Paths.document : Paths.cache, directory);
@@ -58,8 +59,8 @@ export function createNativeFileStore(): FileStore {
     deleteFile: async (directory, fileName) => getFile(directory, fileName).delete(),
     getFileUri: async (directory, fileName) => getFile(directory, fileName).uri,
     openPickedFile,
-    async clearCaches() {
-      for (const name of MODULE_CACHE_NAMES) deleteDirectoryIfPresent(new Directory(Paths.cache, name));
+    async clearCaches(scope) {
+      for (const name of MODULE_CACHE_NAMES[scope]) deleteDirectoryIfPresent(new Directory(Paths.cache, name));
     },
   };
 }

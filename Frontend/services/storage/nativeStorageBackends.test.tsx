@@ -44,6 +44,9 @@ test('media, backup, restore and clearing work through expo-file-system', async 
   expect(await storage.media.readBytes(machine.photoUri)).toEqual(photoBytes);
 
   createFile(Paths.cache, 'ImagePicker', 'original.jpg');
+  const printedFile = createFile(Paths.cache, 'Print', 'report.pdf');
+  await files.clearCaches('images');
+  expect([new Directory(Paths.cache, 'ImagePicker').exists, printedFile.exists]).toEqual([false, true]);
   await clearAllData(storage);
   expect([...Paths.document.list(), ...Paths.cache.list()]).toEqual([]);
 });
