@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -50,7 +51,7 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
-    ['expo-router', { root: './Frontend/app' }],
+    ['expo-router', { root: './Frontend/app', sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
       'expo-splash-screen',
@@ -82,4 +83,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** With a right-to-left system language, Android would mirror every row: 9 and 3 o'clock, front and rear feet. */
+function withLeftToRightLayout(expoConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expoConfig, (modConfig) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults).$['android:supportsRtl'] = 'false';
+    return modConfig;
+  });
+}
+
+export default withLeftToRightLayout(config);

@@ -1,4 +1,4 @@
-/** Asserts the privacy settings of the Android manifest and iOS property list that the config plugins produce. */
+/** Asserts the privacy and layout settings of the Android manifest and iOS property list that the config plugins produce. */
 import assert from 'node:assert/strict';
 
 import type { ExpoConfig } from 'expo/config';
@@ -43,6 +43,14 @@ function checkAndroid(config: IntrospectedConfig, isDevelopment: boolean): void 
   const scanPermission = permissions.find((attributes) => attributes['android:name']?.endsWith('BLUETOOTH_SCAN'));
   assert.equal(scanPermission?.['android:usesPermissionFlags'], 'neverForLocation');
   assert.equal(manifest.application?.[0]?.$['android:allowBackup'], 'false');
+  assert.equal(manifest.application[0].$['android:supportsRtl'], 'false');
+  assert.deepEqual(
+    manifest['uses-permission-sdk-23']?.map(({ $ }) => $),
+    ['COARSE', 'FINE'].map((precision) => ({
+      'android:name': `android.permission.ACCESS_${precision}_LOCATION`,
+      'android:maxSdkVersion': '30',
+    })),
+  );
 }
 
 function checkIos(config: IntrospectedConfig): void {
