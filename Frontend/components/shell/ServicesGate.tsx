@@ -14,6 +14,16 @@ void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { [fontFamilies.regular]: IBMPlexSans_400Regular, [fontFamilies.semibold]: IBMPlexSans_600SemiBold };
 
+/** Android mounts the root again when it recreates the activity, while the process and its database connection live on. */
+const servicesByDevice = new WeakMap<DeviceServices, Promise<Services>>();
+
+function getServices(deviceServices: DeviceServices): Promise<Services> {
+  const services = servicesByDevice.get(deviceServices) ?? createServices(deviceServices);
+  servicesByDevice.set(deviceServices, services);
+  services.catch(() => servicesByDevice.delete(deviceServices));
+  return services;
+}
+
 interface ServicesGateProps {
   deviceServices: DeviceServices;
   children: ReactNode;
@@ -25,7 +35,7 @@ export function ServicesGate({ deviceServices, children }: ServicesGateProps): R
   const [startup, setStartup] = useState<{ services: Services } | { error: unknown } | null>(null);
   const startServices = useCallback(
     () =>
-      createServices(deviceServices).then(
+      getServices(deviceServices).then(
         (services) => setStartup({ services }),
         (error: unknown) => setStartup({ error }),
       ),

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,6 +19,10 @@ interface ThemedRootProps {
 export function ThemedRoot({ preference, children }: ThemedRootProps): ReactElement {
   const systemScheme = useColorScheme();
   const theme = (preference === 'system' ? systemScheme : preference) === 'dark' ? darkTheme : lightTheme;
+  useEffect(() => {
+    // Pickers, text menus and the share sheet otherwise follow the system's theme. A browser cannot override it.
+    if (Platform.OS !== 'web') Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
