@@ -25,7 +25,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test that renders the app also transpiles every route.
+  testTimeout: 240_000,
   projects: [
     {
       displayName: 'logic',

@@ -2,9 +2,8 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { ServicesGate } from './components/shell/ServicesGate';
+import { routeContext } from './routeContext';
 import type { DeviceServices } from './services/createServices';
-
-const routeContext = require.context('./app', true, /\.tsx$/);
 
 interface AppRootProps {
   deviceServices: DeviceServices;

@@ -1,42 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
-import * as Crypto from 'expo-crypto';
 import * as KeepAwake from 'expo-keep-awake';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
-import { createFakeBluetooth } from '../dev/bluetooth/fakeBluetooth';
-import { createManualClock } from '../dev/testing/manualClock';
-import { createTestBackends } from '../dev/testing/testStorage';
-import { ServicesProvider } from './components/shell/ServicesProvider';
-import { createServices } from './services/createServices';
-
-jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
-}));
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
+import { createTestServices, pressButton, renderApp } from '../dev/testing/testApp';
 
 test('a demo job runs from Home to a shared PDF on the real routes', async () => {
-  Crypto.randomUUID.mockImplementation(randomUUID);
-  const clock = createManualClock();
-  const pdfRenderer = { renderPdf: jest.fn(async () => Uint8Array.of(37, 80, 68, 70)) };
-  const shareTarget = { shareFile: jest.fn(async () => {}) };
-  const services = await createServices({
-    clock,
-    bluetooth: createFakeBluetooth(clock).services,
-    storageBackends: createTestBackends().backends,
-    pdfRenderer,
-    shareTarget,
-  });
+  const services = await createTestServices();
+  const { clock, shareRequests, printedDocuments } = services;
   const { simulator } = services.demo;
-  renderRouter('./Frontend/app', {
-    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
-  });
+  renderApp(services);
 
   async function takeReadings() {
     for (const [index, angleDeg] of [0, 90, 180].entries()) {
@@ -75,8 +46,6 @@ test('a demo job runs from Home to a shared PDF on the real routes', async () =>
   await pressButton('Finish');
   await pressButton('Create report');
   await pressButton('Share PDF');
-  await waitFor(() =>
-    expect(shareTarget.shareFile).toHaveBeenCalledWith(expect.objectContaining({ mimeType: 'application/pdf' })),
-  );
-  expect(pdfRenderer.renderPdf).toHaveBeenCalledWith(expect.stringMatching(/As found[^]*As left/));
-}, 240_000);
+  await waitFor(() => expect(shareRequests).toMatchObject([{ mimeType: 'application/pdf' }]));
+  expect(printedDocuments).toEqual([expect.stringMatching(/As found[^]*As left/)]);
+});

@@ -1,23 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { CameraView } from 'expo-camera';
-import * as Crypto from 'expo-crypto';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { createFakeBluetooth } from '../../../dev/bluetooth/fakeBluetooth';
 import { loadSampleData } from '../../../dev/sampleData/loadSampleData';
-import { createManualClock } from '../../../dev/testing/manualClock';
-import { createTestBackends } from '../../../dev/testing/testStorage';
-import { createServices } from '../../services/createServices';
-import { ServicesProvider } from '../shell/ServicesProvider';
-
-jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
-jest.mock('expo-camera', () => ({ CameraView: jest.fn(() => null), useCameraPermissions: () => [{ granted: true }] }));
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
+import { createTestServices, pressButton, renderApp, typeText } from '../../../dev/testing/testApp';
 
 /** A hand-held camera reports the same code several times in a row. */
 function scanCode(data) {
@@ -26,13 +11,10 @@ function scanCode(data) {
 }
 
 test('scanning, creating and deleting machines work on the native stack', async () => {
-  Crypto.randomUUID.mockImplementation(randomUUID);
-  const clock = createManualClock();
-  const bluetooth = createFakeBluetooth(clock).services;
-  const services = await createServices({ clock, bluetooth, storageBackends: createTestBackends().backends });
+  const services = await createTestServices();
   const { machines } = services.storage;
   await loadSampleData(services);
-  renderRouter('./Frontend/app', { wrapper: (props) => <ServicesProvider services={services} {...props} /> });
+  renderApp(services);
 
   const qrValue = 'https://example.com/a%20b?tag=Öl+1&load=100%';
   await pressButton('New alignment');
@@ -44,11 +26,10 @@ test('scanning, creating and deleting machines work on the native stack', async 
   await pressButton('Cancel');
   await scanCode(qrValue);
   expect(screen.queryByText('No machine has this code')).toBeNull();
-  clock.skipTime(3000);
+  services.clock.skipTime(3000);
   await scanCode(qrValue);
   await pressButton('Create machine with this code');
-  const nameField = await screen.findByLabelText('Name');
-  await act(async () => fireEvent.changeText(nameField, 'New fan'));
+  await typeText('Name', 'New fan');
   await pressButton('Save');
   expect(screen).toHavePathname('/connect');
   expect(await machines.findByQrValue(qrValue)).toMatchObject({ name: 'New fan' });
@@ -66,4 +47,4 @@ test('scanning, creating and deleting machines work on the native stack', async 
   expect(await machines.findByQrValue('PMP-0101')).toBeNull();
   await pressButton('Back');
   expect(screen).toHavePathname('/');
-}, 240_000);
+});

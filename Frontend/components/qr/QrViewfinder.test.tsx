@@ -6,7 +6,6 @@ import { AppState, Linking } from 'react-native';
 import { DialogProvider } from '../ui/DialogProvider';
 import { QrViewfinder } from './QrViewfinder';
 
-jest.mock('expo-camera', () => ({ CameraView: jest.fn(() => null), useCameraPermissions: jest.fn() }));
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 
 function renderViewfinder({ permission = { granted: true }, isFocused = true } = {}) {

@@ -1,0 +1,2 @@
+/** The route files. Only Metro implements `require.context`. */
+export const routeContext = require.context('./app', true, /\.tsx$/);
