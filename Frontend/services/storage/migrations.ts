@@ -2,9 +2,12 @@ import type { SqlConnection } from './backends';
 import { NewerDatabaseError } from './errors';
 
 function getLastResultUpdate(row: 'new' | 'old'): string {
+  const selectResults = (table: string): string => `
+        SELECT id, started_at, status, basis, aligned_at FROM ${table}
+        WHERE machine_id = ${row}.machine_id AND status IS NOT NULL`;
   return `
     UPDATE machines SET (last_status, last_basis, last_aligned_at) = (
-      SELECT status, basis, aligned_at FROM reports WHERE machine_id = ${row}.machine_id AND status IS NOT NULL
+      SELECT status, basis, aligned_at FROM (${selectResults('reports')} UNION ALL ${selectResults('sessions')})
       ORDER BY started_at DESC, id DESC LIMIT 1
     ) WHERE id = ${row}.machine_id;`;
 }
@@ -31,6 +34,10 @@ const INITIAL_SCHEMA = `
     demo INTEGER NOT NULL,
     is_open INTEGER NOT NULL,
     last_activity_at REAL NOT NULL,
+    started_at REAL NOT NULL,
+    status TEXT,
+    basis TEXT,
+    aligned_at REAL,
     record TEXT NOT NULL
   );
   CREATE INDEX sessions_by_machine ON sessions (machine_id);
@@ -70,6 +77,10 @@ const INITIAL_SCHEMA = `
     DELETE FROM drafts WHERE owner_id = old.id;
     DELETE FROM media_references WHERE owner_id = old.id;
   END;
+  CREATE TRIGGER session_inserted AFTER INSERT ON sessions WHEN new.status IS NOT NULL
+  BEGIN ${getLastResultUpdate('new')} END;
+  CREATE TRIGGER session_updated AFTER UPDATE ON sessions WHEN coalesce(new.status, old.status) IS NOT NULL
+  BEGIN ${getLastResultUpdate('new')} END;
   CREATE TRIGGER session_deleted AFTER DELETE ON sessions BEGIN
     DELETE FROM drafts WHERE owner_id = old.id;
   END;

@@ -1,8 +1,16 @@
-import { type AlignmentSession, isSessionOpen, type Machine, machineSchema, type Report } from '../domain';
+import {
+  type AlignmentSession,
+  isSessionOpen,
+  type Machine,
+  machineSchema,
+  type Report,
+  type SessionOutcome,
+} from '../domain';
+import { computeSessionOutcome } from '../session/sessionResults';
 import { DuplicateQrValueError } from './errors';
 import { type QueryBuilder, selectValues, upsertRows } from './kysely';
 import { listMachineMedia, listReportMedia, replaceMediaReferences } from './mediaReferences';
-import { parseRecord } from './tables';
+import { parseRecord, type ResultColumns } from './tables';
 import { getSearchText, getSortKey, normalizeQrValue } from './textKeys';
 
 /** Writes validated machines whose QR values are normalised and unique. */
@@ -34,6 +42,15 @@ export async function saveMachine(builder: QueryBuilder, input: Machine): Promis
   await writeMachines(builder, [machine]);
 }
 
+function getResultColumns(session: AlignmentSession, outcome: SessionOutcome | null): ResultColumns {
+  return {
+    started_at: session.startedAt,
+    status: outcome?.asLeft.status ?? null,
+    basis: outcome?.asLeftBasis ?? null,
+    aligned_at: session.measurements.at(-1)?.takenAt ?? null,
+  };
+}
+
 /** Writes validated sessions with a single statement. */
 export function writeSessions(builder: QueryBuilder, sessions: readonly AlignmentSession[]): Promise<void> {
   const rows = sessions.map((session) => ({
@@ -42,6 +59,7 @@ export function writeSessions(builder: QueryBuilder, sessions: readonly Alignmen
     demo: Number(session.demo),
     is_open: Number(isSessionOpen(session)),
     last_activity_at: session.lastActivityAt,
+    ...getResultColumns(session, session.state === 'abandoned' ? computeSessionOutcome(session) : null),
     record: JSON.stringify(session),
   }));
   return upsertRows(builder, 'sessions', rows);
@@ -55,10 +73,7 @@ export async function writeReports(builder: QueryBuilder, reports: readonly Repo
       id: report.id,
       machine_id: report.machineId,
       session_id: report.sessionId,
-      started_at: session.startedAt,
-      status: outcome?.asLeft.status ?? null,
-      basis: outcome?.asLeftBasis ?? null,
-      aligned_at: session.measurements.at(-1)?.takenAt ?? null,
+      ...getResultColumns(session, outcome),
       record: JSON.stringify(report),
     };
   });

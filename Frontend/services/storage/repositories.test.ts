@@ -84,6 +84,24 @@ test('the last result follows the last-started measured session', async () => {
   expect(await device.storage.reports.countByMachine(machine.id)).toBe(1);
 });
 
+test('an abandoned job replaces an earlier pass in the row and the filter', async () => {
+  const { storage } = await openTestStorage();
+  const { machine } = createTestReport();
+  await storage.machines.save(machine);
+  await storage.reports.save(createReportAt(machine.id, 1000, undefined));
+  const report = createReportAt(machine.id, 2000, [createLaserEvent(MISALIGNED_BEAMS)]);
+  const listFailing = () =>
+    storage.machines.list({ searchText: '', kind: 'all', isOutOfToleranceOnly: true }, { offset: 0, limit: 10 });
+
+  await storage.sessions.save({ ...report.snapshot.session, state: 'results' });
+  expect(await listFailing()).toEqual([]);
+  await storage.sessions.save({ ...report.snapshot.session, state: 'abandoned' });
+  expect(await listFailing()).toMatchObject([{ lastStatus: 'fail', lastBasis: 'unchanged' }]);
+  await storage.reports.save(report);
+  await storage.reports.remove(report.id);
+  expect(await listFailing()).toEqual([]);
+});
+
 test('a session abandoned with nothing measured is not listed', async () => {
   const { storage } = await openTestStorage();
   const { machine } = createTestReport();

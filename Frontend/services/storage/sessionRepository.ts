@@ -44,7 +44,7 @@ export function createSessionRepository(database: Database, reports: ReportRepos
         .filter((session) => isSessionOpen(session) || (session.state === 'abandoned' && hasMeasuredData(session)));
     },
     async save(session, { machine, report } = {}) {
-      if (!machine && !report) {
+      if (!machine && !report && isSessionOpen(session)) {
         await database.runExclusive((builder) => writeSessions(builder, [alignmentSessionSchema.parse(session)]));
         database.publishChanges(['sessions']);
         return;

@@ -9,6 +9,14 @@ export interface RecordRow {
   record: string;
 }
 
+/** The state in which a job left its machine; null while it is open, or if it has no measurement. */
+export interface ResultColumns {
+  started_at: number;
+  status: AlignmentStatus | null;
+  basis: SessionOutcome['asLeftBasis'] | null;
+  aligned_at: number | null;
+}
+
 export interface Tables {
   machines: RecordRow & {
     qr_value: string | null;
@@ -16,21 +24,14 @@ export interface Tables {
     demo: number;
     sort_key: string;
     search_text: string;
-    /** Triggers on `reports` maintain the `last_` columns. */
+    /** Triggers on `reports` and `sessions` maintain the `last_` columns. */
     last_status: Generated<AlignmentStatus | null>;
     last_basis: Generated<SessionOutcome['asLeftBasis'] | null>;
     last_aligned_at: Generated<number | null>;
   };
   /** Unfinished sessions. A finished one is stored once, in its report's snapshot. */
-  sessions: RecordRow & { machine_id: string; demo: number; is_open: number; last_activity_at: number };
-  reports: RecordRow & {
-    machine_id: string;
-    session_id: string;
-    started_at: number;
-    status: AlignmentStatus | null;
-    basis: SessionOutcome['asLeftBasis'] | null;
-    aligned_at: number | null;
-  };
+  sessions: RecordRow & ResultColumns & { machine_id: string; demo: number; is_open: number; last_activity_at: number };
+  reports: RecordRow & ResultColumns & { machine_id: string; session_id: string };
   settings: RecordRow;
   drafts: RecordRow & { owner_id: string | null };
   media_references: { owner_id: string; media_uri: string };
