@@ -3,7 +3,7 @@ import { checkDialValidity, evaluateManualSource } from '../../services/alignmen
 import { changeDialSetup, describeValidityFailure, hasDivisionCounts } from '../../services/dials/dialEntry';
 import { getDialName } from '../../services/dials/dialFormatting';
 import { hasMeasuredSpans, isSagMissing } from '../../services/dials/dialSetup';
-import { listCaptures } from '../../services/dials/indicatorCapture';
+import { convertToOppositeMounting, listCaptures } from '../../services/dials/indicatorCapture';
 import {
   DEFAULT_DIAL_MOUNTING,
   DIAL_SLOTS,
@@ -63,6 +63,24 @@ export function useDialSubmission(
     return dispatchEvent({ type: 'measurementCompleted', source, estimate: evaluateManualSource(source, distances) });
   }
 
+  /** Asks about each default of the setup that decides a sign. Resolves to null when a question is dismissed. */
+  async function confirmDefaults(source: DialSource): Promise<DialSource | null> {
+    let confirmed = source;
+    const { method, setup } = source;
+    if (setup.input === 'indicators' && setup.mounting === DEFAULT_DIAL_MOUNTING.mounting) {
+      const mounting = await askChoice({ title: dialText.mountingQuestion, choices: listOptions(dialText.mounting) });
+      if (!mounting) return null;
+      if (mounting === 'opposite') confirmed = convertToOppositeMounting(source);
+    }
+    if (method !== 'rimFace' || setup.faceSide !== DEFAULT_DIAL_MOUNTING.faceSide) return confirmed;
+    const faceSide = await askChoice({
+      title: dialText.faceSideQuestion,
+      message: dialText.faceSideReason,
+      choices: listOptions(dialText.faceSide),
+    });
+    return faceSide && { ...confirmed, setup: { ...confirmed.setup, faceSide } };
+  }
+
   return async (source) => {
     const { method, setup, readings } = source;
     const { checkReadings } = dialText;
@@ -90,16 +108,10 @@ export function useDialSubmission(
       );
       if (answer === false) openSetup();
       if (!answer) return;
-      // Without a sag the setup may never have been opened, and its default face side sets the sign of angularity.
-      if (method === 'rimFace' && setup.faceSide === DEFAULT_DIAL_MOUNTING.faceSide) {
-        const faceSide = await askChoice({
-          title: dialText.faceSideQuestion,
-          message: dialText.faceSideReason,
-          choices: listOptions(dialText.faceSide),
-        });
-        if (faceSide) await completeMeasurement({ ...source, setup: { ...setup, faceSide } });
-        return;
-      }
+      // Without a sag the setup may never have been opened.
+      const confirmed = await confirmDefaults(source);
+      if (confirmed) await completeMeasurement(confirmed);
+      return;
     }
     await completeMeasurement(source);
   };

@@ -1,5 +1,6 @@
 import { getDialPosition, listPositionsFrom } from '../alignment';
 import {
+  buildClockFace,
   buildDialPair,
   CLOCK_POSITIONS,
   type ClockPosition,
@@ -7,6 +8,7 @@ import {
   type DialEntry,
   type DialMethod,
   type DialPair,
+  type DialSource,
 } from '../domain';
 import { indicatorText } from '../i18n/indicators';
 import { getDialNoun } from './dialFormatting';
@@ -25,6 +27,13 @@ export function listCaptures({ captures, setup }: DialEntry): Capture[] {
     );
     return first === null || second === null ? [] : [{ shaftPosition, values: { first, second } }];
   });
+}
+
+/** Refiles captures that were taken as if mounted together, for indicators that are 180° apart. */
+export function convertToOppositeMounting(source: DialSource): DialSource {
+  const { setup, readings } = source;
+  const second = buildClockFace((position) => readings.second[getDialPosition(position, 'second', 'opposite')]);
+  return { ...source, setup: { ...setup, mounting: 'opposite' }, readings: { ...readings, second } };
 }
 
 /** The first position without a capture, clockwise from `start`. */

@@ -3,7 +3,7 @@ import { CLOCK_ANGLES_DEG, evaluateManualSource, projectPose } from '../alignmen
 import { ALIGNMENT_KEYS, CLOCK_POSITIONS, DIAL_ROLES } from '../domain';
 import { mountSimulatedDials } from './demoDials';
 import { changeDialSetup, restoreDialEntry, validateDialEntry } from './dialEntry';
-import { captureIndicators, invalidatesCaptures, listCaptures } from './indicatorCapture';
+import { captureIndicators, convertToOppositeMounting, invalidatesCaptures, listCaptures } from './indicatorCapture';
 import { createIndicatorLive } from './indicatorLive';
 import { createIndicatorMonitor } from './indicatorMonitor';
 
@@ -106,6 +106,14 @@ const SETUPS = [
 ];
 
 describe('capture from indicators', () => {
+  it('measures the true values when indicators 180° apart are declared after the captures', async () => {
+    const rig = await createRig('reverseDial', { mounting: 'opposite' });
+    rig.entry = changeDialSetup(rig.entry, { mounting: 'together' });
+    const { source, distances } = await rig.completeMeasurement(['top', 'right', 'bottom']);
+    const { values } = evaluateManualSource(convertToOppositeMounting(source), distances);
+    for (const key of ALIGNMENT_KEYS) expect(values[key]).toBeCloseTo(rig.simulator.getTrueValues()[key], 2);
+  });
+
   it.each(SETUPS)('measures the true values by %s with %j from three positions', async (method, setup) => {
     const rig = await createRig(method, setup);
     const { values } = await rig.completeMeasurement(['left', 'top', 'right']);
