@@ -1,4 +1,4 @@
-import type { SessionOutcome } from '../domain';
+import type { Plane, SessionOutcome } from '../domain';
 
 type AsLeftBasis = SessionOutcome['asLeftBasis'];
 
@@ -17,6 +17,8 @@ export const outcomeText = {
   inconclusiveCaution: 'The measurement is too uncertain to pass.',
   closeCallCaution: 'At least one value is too close to its limit to call.',
   repeatCaution: 'The last two runs differ by more than half the tolerance.',
+  softFootCaution: 'A soft foot was found and not fixed.',
+  formatPlaneCaution: (plane: Plane): string => `The ${plane} values are from before the correction.`,
   dialCaution: {
     validityFailed: 'The dial readings failed the validity check.',
     sagMissing: 'No bracket sag was entered, so the vertical values may be wrong.',

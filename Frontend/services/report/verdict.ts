@@ -1,14 +1,15 @@
-import { getToleranceLimit } from '../alignment';
+import { getToleranceLimit, isFootSoft, mergeFootValues } from '../alignment';
 import { findDialDefect } from '../dials/dialMeasurement';
-import type {
-  AlignmentResult,
-  AlignmentSession,
-  AlignmentStatus,
-  CouplingKey,
-  LengthUnit,
-  ReportSnapshot,
-  SessionOutcome,
-  Tolerance,
+import {
+  type AlignmentResult,
+  type AlignmentSession,
+  type AlignmentStatus,
+  type CouplingKey,
+  type LengthUnit,
+  PLANES,
+  type ReportSnapshot,
+  type SessionOutcome,
+  type Tolerance,
 } from '../domain';
 import { alignmentText, describeSign, getCouplingQuantity } from '../i18n/alignment';
 import { outcomeText } from '../i18n/report';
@@ -71,11 +72,18 @@ export function listCautions(session: AlignmentSession, { status, grades }: Alig
   const isTooUncertain = status === 'inconclusive' && !hasDisagreeingRuns && defect !== 'validityFailed';
   const isCloseCall =
     (status === 'ok' || status === 'warn') && Object.values(grades).some((grade) => grade.straddlesLimit);
+  const { footLiftsMm, footGapsMm, trackedPose } = session.correctionLog;
+  const hasSoftFoot = Object.values(mergeFootValues(footLiftsMm, footGapsMm)).some((valueMm) =>
+    isFootSoft(valueMm, session.correctionSetup.softFootLimitMm),
+  );
+  const unobservedPlane = session.liveValues && PLANES.find((plane) => trackedPose?.basis[plane] === 'measured');
   return [
+    unobservedPlane && outcomeText.formatPlaneCaution(unobservedPlane),
     hasDisagreeingRuns && outcomeText.repeatCaution,
     defect && outcomeText.dialCaution[defect],
     isTooUncertain && outcomeText.inconclusiveCaution,
     isCloseCall && outcomeText.closeCallCaution,
+    hasSoftFoot && outcomeText.softFootCaution,
   ].flatMap((caution) => caution || []);
 }
 

@@ -1,9 +1,12 @@
 import {
+  ALIGNED_BEAMS,
+  computeBeamValues,
   createLaserEvent,
   createTestReport,
   JOB_DISTANCES,
   MISALIGNED_BEAMS,
 } from '../../../dev/testing/reportFixtures';
+import { LIVE_JOB } from '../../../dev/testing/reportJobs';
 import { evaluateManualSource } from '../alignment';
 import { describeReportVerdict } from '../report/verdict';
 
@@ -59,6 +62,12 @@ test.each([
     'fail',
     /runs differ/,
   ],
+  [
+    'a soft foot that was not fixed',
+    { events: [createOffsetEvent(0), { type: 'correctionDataChanged', log: { footLiftsMm: { rearLeft: 0.2 } } }] },
+    'ok',
+    /soft foot/,
+  ],
   ['valid dial readings', createDialJob({}), 'ok', /as found\.$/],
   ['dial readings that break the validity rule', createDialJob({ sideMm: 0.08 }), 'inconclusive', /validity check/],
   ['dial readings without a sag', createDialJob({ sagMm: null }), 'ok', /No bracket sag/],
@@ -66,4 +75,13 @@ test.each([
   const { snapshot } = createTestReport(job).report;
   expect(snapshot.outcome.asLeft.status).toBe(status);
   expect(describeReportVerdict(snapshot)).toMatchObject({ tone: status, basis: expect.stringMatching(basisPattern) });
+});
+
+test('live as-left values name the plane that was never live', () => {
+  const pose = computeBeamValues(ALIGNED_BEAMS);
+  const trackedPose = { pose, basis: { vertical: 'live', horizontal: 'measured' } };
+  const events = [...LIVE_JOB.events, { type: 'correctionDataChanged', log: { trackedPose } }];
+  expect(describeReportVerdict(createTestReport({ events }).report.snapshot).basis).toContain(
+    'The horizontal values are from before the correction.',
+  );
 });

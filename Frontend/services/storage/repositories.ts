@@ -11,7 +11,7 @@ export interface MachineFilter {
 }
 
 export interface MachineSummary extends Pick<Machine, 'id' | 'name' | 'tag' | 'location' | 'photoUri' | 'demo'> {
-  /** From the last-started session that has a report and a measurement. */
+  /** From the last-started session that has a measurement and is no longer open. */
   lastStatus: AlignmentStatus | null;
   lastBasis: SessionOutcome['asLeftBasis'] | null;
   lastAlignedAt: number | null;
