@@ -41,6 +41,7 @@ for (let seed = 1; seed <= WALK_COUNT; seed += 1) {
 
     const performAction = createRandomActor(page, randomLcg(seed * 7919));
     const history: string[] = [];
+    const visitedTitles = new Set<string>();
     try {
       while (history.length < ACTION_COUNT) {
         history.push(`${new URL(page.url()).pathname}: ${await performAction()}`);
@@ -50,9 +51,10 @@ for (let seed = 1; seed <= WALK_COUNT; seed += 1) {
           [],
         );
         await auditReadings();
+        for (const title of await page.locator('h1:visible').allTextContents()) visitedTitles.add(title);
       }
       await returnHome(page);
-      console.log(`seed ${seed}: ${await auditReadings()} readings audited`);
+      console.log(`seed ${seed}: ${await auditReadings()} readings audited; visited ${[...visitedTitles].join(', ')}`);
     } catch (error) {
       console.log(`Last of ${history.length} actions:\n${history.slice(-15).join('\n')}`);
       throw error;

@@ -64,7 +64,7 @@ export async function tapControl(page: Page, control, clickCount = 1) {
 }
 
 const FORWARD_LABEL =
-  /^(New alignment|Resume|Start alignment|Basic alignment|Machine is locked out|Next$|Next: |Take reading|Correct$|Re-measure|Not moved|Continue$|Create report)/;
+  /^(New alignment|Resume|Start alignment|Basic alignment|Boiler feed pump|Reconnect|Machine is locked out|Next$|Next: |Take reading|Correct$|Re-measure|Not moved|Continue$|Create report)/;
 const STABILITY_WAIT_MS = 1600;
 
 /** Returns a function that performs one random action and returns its description. */
