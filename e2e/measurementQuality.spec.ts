@@ -112,7 +112,7 @@ test('hands-free goes from Home to Results in five taps, and is remembered for a
   await expectTrueMeasurement(page);
   expect(await page.evaluate(() => window.vibrationCount)).toBe(3);
 
-  await pressButton(page, 'Measure again');
+  await pressButton(page, 'Re-measure');
   await expect(getCapturedReadings(page)).toHaveCount(1);
   await page.getByRole('radio', { name: 'Sweep' }).click();
   await pressButton(page, 'Discard');
@@ -126,7 +126,7 @@ test('a repeat that differs is flagged, and is no correction unless the user say
   await openMeasure(page);
   await takeReadings(page);
   await callSimulator(page, 'changeShims', 'front', 0.1);
-  await pressButton(page, 'Measure again');
+  await pressButton(page, 'Re-measure');
   await takeReadings(page);
   await expect(page.getByRole('alert')).toContainText(
     /does not repeat.*vertical offset: 0\.19 mm.*Likely causes.*bracket/,

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
@@ -11,7 +10,6 @@ import { isPlanBound, movesStationaryMachine } from '../../services/alignment';
 import { computeFullScale } from '../../services/diagram/planeDiagram';
 import type { Measurement, Plane } from '../../services/domain';
 import { alignmentText } from '../../services/i18n/alignment';
-import { commonText } from '../../services/i18n/common';
 import { correctText } from '../../services/i18n/correct';
 import { flowText } from '../../services/i18n/flow';
 import { resultsText } from '../../services/i18n/results';
@@ -34,23 +32,21 @@ import { Column, Row } from '../ui/Flex';
 import { CheckboxRow } from '../ui/ListRow';
 import { Divider, Panel, PanelList } from '../ui/Panel';
 import { Text } from '../ui/Text';
-import { spacing } from '../ui/tokens';
 import { useDialog } from '../ui/useDialog';
 import { useLayout } from '../ui/useLayout';
 import { LiveDiagram } from './LiveDiagram';
 import { LiveCoupling, LiveGuidance, LiveMoves } from './LiveValues';
 import { useShimConfirmation } from './useShimConfirmation';
 
-const SHORT_DIAGRAM_HEIGHT = 120;
+const SHORT_DIAGRAM_HEIGHT = 135;
 const DIAGRAM_HEIGHT = 200;
-
-const styles = StyleSheet.create({ panel: { padding: spacing.md, gap: spacing.sm } });
+const TABLET_DIAGRAM_HEIGHT = 380;
 
 export function CorrectScreen({ measurement }: { measurement: Measurement }): ReactElement {
   const { session, dispatchEvent } = useSession();
   const { finishSession } = useSessionExit();
   const { showError } = useDialog();
-  const { isTwoPane, isShort } = useLayout();
+  const { isTwoPane, isShort, isTablet } = useLayout();
   const plane = session.correctionPlane;
   const plan = useCorrectionPlan(measurement);
   const indicators = useIndicatorLive(measurement, plane);
@@ -72,6 +68,8 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
   const selectPlane = (nextPlane: Plane): Promise<void> =>
     leavePlane(() => dispatchEvent({ type: 'correctionPlaneSelected', plane: nextPlane }));
 
+  const finishAction = { label: flowText.finish, onPress: () => leavePlane(finishSession) };
+
   const shimAdvice = shimChanges && shims.hasChanges && (
     <ShimAdvice changes={shimChanges} isMuted={shims.isFitted || isWithinTolerance}>
       <CheckboxRow
@@ -91,7 +89,8 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
         store={view}
         request={plan.request}
         fullScaleMm={fullScaleMm}
-        maxHeight={isTwoPane ? undefined : maxDiagramHeight}
+        isTall={isTablet}
+        maxHeight={isTablet ? TABLET_DIAGRAM_HEIGHT : maxDiagramHeight}
       />
       <Divider />
       <LiveCoupling store={view} tolerance={session.tolerance} />
@@ -108,12 +107,12 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
           moves={movesStationaryMachine(plan[plane]) ? undefined : { front: moves[0].move, rear: moves[1].move }}
         />
       }
-      aside={isTwoPane && <Panel>{machineView}</Panel>}
+      aside={isTwoPane && <Panel isFilling>{machineView}</Panel>}
       footer={
         <>
           <DemoTrainer task={plane} supports={supports} />
           <Row isWrapping>
-            <Button isFlexible label={flowText.finish} onPress={() => leavePlane(finishSession)} />
+            {!isVertical && <Button isFlexible {...finishAction} />}
             <Button
               isFlexible
               variant={isVertical ? 'secondary' : 'primary'}
@@ -124,8 +123,7 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
               <Button
                 isFlexible
                 variant="primary"
-                label={commonText.next}
-                accessibilityLabel={correctText.nextPlane}
+                label={correctText.nextPlane}
                 onPress={() => selectPlane('horizontal')}
               />
             )}
@@ -138,12 +136,12 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
       <Column gap="sm">
         {indicators.live && <IndicatorLiveControls live={indicators.live} plane={plane} />}
         <LiveGuidance store={view} isReferenceLost={isLaser && session.isReferenceLost} />
-        <Panel style={styles.panel}>
+        <Panel isCompact>
           <LiveMoves store={view} />
           {!isTwoPane && !shimAdvice && machineView}
         </Panel>
         {shimAdvice}
-        {!isTwoPane && shimAdvice && <Panel style={styles.panel}>{machineView}</Panel>}
+        {!isTwoPane && shimAdvice && <Panel isCompact>{machineView}</Panel>}
       </Column>
       {!isBound && notice}
       <DialCorrectionPanel measurement={measurement} plane={plane} goalPose={plan.goalPose} />
@@ -156,6 +154,7 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
         <HandsFreeSwitch />
       </PanelList>
       <CorrectionTools />
+      {isVertical && <Button {...finishAction} />}
     </FlowScreen>
   );
 }

@@ -9,7 +9,8 @@ import { PlaneDiagram } from '../diagram/PlaneDiagram';
 interface DiagramOptions {
   request: PlanRequest;
   fullScaleMm: number;
-  maxHeight?: number;
+  isTall: boolean;
+  maxHeight: number;
 }
 
 type ViewDiagramProps = DiagramOptions & { view: CorrectionView };

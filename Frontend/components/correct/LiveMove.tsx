@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
 import type { MoveDirection } from '../../services/alignment';
-import { alignmentText } from '../../services/i18n/alignment';
-import { correctText } from '../../services/i18n/correct';
+import { describeMoveAction } from '../../services/i18n/alignment';
 import { MOVE_ICONS } from '../results/FootMoves';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { LiveNumber, Text } from '../ui/Text';
 
 interface LiveMoveProps {
   testID: string;
@@ -36,13 +35,13 @@ export const LiveMove = memo(function LiveMoveView({
     <Column accessible testID={testID} gap="none">
       <Text variant="label">{label}</Text>
       <Text testID={`${testID}-action`} variant="title" color={actionColor}>
-        {isOptional && direction !== 'none' ? correctText.closeEnough : alignmentText.moveAction[direction]}
+        {describeMoveAction(direction, isOptional)}
       </Text>
       <Row gap="none">
         <Icon glyph={MOVE_ICONS[isOptional ? 'none' : direction]} color={actionColor} size={36} />
-        <Text testID={`${testID}-amount`} variant="live" color={color}>
+        <LiveNumber testID={`${testID}-amount`} color={color}>
           {amount}
-        </Text>
+        </LiveNumber>
       </Row>
       <Text variant="caption" color="textMuted">
         {note}

@@ -7,21 +7,20 @@ import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useLengthUnit } from '../../hooks/useSettings';
-import { getToleranceLimit, isStationarySupport, mapPair } from '../../services/alignment';
+import { isStationarySupport, mapPair } from '../../services/alignment';
 import type { LiveCorrection } from '../../services/corrections/liveCorrection';
 import { FOOT_PAIRS, PLANE_KEYS, type Tolerance } from '../../services/domain';
-import { alignmentText, describeSign, getCouplingQuantity, getSupportLabel } from '../../services/i18n/alignment';
+import { alignmentText, getSupportLabel } from '../../services/i18n/alignment';
 import { correctText, describeGuidance } from '../../services/i18n/correct';
 import { resultsText } from '../../services/i18n/results';
-import { formatLimit, formatNumber, formatQuantity, formatUncertainty, getUnitLabel } from '../../services/units';
-import { TargetComparison } from '../results/TargetComparison';
+import { formatNumber, formatUncertainty, getUnitLabel } from '../../services/units';
+import { PlaneValues } from '../results/PlaneValues';
 import { Verdict } from '../results/Verdict';
 import { Column, Row } from '../ui/Flex';
 import { Grid } from '../ui/Grid';
 import type { IconGlyph } from '../ui/Icon';
 import { Badge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
-import { LiveCouplingValue } from './LiveCouplingValue';
 import { LiveMove } from './LiveMove';
 
 interface LiveProps {
@@ -56,7 +55,7 @@ export function LiveMoves({ store }: LiveProps): ReactElement {
     <Column gap="xs">
       <Row isWrapping justify="space-between">
         <Text variant="strong" headingLevel={2}>
-          {correctText.planeTitle[plane]}
+          {alignmentText.plane[plane]}
         </Text>
         <Row testID="live-mode">
           <Badge label={correctText.mode[mode]} tone={mode === 'live' ? 'accent' : 'inconclusive'} />
@@ -67,7 +66,7 @@ export function LiveMoves({ store }: LiveProps): ReactElement {
           const halfWidth = uncertainty?.[PLANE_KEYS[plane][FOOT_PAIRS[index]]];
           const notes = [
             getUnitLabel('length', unit),
-            isWithinTolerance && correctText.optionalMove[move.direction],
+            isWithinTolerance && alignmentText.optionalMove[move.direction],
             halfWidth !== undefined && formatUncertainty(halfWidth, 'length', unit),
           ];
           return (
@@ -89,41 +88,17 @@ export function LiveMoves({ store }: LiveProps): ReactElement {
 }
 
 export function LiveCoupling({ store, tolerance }: LiveProps & { tolerance: Tolerance }): ReactElement {
-  const unit = useLengthUnit();
   const { plane, mode, result } = useStore(store);
-  const { deviation, uncertainty, grades, measured, target } = result;
-  const keys = [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle];
   return (
     <>
-      {target && <Text variant="label">{resultsText.deviationTitle}</Text>}
-      <Grid>
-        {keys.map((key) => {
-          const quantity = getCouplingQuantity(key);
-          const limit = getToleranceLimit(tolerance, key);
-          const { status } = grades[key];
-          const name = quantity === 'length' ? alignmentText.offset : alignmentText.angularity;
-          const notes = [
-            uncertainty && formatUncertainty(uncertainty[key], quantity, unit),
-            resultsText.formatLimit(formatLimit(limit, quantity, unit)),
-          ];
-          return (
-            <Column key={key} gap="xs">
-              <LiveCouplingValue
-                testID={`live-${key}`}
-                label={name}
-                value={formatQuantity(Math.abs(deviation[key]), quantity, unit, { limit })}
-                signWords={describeSign(key, deviation[key], unit)}
-                statusLabel={
-                  mode !== 'live' && status === 'inconclusive' ? correctText.withinLimit : alignmentText.status[status]
-                }
-                status={status}
-                note={notes.filter(Boolean).join(' · ')}
-              />
-              {target && <TargetComparison valueKey={key} measured={measured} target={target} />}
-            </Column>
-          );
-        })}
-      </Grid>
+      {result.target && <Text variant="label">{resultsText.deviationTitle}</Text>}
+      <PlaneValues
+        isLive
+        plane={plane}
+        result={result}
+        tolerance={tolerance}
+        inconclusiveLabel={mode === 'live' ? undefined : correctText.withinLimit}
+      />
     </>
   );
 }

@@ -14,7 +14,7 @@ import { KitAlerts } from '../kit/KitAlerts';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { navigateBack } from '../ui/navigation';
-import { Text } from '../ui/Text';
+import { LiveNumber, Text } from '../ui/Text';
 import { useLayout } from '../ui/useLayout';
 import { FeetDiagram } from './FeetDiagram';
 import { ToolScreen } from './ToolScreen';
@@ -41,9 +41,7 @@ function LiveLift({ sampleWindow, tightReading, distances, foot }: LiveLiftProps
   );
   return (
     <Row accessible isWrapping align="baseline">
-      <Text testID="live-lift" variant="live">
-        {liftText}
-      </Text>
+      <LiveNumber testID="live-lift">{liftText}</LiveNumber>
       <Text color="textMuted">{softFootText.formatLiftUnit(getUnitLabel('length', unit))}</Text>
     </Row>
   );

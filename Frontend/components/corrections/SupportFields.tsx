@@ -8,12 +8,13 @@ import type { FormTexts } from '../../services/corrections/toolForm';
 import { limitsText } from '../../services/i18n/corrections';
 import { Drawing } from '../diagram/Drawing';
 import { Panel, Section } from '../ui/Panel';
+import { useLayout } from '../ui/useLayout';
 import { ScenarioFacts } from './ScenarioBriefing';
 import { FieldRow, ToolField } from './ToolField';
 
 export function SupportDiagram({ showsStationaryDistances }: { showsStationaryDistances?: boolean }): ReactElement {
   return (
-    <Panel>
+    <Panel isFilling={useLayout().isTwoPane}>
       <Drawing diagram={createSupportDiagram(showsStationaryDistances)} maxHeight={200} />
     </Panel>
   );
@@ -30,15 +31,7 @@ export function LimitFields({
     const title = getFullSupportLabel(support);
     const [shimsField, ...roomFields] = fields
       .filter((field) => field.support === support)
-      .map((field) => (
-        <ToolField
-          key={field.name}
-          control={control}
-          field={field}
-          groupLabel={title}
-          placeholder={limitsText.noLimit}
-        />
-      ));
+      .map((field) => <ToolField key={field.name} control={control} field={field} groupLabel={title} />);
     return (
       <Section key={support} title={title}>
         {shimsField}

@@ -4,16 +4,16 @@ import { useSession } from '../../hooks/useSession';
 import { getPlaneStatus, gradePose, type PlanRequest } from '../../services/alignment';
 import { evaluateTypedMoves, MOVE_DIRECTIONS, type TypedMoves } from '../../services/corrections/whatIf';
 import { computeFullScale } from '../../services/diagram/planeDiagram';
-import { type Plane, PLANE_KEYS } from '../../services/domain';
+import { type Plane } from '../../services/domain';
 import { alignmentText, getSupportLabel } from '../../services/i18n/alignment';
 import { commonText } from '../../services/i18n/common';
 import { toolsText, whatIfText } from '../../services/i18n/corrections';
 import { PlaneDiagram } from '../diagram/PlaneDiagram';
-import { CouplingValue } from '../results/CouplingValue';
+import { PlaneValues } from '../results/PlaneValues';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { navigateBack } from '../ui/navigation';
-import { Panel, PanelList, Section } from '../ui/Panel';
+import { Panel, Section } from '../ui/Panel';
 import { QuantityField } from '../ui/QuantityField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StatusBadge } from '../ui/StatusBadge';
@@ -32,30 +32,23 @@ function WhatIfForm({ request }: { request: PlanRequest }): ReactElement {
   const outcome = (
     <Section title={whatIfText.resultTitle} hint={result ? undefined : whatIfText.noResult}>
       {result && (
-        <>
-          <PanelList>
-            {[PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle].map((key) => (
-              <CouplingValue
-                key={key}
-                valueKey={key}
-                result={result}
-                tolerance={tolerance}
-                couplingDiameterMm={setup.couplingDiameterMm}
-              />
-            ))}
-          </PanelList>
-          <Panel>
-            <PlaneDiagram
-              plane={plane}
-              result={result}
-              tolerance={tolerance}
-              feet={feet}
-              moves={[]}
-              fullScaleMm={computeFullScale([gradePose(request), result], tolerance, feet)}
-              maxHeight={240}
-            />
-          </Panel>
-        </>
+        <Panel isCompact>
+          <PlaneValues
+            plane={plane}
+            result={result}
+            tolerance={tolerance}
+            couplingDiameterMm={setup.couplingDiameterMm}
+          />
+          <PlaneDiagram
+            plane={plane}
+            result={result}
+            tolerance={tolerance}
+            feet={feet}
+            moves={[]}
+            fullScaleMm={computeFullScale([gradePose(request), result], tolerance, feet)}
+            maxHeight={240}
+          />
+        </Panel>
       )}
     </Section>
   );

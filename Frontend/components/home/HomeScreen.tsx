@@ -36,7 +36,6 @@ const BRAND_MARK = createBrandMark('onHeader', 'onHeaderAccent');
 const styles = StyleSheet.create({
   mark: { width: 40, marginLeft: spacing.md, marginRight: spacing.sm },
   hero: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  illustration: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
 });
 
 export function HomeScreen(): ReactElement {
@@ -76,7 +75,7 @@ export function HomeScreen(): ReactElement {
       aside={
         <>
           {isTwoPane && (
-            <Panel style={styles.illustration}>
+            <Panel isFilling>
               <Drawing diagram={machineDiagram} />
             </Panel>
           )}

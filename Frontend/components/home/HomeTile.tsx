@@ -6,6 +6,7 @@ import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { radii, spacing } from '../ui/tokens';
 import { type Action, useAction } from '../ui/useAction';
+import { useLayout } from '../ui/useLayout';
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
@@ -17,21 +18,23 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  large: { padding: spacing.xl, gap: spacing.lg },
   pressed: { backgroundColor: colors.surfaceMuted },
 }));
 
 export function HomeTile({ icon, label, onPress }: { icon: IconGlyph; label: string; onPress: Action }): ReactElement {
   const styles = useStyles();
   const { runAction } = useAction(onPress);
+  const { isTablet } = useLayout();
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => runAction()}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.tile, isTablet && styles.large, pressed && styles.pressed]}
     >
-      <Icon glyph={icon} color="accent" size={28} />
-      <Text variant="strong">{label}</Text>
+      <Icon glyph={icon} color="accent" size={isTablet ? 40 : 28} />
+      <Text variant={isTablet ? 'title' : 'strong'}>{label}</Text>
     </Pressable>
   );
 }

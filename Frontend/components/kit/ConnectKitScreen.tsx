@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { useDeviceScan } from '../../hooks/useDeviceScan';
 import { useKitState } from '../../hooks/useKitConnection';
@@ -34,8 +34,6 @@ interface ConnectKitScreenProps {
   /** The session's screen is below this one in the stack. */
   isAboveSession: boolean;
 }
-
-const styles = StyleSheet.create({ illustration: { flexGrow: 1, justifyContent: 'center' } });
 
 function KitSection({ kit, onConnect }: { kit: ListedKit; onConnect: (unit: ListedUnit) => void }): ReactElement {
   const name = kitText.formatKitName(kit.kitNumber, kit.modelName);
@@ -90,7 +88,7 @@ function KitConnection({ sessionId, isAboveSession }: ConnectKitScreenProps): Re
       title={kitText.title}
       aside={
         (isTwoPane || !(isShort || isKitUnavailable)) && (
-          <Panel style={isTwoPane && styles.illustration}>
+          <Panel isFilling={isTwoPane}>
             <Drawing diagram={createMachineDiagram('laser')} maxHeight={isTwoPane ? undefined : 110} />
           </Panel>
         )

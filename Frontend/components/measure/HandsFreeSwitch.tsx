@@ -1,3 +1,4 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../hooks/useServices';
@@ -9,6 +10,7 @@ export function HandsFreeSwitch(): ReactElement {
   const { settings } = useServices().storage;
   return (
     <SwitchRow
+      icon={Volume2}
       title={measureText.handsFree}
       subtitle={measureText.handsFreeHint}
       isChecked={useSettings().isHandsFree}

@@ -8,7 +8,7 @@ import type { SampleWindow, WindowSnapshot } from '../../services/capture/sample
 import { formatShaftAngle, measureText } from '../../services/i18n/measure';
 import { formatLength } from '../../services/units';
 import { Column, Row } from '../ui/Flex';
-import { Text, type TextProps } from '../ui/Text';
+import { LiveNumber, Text, type TextProps } from '../ui/Text';
 
 interface LiveTextProps extends TextProps {
   sampleWindow: SampleWindow;
@@ -25,9 +25,9 @@ const styles = StyleSheet.create({
 function LiveText({ sampleWindow, formatValue, ...props }: LiveTextProps): ReactElement {
   const text = useWindowValue(sampleWindow, formatValue);
   return (
-    <Text color={text === null ? 'textMuted' : 'text'} style={styles.figures} {...props}>
+    <LiveNumber color={text === null ? 'textMuted' : 'text'} style={styles.figures} {...props}>
       {text ?? measureText.noValue}
-    </Text>
+    </LiveNumber>
   );
 }
 
@@ -42,7 +42,6 @@ export function LiveReadout({ sampleWindow }: { sampleWindow: SampleWindow }): R
         </Text>
         <LiveText
           testID="live-angle"
-          variant="live"
           sampleWindow={sampleWindow}
           formatValue={({ angleDeg }) => (angleDeg === null ? null : formatShaftAngle(angleDeg))}
         />

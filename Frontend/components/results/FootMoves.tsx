@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useLengthUnit } from '../../hooks/useSettings';
 import type { MoveDirection, SupportMove } from '../../services/alignment';
 import type { Plane } from '../../services/domain';
-import { alignmentText, getSupportLabel } from '../../services/i18n/alignment';
+import { alignmentText, describeMoveAction, getSupportLabel } from '../../services/i18n/alignment';
 import { formatLength } from '../../services/units';
 import { Column, Row } from '../ui/Flex';
 import { Grid } from '../ui/Grid';
@@ -30,9 +30,9 @@ interface FootMovesProps {
   isOptional?: boolean;
 }
 
-export function FootMoves({ plane, moves, isOptional }: FootMovesProps): ReactElement {
+export function FootMoves({ plane, moves, isOptional = false }: FootMovesProps): ReactElement {
   const unit = useLengthUnit();
-  const color = isOptional ? 'textMuted' : 'text';
+  const color = isOptional ? 'ok' : 'accent';
   const supports = moves.map(({ support }) => support);
   return (
     <Grid>
@@ -42,16 +42,20 @@ export function FootMoves({ plane, moves, isOptional }: FootMovesProps): ReactEl
             {getSupportLabel(support, supports)}
           </Text>
           <Row gap="xs">
-            <Icon glyph={MOVE_ICONS[move.direction]} color={isOptional ? color : 'accent'} size={18} />
-            <Text variant={isOptional ? 'body' : 'strong'} color={color}>
-              {alignmentText.moveAction[move.direction]}
+            <Icon glyph={MOVE_ICONS[isOptional ? 'none' : move.direction]} color={color} size={18} />
+            <Text variant="strong" color={color}>
+              {describeMoveAction(move.direction, isOptional)}
             </Text>
           </Row>
-          {move.direction !== 'none' && (
-            <Text variant={isOptional ? 'body' : 'title'} color={color}>
-              {formatLength(move.amountMm, unit)}
-            </Text>
-          )}
+          {move.direction !== 'none' &&
+            (isOptional ? (
+              <Text
+                variant="caption"
+                color="textMuted"
+              >{`${formatLength(move.amountMm, unit)} ${alignmentText.optionalMove[move.direction]}`}</Text>
+            ) : (
+              <Text variant="valueSmall">{formatLength(move.amountMm, unit)}</Text>
+            ))}
         </Column>
       ))}
     </Grid>

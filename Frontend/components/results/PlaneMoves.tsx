@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { getFootPositions, getPlaneStatus, type SupportMove } from '../../services/alignment';
@@ -10,7 +9,7 @@ import { PlaneDiagram } from '../diagram/PlaneDiagram';
 import { Row } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
-import { spacing } from '../ui/tokens';
+import { useLayout } from '../ui/useLayout';
 import { FootMoves } from './FootMoves';
 
 interface PlaneMovesProps {
@@ -20,13 +19,16 @@ interface PlaneMovesProps {
   moves: readonly SupportMove[];
 }
 
-const styles = StyleSheet.create({ panel: { padding: spacing.md } });
+const DIAGRAM_HEIGHT = 205;
+/** Keeps the side view on the screen together with the four values. */
+const SHORT_SIDE_VIEW_HEIGHT = 106;
 
 export function PlaneMoves({ plane, measurement, result, moves }: PlaneMovesProps): ReactElement {
   const { tolerance } = useSession().session;
   const isInTolerance = getPlaneStatus(result, plane) === 'ok';
+  const isCompact = useLayout().isShort && plane === 'vertical';
   return (
-    <Panel testID={`result-${plane}`} style={styles.panel}>
+    <Panel testID={`result-${plane}`} isCompact>
       <Row isWrapping justify="space-between" align="baseline">
         <Text variant="heading" headingLevel={2}>
           {resultsText.moveTitle[plane]}
@@ -41,13 +43,9 @@ export function PlaneMoves({ plane, measurement, result, moves }: PlaneMovesProp
         tolerance={tolerance}
         feet={getFootPositions(measurement.distances)}
         moves={isInTolerance ? [] : moves}
-        maxHeight={190}
+        isCompact={isCompact}
+        maxHeight={isCompact ? SHORT_SIDE_VIEW_HEIGHT : DIAGRAM_HEIGHT}
       />
-      {isInTolerance && (
-        <Text variant="strong" color="ok">
-          {resultsText.noMoveNeeded}
-        </Text>
-      )}
       <FootMoves plane={plane} moves={moves} isOptional={isInTolerance} />
     </Panel>
   );

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
+import { assessMeasurement } from '../../services/capture/measurementAssessment';
 import { listDistances, type Measurement, PLANES } from '../../services/domain';
 import { alignmentText, describeToleranceSource } from '../../services/i18n/alignment';
 import { flowText } from '../../services/i18n/flow';
 import { resultsText } from '../../services/i18n/results';
 import { describeResult } from '../../services/session/resultAdvice';
-import { gradeMeasurement, hasUnmeasuredCorrection } from '../../services/session/sessionResults';
+import { gradeMeasurement } from '../../services/session/sessionResults';
 import { formatNumber, getUnitLabel } from '../../services/units';
 import { CorrectionTools } from '../corrections/CorrectionTools';
 import { MoveCheck } from '../corrections/MoveCheck';
@@ -19,7 +20,7 @@ import { FlowScreen } from '../flow/FlowScreen';
 import { useSessionExit } from '../flow/useSessionExit';
 import { MeasurementQuality } from '../measure/MeasurementQuality';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { PanelList } from '../ui/Panel';
 import { Text } from '../ui/Text';
@@ -36,7 +37,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   const result = gradeMeasurement(session, measurement);
   const plan = useCorrectionPlan(measurement);
   const { actionNames, statement, ...verdict } = describeResult(session, measurement, result);
-  const isOutdated = hasUnmeasuredCorrection(session);
+  const assessment = assessMeasurement(session, measurement);
   const distanceTexts = listDistances(measurement.distances).map(({ valueMm }) =>
     formatNumber(valueMm, 'distance', unit),
   );
@@ -44,13 +45,16 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   const [primaryName, secondaryName, tertiaryName] = actionNames;
   const actions = {
     measure: {
-      label: isOutdated ? resultsText.remeasure : resultsText.repeat,
+      label: resultsText.remeasure,
       onPress: () => dispatchEvent({ type: 'measurementRequested' }),
     },
     correct: { label: resultsText.correct, onPress: () => dispatchEvent({ type: 'correctionStarted' }) },
     finish: { label: flowText.finish, onPress: finishSession },
   };
 
+  // A doubt about the measurement must be read before its moves.
+  const isDoubtful = assessment.verdict !== 'good' || Boolean(assessment.runDifferences?.length);
+  const quality = <MeasurementQuality measurement={measurement} />;
   const summary = (
     <>
       <Verdict {...verdict} />
@@ -58,7 +62,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       <ScenarioBriefing isReminder />
       <MoveCheck measurement={measurement} result={result} />
       <CouplingSummary result={result} />
-      <MeasurementQuality measurement={measurement} />
+      {isDoubtful && quality}
     </>
   );
   const moves = (
@@ -73,7 +77,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   return (
     <FlowScreen
       step="results"
-      aside={isTwoPane ? moves : summary}
+      aside={isTwoPane && moves}
       footer={
         <Row isWrapping>
           <Button isFlexible {...actions[secondaryName]} />
@@ -81,7 +85,11 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
         </Row>
       }
     >
-      {isTwoPane ? summary : moves}
+      <Column gap="sm">
+        {summary}
+        {!isTwoPane && moves}
+      </Column>
+      {!isDoubtful && quality}
       <CorrectionTools />
       <PanelList>
         <ListRow

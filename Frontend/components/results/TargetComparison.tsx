@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLengthUnit } from '../../hooks/useSettings';
 import type { AlignmentValues, CouplingKey } from '../../services/domain';
-import { alignmentText, describeCouplingValue } from '../../services/i18n/alignment';
+import { alignmentText, describeCouplingValue, getCouplingQuantity } from '../../services/i18n/alignment';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
@@ -28,12 +28,13 @@ const useStyles = createStyles(({ colors }) => ({
 export function TargetComparison({ valueKey, ...values }: TargetComparisonProps): ReactElement {
   const styles = useStyles();
   const unit = useLengthUnit();
+  const name = getCouplingQuantity(valueKey) === 'length' ? alignmentText.offset : alignmentText.angularity;
   return (
     <Column gap="none" style={styles.box}>
       {(['measured', 'target'] as const).map((kind) => (
         <Row key={kind} testID={`${kind}-${valueKey}`} isWrapping justify="space-between" style={styles.row}>
           <Text variant="caption" color="textMuted">
-            {alignmentText[kind]}
+            {`${alignmentText[kind]} ${name.toLowerCase()}`}
           </Text>
           <Text variant="caption">{describeCouplingValue(valueKey, values[kind][valueKey], unit)}</Text>
         </Row>

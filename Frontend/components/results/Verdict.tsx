@@ -10,6 +10,7 @@ import { STATUS_ICONS } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { radii, spacing } from '../ui/tokens';
+import { useLayout } from '../ui/useLayout';
 
 interface VerdictProps {
   status: AlignmentStatus;
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     borderWidth: 1,
   },
+  short: { paddingVertical: spacing.xs },
 });
 
 /** The overall status, as the first thing on a screen. */
@@ -38,12 +40,13 @@ export function Verdict({
   icon = STATUS_ICONS[status],
 }: VerdictProps): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useLayout();
   return (
     <LinearGradient
       colors={[colors[`${status}Soft`], colors.surface]}
       start={{ x: 0.4, y: 0 }}
       end={{ x: 1, y: 0 }}
-      style={[styles.verdict, { borderColor: colors[status] }]}
+      style={[styles.verdict, isShort && styles.short, { borderColor: colors[status] }]}
     >
       <Icon glyph={icon} color={status} size={34} />
       <Column gap="none" isFlexible>

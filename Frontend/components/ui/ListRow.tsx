@@ -1,6 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement, ReactNode, Ref } from 'react';
@@ -26,6 +24,8 @@ const useStyles = createStyles(({ colors }) => ({
   track: { width: 48, padding: 3, borderRadius: radii.round, backgroundColor: colors.borderStrong },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radii.round, backgroundColor: colors.surface },
+  radio: { width: 24, height: 24, borderRadius: radii.round, borderWidth: 2, borderColor: colors.borderStrong },
+  radioChecked: { borderWidth: 7, borderColor: colors.accent },
   valueRow: { columnGap: spacing.lg, rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));
 
@@ -127,13 +127,10 @@ export function CheckboxRow({ onChange, ...props }: ToggleRowProps): ReactElemen
 }
 
 export function RadioRow(props: RowContent & { isChecked: boolean; onPress: Action }): ReactElement {
+  const styles = useStyles();
   return (
     <PressableRow role="radio" {...props}>
-      <Icon
-        glyph={props.isChecked ? CircleDot : Circle}
-        color={props.isChecked ? 'accent' : 'borderStrong'}
-        size={26}
-      />
+      <View style={[styles.radio, props.isChecked && styles.radioChecked]} />
     </PressableRow>
   );
 }

@@ -15,13 +15,27 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   padded: { padding: spacing.lg, gap: spacing.md },
+  compact: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: spacing.xs },
+  filling: { flexGrow: 1, justifyContent: 'center' },
   divider: { height: 1, backgroundColor: colors.border },
 }));
 
+interface PanelProps extends ViewProps {
+  /** Less padding, for drawings and values that must stay in view together. */
+  isCompact?: boolean;
+  /** Takes the free height of its pane, with its content centred. */
+  isFilling?: boolean;
+}
+
 /** A bordered surface with padding. */
-export function Panel({ style, ...props }: ViewProps): ReactElement {
+export function Panel({ isCompact, isFilling, style, ...props }: PanelProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.panel, styles.padded, style]} {...props} />;
+  return (
+    <View
+      style={[styles.panel, isCompact ? styles.compact : styles.padded, isFilling && styles.filling, style]}
+      {...props}
+    />
+  );
 }
 
 export function Divider(): ReactElement {

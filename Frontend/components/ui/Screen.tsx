@@ -46,8 +46,10 @@ const useStyles = createStyles(({ colors }) => ({
   centered: { justifyContent: 'center', backgroundColor: colors.surface },
   column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
+  shortContent: { paddingTop: spacing.sm, gap: spacing.md },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footerContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
+  shortFooterContent: { paddingVertical: spacing.sm },
 }));
 
 /** The frame of every screen: header, DEMO ribbon, safe area, keyboard handling and the tablet's two panes. */
@@ -64,7 +66,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const hasAsidePane = useLayout().isTwoPane && Boolean(aside);
+  const { isTwoPane, isShort } = useLayout();
+  const hasAsidePane = isTwoPane && Boolean(aside);
   const requestsPinnedAside = Boolean(isAsidePinned) && !hasAsidePane;
   const { canPinAside, canLiftFooter, caretOffset, getLayoutHandler } = useFormLayout(
     mode === 'form',
@@ -77,7 +80,7 @@ export function Screen({
   const scrollProps = {
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: [styles.column, styles.content, !footer && bottomInset],
+    contentContainerStyle: [styles.column, styles.content, isShort && styles.shortContent, !footer && bottomInset],
   } satisfies ScrollView['props'];
   const content = (
     <>
@@ -87,7 +90,10 @@ export function Screen({
   );
   const footerBar = footer ? (
     <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-      <View style={[styles.column, styles.footerContent]} onLayout={getLayoutHandler('footer')}>
+      <View
+        style={[styles.column, styles.footerContent, isShort && styles.shortFooterContent]}
+        onLayout={getLayoutHandler('footer')}
+      >
         {footer}
       </View>
     </View>
@@ -95,7 +101,7 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
+      <View role="banner" style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
         <DemoRibbon isDemoRecord={isDemoRecord} />
         <ScreenHeader {...headerProps} />
         {headerContent}
@@ -105,7 +111,13 @@ export function Screen({
           <ScrollView
             {...scrollProps}
             style={styles.aside}
-            contentContainerStyle={[styles.column, styles.content, bottomInset, isAsidePinned && styles.centered]}
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              isShort && styles.shortContent,
+              bottomInset,
+              isAsidePinned && styles.centered,
+            ]}
           >
             {aside}
           </ScrollView>

@@ -6,7 +6,7 @@ import { commonText } from '../../services/i18n/common';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigation';
-import { Text } from './Text';
+import { PinnedText } from './Text';
 import { sizes, spacing } from './tokens';
 import type { Action } from './useAction';
 
@@ -37,13 +37,13 @@ export function ScreenHeader({
     <Row gap="none" style={styles.bar}>
       {leading ?? <IconButton icon={ArrowLeft} label={commonText.back} color="onHeader" onPress={onBack} />}
       <Column gap="none" isFlexible style={styles.titles}>
-        <Text variant="title" color="onHeader" headingLevel={1} numberOfLines={2}>
+        <PinnedText variant="title" color="onHeader" headingLevel={1} numberOfLines={2}>
           {title}
-        </Text>
+        </PinnedText>
         {subtitle ? (
-          <Text variant="caption" color="onHeaderMuted" numberOfLines={1}>
+          <PinnedText variant="caption" color="onHeaderMuted" numberOfLines={1}>
             {subtitle}
-          </Text>
+          </PinnedText>
         ) : null}
       </Column>
       {actions}

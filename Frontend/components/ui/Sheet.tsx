@@ -35,7 +35,13 @@ const useStyles = createStyles(({ colors }) => ({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   scroll: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.lg },
-  footer: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));
 
 /** A bottom sheet, shown while mounted. */

@@ -3,6 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 
 import { useTheme } from './theme';
 import { type ColorName, typography } from './tokens';
+import { useLayout } from './useLayout';
 
 export type TextVariant = keyof typeof typography;
 
@@ -22,8 +23,9 @@ const styles = StyleSheet.create({
 });
 
 export const MAX_FONT_SCALE = 2;
+const MAX_PINNED_FONT_SCALE = 1.3;
 /** Text stops growing at this size, which is already legible from two metres. */
-export const MAX_FONT_SIZE = 56;
+const MAX_FONT_SIZE = 56;
 
 export function Text({
   variant = 'body',
@@ -36,10 +38,20 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
+      maxFontSizeMultiplier={Math.max(1, Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize))}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       style={[styles.text, variantStyles[variant], align && styles[align], { color: colors[color] }, style]}
       {...props}
     />
   );
+}
+
+/** Text of the header or the demo trainer. They do not scroll, so it grows less and leaves room for the content. */
+export function PinnedText(props: TextProps): ReactElement {
+  return <Text maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} {...props} />;
+}
+
+/** A value that follows the instrument, as large as the screen allows. */
+export function LiveNumber(props: TextProps): ReactElement {
+  return <Text variant={useLayout().isTablet ? 'liveLarge' : 'live'} {...props} />;
 }

@@ -23,7 +23,9 @@ const TABULAR_FIGURES: TextStyle = { fontFamily: fontFamilies.semibold, fontVari
 export const typography = {
   /** Live values, legible from two metres. */
   live: { ...TABULAR_FIGURES, fontSize: 48, lineHeight: 56, letterSpacing: -1 },
+  liveLarge: { ...TABULAR_FIGURES, fontSize: 72, lineHeight: 84, letterSpacing: -1.5 },
   value: { ...TABULAR_FIGURES, fontSize: 30, lineHeight: 36, letterSpacing: -0.4 },
+  valueSmall: { ...TABULAR_FIGURES, fontSize: 24, lineHeight: 28, letterSpacing: -0.8 },
   title: { fontFamily: fontFamilies.semibold, fontSize: 21, lineHeight: 26 },
   heading: { fontFamily: fontFamilies.semibold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },

@@ -39,6 +39,8 @@ export interface PlaneDiagramOptions {
   isNeutral?: boolean;
   /** Omits the amounts and the legend, for a screen that shows the moves in large type. */
   isCompact?: boolean;
+  /** Draws the top view at a larger scale, for a pane with height to spare. */
+  isTall?: boolean;
 }
 
 const FULL_DEFLECTION = 17;
@@ -143,7 +145,7 @@ function layOutSideView(options: PlaneDiagramOptions, moves: readonly SupportMov
 /** The pump is at the top, so that left and right on the screen are the viewer's left and right. */
 function layOutTopView(options: PlaneDiagramOptions, moves: readonly SupportMove[]): Layout {
   const centerX = DIAGRAM_WIDTH / 2;
-  const axialScale = options.isCompact ? 0.4 : 0.54;
+  const axialScale = (options.isCompact ? 0.4 : 0.54) * (options.isTall ? 1.8 : 1);
   const lateralScale = axialScale * 1.25;
   const viewerY = LINE_END_X * axialScale + 10;
   const shapes = [

@@ -37,6 +37,15 @@ export const alignmentText = {
     right: 'Move right',
     none: 'No change',
   } satisfies Record<MoveDirection, string>,
+  closeEnough: 'Close enough',
+  /** Follows the unit of a move that is no longer needed. */
+  optionalMove: {
+    up: 'to add',
+    down: 'to remove',
+    left: 'to go left',
+    right: 'to go right',
+    none: '',
+  } satisfies Record<MoveDirection, string>,
   couplingValue: {
     vOffsetMm: 'Vertical offset',
     vAngle: 'Vertical angularity',
@@ -96,6 +105,11 @@ export function getSupportLabel(support: Support, shownSupports: readonly Suppor
   return isMovable(support) && shownSupports.every(isMovable)
     ? alignmentText.footPair[support]
     : SUPPORT_LABELS[support];
+}
+
+/** "Add shims", or "Close enough" for a move that is not needed because its plane is in tolerance. */
+export function describeMoveAction(direction: MoveDirection, isOptional: boolean): string {
+  return isOptional && direction !== 'none' ? alignmentText.closeEnough : alignmentText.moveAction[direction];
 }
 
 /** "Remove 0.30 mm", "Move 0.12 mm left" or "No change". */

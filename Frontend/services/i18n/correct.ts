@@ -11,7 +11,6 @@ import { formatNumber } from '../units';
 import { alignmentText, getSupportLabel } from './alignment';
 
 export const correctText = {
-  planeTitle: { vertical: 'Vertical: shim', horizontal: 'Horizontal: move sideways' } satisfies Record<Plane, string>,
   mode: { live: 'Live', estimate: 'Estimate', held: 'Not live', computed: 'Computed' } satisfies Record<
     LiveMode,
     string
@@ -19,15 +18,6 @@ export const correctText = {
   nextPlane: 'Next: horizontal',
   previousPlane: 'Back to vertical',
   tightenReminder: 'Tighten every foot bolt before you re-measure.',
-  closeEnough: 'Close enough',
-  /** Follows the unit of a move that is no longer needed. */
-  optionalMove: {
-    up: 'to add',
-    down: 'to remove',
-    left: 'to go left',
-    right: 'to go right',
-    none: '',
-  } satisfies Record<MoveDirection, string>,
   withinLimit: 'Within limit',
 } as const;
 

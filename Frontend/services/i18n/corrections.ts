@@ -104,7 +104,6 @@ export const limitsText = {
     rightRoomMm: 'of room to the right',
   } satisfies Record<keyof SupportLimits, string>,
   intro: 'Enter them as the machine stands now. Leave a field empty for no limit.',
-  noLimit: 'No limit',
   unmeasuredMove: 'If you have moved the machine since measuring, re-measure before you enter limits.',
   stationaryDistancesTitle: 'Pump distances',
   stationaryDistance: {

@@ -54,7 +54,7 @@ export const measureText = {
   startOverTitle: 'Discard these readings?',
   startOverMessage: 'The measurement starts again from the beginning.',
   handsFree: 'Hands-free',
-  handsFreeHint: 'Takes readings and speaks moves',
+  handsFreeHint: 'Auto readings, spoken moves',
   shaftAngle: 'Shaft angle',
   beam: { sMm: 'S beam', mMm: 'M beam' },
   noValue: '—',
