@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useSession } from '../../hooks/useSession';
 import { flowText } from '../../services/i18n/flow';
+import { LockoutReminder } from '../corrections/LockoutReminder';
 import { PreparationTools } from '../corrections/PreparationTools';
 import { ScenarioBriefing } from '../corrections/ScenarioBriefing';
 import { InstrumentSetup } from '../dials/InstrumentSetup';
@@ -10,7 +11,6 @@ import { SessionInstrumentRow } from '../dials/SessionInstrumentRow';
 import { SetupGuide } from '../guide/SetupGuide';
 import { AdjustLaserRow } from '../kit/AdjustLaserRow';
 import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
 import { useLayout } from '../ui/useLayout';
 import { FlowScreen } from './FlowScreen';
 
@@ -23,6 +23,8 @@ export function SetupScreen(): ReactElement {
       aside={
         <>
           {!isTwoPane && <ScenarioBriefing />}
+          {/* The laser guide opens with the lock-out. */}
+          {session.instrument !== 'laser' && <LockoutReminder />}
           {session.instrument === 'laser' ? <SetupGuide /> : <InstrumentSetup instrument={session.instrument} />}
         </>
       }
@@ -39,9 +41,6 @@ export function SetupScreen(): ReactElement {
       <SessionInstrumentRow />
       {!session.demo && session.instrument === 'laser' && <AdjustLaserRow />}
       <PreparationTools />
-      <Text variant="caption" color="textMuted">
-        {flowText.lockoutMessage}
-      </Text>
     </FlowScreen>
   );
 }

@@ -31,8 +31,6 @@ export const flowText = {
   abandonedTitle: 'This job was abandoned',
   abandonedMessage: 'It was stopped, or left for more than 24 hours. Its measurements are kept with the machine.',
   openMachine: 'Open machine',
-  lockoutTitle: 'Lock out first',
-  lockoutMessage: 'Isolate, lock and tag the drive before you remove the guard.',
   lockoutConfirm: 'Machine is locked out',
   unitsMovedTitle: 'Were the units moved?',
   dialsMovedTitle: 'Were the dials moved?',
