@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
   getButton,
@@ -99,8 +98,7 @@ test('Connect kit leads out of every obstacle', async ({ page }) => {
   await expect(getUnitRow('Kit 1042', 'M unit')).toContainText('Pairing was refused');
   await expect(getUnitRow('Kit 1042', 'S unit')).toContainText('Battery 80%');
   await expect(getButton(page, 'Continue')).toBeDisabled();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  await expectAccessible(page);
 
   await clearFaults(page);
   await getUnitRow('Kit 1042', 'M unit').click();

@@ -29,10 +29,10 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
   await test.step('a hold mode is refused', async () => {
     await callIndicators(page, 'configure', 0, { mode: 'maximum' });
     await expect(getText(page, 'The S dial is in maximum mode')).toBeVisible();
-    await expect(getButton(page, 'Capture at 12 o’clock')).toBeDisabled();
+    await expect(getButton(page, 'Take reading at 12 o’clock')).toBeDisabled();
     await expectAccessible(page);
     await callIndicators(page, 'configure', 0, { mode: 'normal' });
-    await pressButton(page, 'Capture at 12 o’clock');
+    await pressButton(page, 'Take reading at 12 o’clock');
   });
 
   await test.step('the instrument’s button captures', async () => {
@@ -44,12 +44,12 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
   await test.step('a drop-out pauses and keeps the captures', async () => {
     await callIndicators(page, 'setFaults', 1, { isAbsent: true });
     await expect(page.getByTestId('indicator-second-value')).toHaveText('No value');
-    await expect(getButton(page, 'Capture at 6 o’clock')).toBeDisabled();
+    await expect(getButton(page, 'Take reading at 6 o’clock')).toBeDisabled();
     await callIndicators(page, 'setFaults', 1, { isAbsent: false });
-    await expect(getButton(page, 'Capture at 6 o’clock')).toBeEnabled();
+    await expect(getButton(page, 'Take reading at 6 o’clock')).toBeEnabled();
     for (const hour of [6, 9]) {
       await turnIndicatorsTo(page, hour);
-      await pressButton(page, `Capture at ${hour} o’clock`);
+      await pressButton(page, `Take reading at ${hour} o’clock`);
     }
     await calculateResults(page);
     await expect(getVisible(page, 'result-vOffsetMm-value')).toHaveText('0.28');
@@ -81,10 +81,10 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
   });
 
   await getRadio(page, '3 o’clock').click();
-  await pressButton(page, 'Capture at 3 o’clock');
+  await pressButton(page, 'Take reading at 3 o’clock');
   for (const hour of [6, 9]) {
     await turnIndicatorsTo(page, hour);
-    await pressButton(page, `Capture at ${hour} o’clock`);
+    await pressButton(page, `Take reading at ${hour} o’clock`);
   }
   await calculateResults(page);
   await expect(getVisible(page, 'verdict')).toHaveText('In tolerance');

@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { extractImages, getResolvedPDFJS } from 'unpdf';
 
 import { FULL_JOB, LIVE_JOB } from '../dev/testing/reportJobs';
+import { expectAccessible } from './support/accessibility';
 import {
   advanceToMeasure,
   getButton,
@@ -34,11 +34,6 @@ async function listPathStarts({ document }) {
 async function readPaperSize({ document }) {
   const [, , width, height] = (await document.getPage(1)).view;
   return { width, height };
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 test.beforeEach(({ page }) => openApp(page));

@@ -93,5 +93,5 @@ export async function turnIndicatorsTo(page: Page, hour: number) {
   const previousText = await shownValue.textContent();
   await setShaftAngle(page, hour * 30);
   await expect(shownValue).not.toHaveText(previousText);
-  await expect(getButton(page, `Capture at ${hour} o’clock`)).toBeEnabled();
+  await expect(getButton(page, `Take reading at ${hour} o’clock`)).toBeEnabled();
 }

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import RemoveIcon from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { type ShimListRule, validateShimSize } from '../../services/corrections/shimSizeInput';
@@ -26,7 +26,7 @@ export function ShimChips({ sizesMm, unit, action, onPress, isDisabled }: ShimCh
       {sizesMm.map((sizeMm, index) => (
         <Button
           key={`${sizeMm}-${index}`}
-          icon={action === 'add' ? undefined : RemoveIcon}
+          icon={action === 'add' ? undefined : Trash}
           label={formatLimit(sizeMm, 'length', unit)}
           accessibilityLabel={formatAction(describeShims([sizeMm], unit))}
           isDisabled={isDisabled}

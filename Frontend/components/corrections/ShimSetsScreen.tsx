@@ -1,3 +1,4 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
@@ -46,7 +47,7 @@ function ShimSetEditor({ unit }: { unit: LengthUnit }): ReactElement {
         <ShimChips sizesMm={sizesMm} unit={unit} action="remove" onPress={removeSize} />
       </Section>
       {input.element}
-      <Button variant="plain" label={shimText.restore} onPress={restoreSizes} />
+      <Button icon={RotateCcw} label={shimText.restore} onPress={restoreSizes} />
     </>
   );
 }

@@ -42,7 +42,7 @@ export const reportText = {
   saved: 'Report saved',
   field: { notes: 'Notes', technicianLabel: 'Technician' },
   notesPlaceholder: 'What you found, what you did, what to watch',
-  picture: 'Picture',
+  picture: 'Photo',
   formatCharacterCount: (count: number, maxCount: number): string => `${count} of ${maxCount} characters`,
   formatTooLong: (count: number, maxCount: number): string =>
     `Too long by ${count - maxCount}. The limit is ${maxCount} characters.`,
@@ -70,5 +70,5 @@ export const reportText = {
   draftFailed: 'Your changes could not be stored. Free some space, then tap Save.',
   deleteReport: 'Delete report',
   deleteTitle: 'Delete this report?',
-  deleteMessage: 'Its measurements, notes, picture and signature are deleted for good. The machine stays.',
+  deleteMessage: 'Its measurements, notes, photo and signature are deleted for good. The machine stays.',
 } as const;

@@ -16,7 +16,7 @@ export const scenarioText = {
       title: 'Basic alignment',
       summary: 'Start here: the whole job',
       machineName: 'Cooling water pump',
-      briefing: 'The motor has just been replaced. Measure it, then shim and move it into tolerance.',
+      briefing: 'The motor is new. Measure it, then shim and move it into tolerance.',
     },
     tightSpace: {
       title: 'Tight space',

@@ -9,7 +9,7 @@ export const settingsText = {
   unitChoice: { mm: 'Millimetres (mm)', mil: 'Mils and inches (mil)' } satisfies Record<LengthUnit, string>,
   tolerancesHint: 'Limits by shaft speed',
   shims: 'Shim sets',
-  shimsHint: 'The thicknesses in your case',
+  shimsHint: 'The sizes in your shim case',
   appearance: 'Appearance',
   theme: 'Theme',
   themeChoice: { system: 'System', light: 'Light', dark: 'Dark' } satisfies Record<Settings['theme'], string>,
