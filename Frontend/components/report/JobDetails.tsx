@@ -5,7 +5,12 @@ import type { Report } from '../../services/domain';
 import { alignmentText, describeToleranceSource } from '../../services/i18n/alignment';
 import { reportText } from '../../services/i18n/report';
 import { pdfText } from '../../services/i18n/reportPdf';
-import { describeDistances, describeFootCorrections, describeJob } from '../../services/report/jobDescription';
+import {
+  describeDistances,
+  describeFootCorrections,
+  describeJob,
+  explainFootCorrections,
+} from '../../services/report/jobDescription';
 import { RowSection } from './RowSection';
 
 /** The parts of a report that the job fills in. */
@@ -22,7 +27,7 @@ export function JobDetails({ report }: { report: Report }): ReactElement {
       {outcome && (
         <RowSection
           title={reportText.footTitle}
-          hint={alignmentText.viewpoint}
+          hint={`${explainFootCorrections(session, lengthUnit)} ${alignmentText.viewpoint}`}
           rows={describeFootCorrections(outcome.asFound, lengthUnit)}
         />
       )}

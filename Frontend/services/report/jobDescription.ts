@@ -1,6 +1,8 @@
 import { computeFootMove } from '../alignment';
+import { describeLimits } from '../corrections/summary';
 import {
   type AlignmentResult,
+  type AlignmentSession,
   FOOT_PAIRS,
   type InstrumentDistances,
   type LengthUnit,
@@ -47,6 +49,13 @@ export function describeFootCorrections({ deviation, uncertainty }: AlignmentRes
       };
     }),
   );
+}
+
+/** What the moves of `describeFootCorrections` aim at, and whether they ignore limits. */
+export function explainFootCorrections({ correctionSetup, correctionLog }: AlignmentSession, unit: LengthUnit): string {
+  const goal = correctionSetup.target ? pdfText.footTargetNote : pdfText.footNote;
+  const hasLimits = describeLimits(correctionLog.statedLimits ?? correctionSetup.limits, unit).length > 0;
+  return hasLimits ? `${goal} ${pdfText.footLimitsNote}` : goal;
 }
 
 export function describeSignOff({ signedAt, snapshot }: Report): string {

@@ -16,11 +16,10 @@ import {
   getCouplingQuantity,
 } from '../../i18n/alignment';
 import { outcomeText } from '../../i18n/report';
-import { describeLimits } from '../../corrections/summary';
 import { pdfText } from '../../i18n/reportPdf';
 import { formatDistance, getUnitLabel } from '../../units';
 import { html, type HtmlValue, type Markup } from '../html';
-import { describeFootCorrections } from '../jobDescription';
+import { describeFootCorrections, explainFootCorrections } from '../jobDescription';
 import type { ReportRow } from '../reportSection';
 import { createStageDiagrams } from '../stageDiagrams';
 import { describeStageValue, describeToleranceLimit, listStages, type ReportStage } from '../verdict';
@@ -103,14 +102,9 @@ function renderGapBlock(stages: readonly ReportStage[], diameterMm: number, unit
 }
 
 function renderFootBlock(stages: readonly ReportStage[], { session, lengthUnit }: ReportSnapshot): Markup {
-  const hasLimits = describeLimits(session.correctionLog.statedLimits ?? session.correctionSetup.limits, lengthUnit).length > 0;
   return renderBlock(pdfText.footTitle, [
     renderStageTable(stages, (result) => describeFootCorrections(result, lengthUnit)),
-    renderFootnote([
-      session.correctionSetup.target ? pdfText.footTargetNote : pdfText.footNote,
-      hasLimits && pdfText.footLimitsNote,
-      pdfText.footStopNote,
-    ]),
+    renderFootnote([explainFootCorrections(session, lengthUnit), pdfText.footStopNote]),
   ]);
 }
 
