@@ -33,6 +33,10 @@ test('the vertical is held across a reload, the side shift shows, and the job me
   await expect(getVisible(page, 'live-move-rear-amount')).toHaveCSS('font-size', '48px');
   await correctPlane(page, 'vertical');
   await openHorizontal(page);
+  await pressButton(page, 'Back');
+  await expect(getVisible(page, 'verdict')).toHaveText('Measured before correcting');
+  await expect(getVisible(page, 'move-vertical-front')).toHaveCount(0);
+  await pressButton(page, 'Correct');
   await expectGuidance(page, 'Turn to 3 o’clock');
   await callSimulator(page, 'turnShaftTo', 88.5);
 

@@ -9,6 +9,7 @@ import { listDistances, type Measurement, PLANES } from '../../services/domain';
 import { alignmentText, describeToleranceSource } from '../../services/i18n/alignment';
 import { flowText } from '../../services/i18n/flow';
 import { resultsText } from '../../services/i18n/results';
+import { hasRecordedMove } from '../../services/session/correctionProgress';
 import { describeResult } from '../../services/session/resultAdvice';
 import { gradeMeasurement } from '../../services/session/sessionResults';
 import { formatNumber, getUnitLabel } from '../../services/units';
@@ -65,7 +66,8 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       {isDoubtful && quality}
     </>
   );
-  const moves = (
+  // Moves that were already made must not be offered a second time.
+  const moves = !hasRecordedMove(session, measurement) && (
     <>
       <PlanNotice plan={plan} />
       {PLANES.map((plane) => (

@@ -9,7 +9,7 @@ export const resultsText = {
   } satisfies Record<AlignmentStatus, string>,
   moveTitle: { vertical: 'Shims', horizontal: 'Side moves' } satisfies Record<Plane, string>,
   outdatedTitle: 'Measured before correcting',
-  outdatedMessage: 'If you have moved the motor since, re-measure.',
+  outdatedMessage: 'Re-measure if the motor has moved.',
   cancelCorrection: 'I did not move the machine',
   deviationTitle: 'Deviation from the cold target',
   correct: 'Correct',

@@ -20,7 +20,7 @@ test.each([
     'a pass that precedes a correction',
     [createOffsetEvent(0), { type: 'correctionStarted' }, { type: 'steppedBack' }],
     'inconclusive',
-    /re-measure/,
+    /Re-measure if/,
     'measure',
     'correctionCancelled',
   ],
