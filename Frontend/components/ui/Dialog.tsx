@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalFrame } from './ModalFrame';
+import { ModalScrollView } from './ModalScrollView';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii, sizes, spacing } from './tokens';
@@ -33,12 +33,12 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
   const insets = useSafeAreaInsets();
   return (
     <ModalFrame label={title} onClose={onClose} style={[styles.frame, { paddingBottom: insets.bottom + spacing.xl }]}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <ModalScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <Text variant="title" headingLevel={2}>
           {title}
         </Text>
         {children}
-      </ScrollView>
+      </ModalScrollView>
     </ModalFrame>
   );
 }
