@@ -42,6 +42,15 @@ export type ReportSnapshot = z.infer<typeof reportSnapshotSchema>;
 
 export const SIGNATURE_SIZE = { width: 600, height: 200 } as const;
 
+const PATH_NUMBER = String.raw`-?\d{1,4}(?:\.\d+)?`;
+const PATH_POINT = `${PATH_NUMBER} ${PATH_NUMBER}`;
+const PATH_SEGMENT = new RegExp(`[ML]${PATH_POINT}|Q${PATH_POINT} ${PATH_POINT}|Z`, 'g');
+
+/** The native SVG parsers throw on an incomplete command, which ends the app. */
+function isSignaturePath(pathData: string): boolean {
+  return pathData.startsWith('M') && pathData.replace(PATH_SEGMENT, '') === '';
+}
+
 export const reportSchema = z.object({
   id: idSchema,
   machineId: idSchema,
@@ -51,10 +60,7 @@ export const reportSchema = z.object({
   notes: notesSchema,
   pictureUri: mediaUriSchema.nullable(),
   /** SVG path data within `SIGNATURE_SIZE`, without markup. */
-  signatureSvg: z
-    .string()
-    .regex(/^[MLQCZ\d\s.,-]+$/)
-    .nullable(),
+  signatureSvg: z.string().refine(isSignaturePath).nullable(),
   signedAt: timestampSchema.nullable(),
   technicianLabel: z.string().max(MAX_NAME_LENGTH),
   snapshot: reportSnapshotSchema,

@@ -36,3 +36,8 @@ test('any strokes, also beyond the pad, give storable path data within the signa
     { seed: 1 },
   );
 });
+
+test.each(['M', '10 10', 'L10 10', 'M10 10L20', 'M10 10Q1 2 3', 'M1..2 3', 'M1 2Z3', 'M1 2"/><script>'])(
+  'the malformed path %s cannot be stored or restored',
+  (pathData) => expect(reportSchema.shape.signatureSvg.safeParse(pathData).success).toBe(false),
+);
