@@ -11,6 +11,8 @@ const useStyles = createStyles(({ colors }) => ({
   header: { paddingBottom: spacing.xs },
   row: { paddingVertical: spacing.xs + 2, borderTopWidth: 1, borderColor: colors.border },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
+  // A phone breaks a word that is wider than its cell.
+  firstCell: { flex: 1.8 },
 }));
 
 export function ReadingTable({ label, table }: { label: string; table: ReportTable }): ReactElement {
@@ -25,7 +27,7 @@ export function ReadingTable({ label, table }: { label: string; table: ReportTab
             variant="caption"
             color="textMuted"
             align={index > 0 ? 'right' : undefined}
-            style={styles.cell}
+            style={[styles.cell, index === 0 && styles.firstCell]}
           >
             {heading}
           </Text>
@@ -33,7 +35,7 @@ export function ReadingTable({ label, table }: { label: string; table: ReportTab
       </Row>
       {table.rows.map(([heading, ...cells]) => (
         <Row key={heading} accessible role="row" style={styles.row}>
-          <Text role="rowheader" style={styles.cell}>
+          <Text role="rowheader" style={[styles.cell, styles.firstCell]}>
             {heading}
           </Text>
           {cells.map((cell, index) => (
