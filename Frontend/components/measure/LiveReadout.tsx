@@ -19,7 +19,7 @@ interface LiveTextProps extends TextProps {
 const styles = StyleSheet.create({
   // Wide enough for "359.9°", so that the layout does not change with the value.
   part: { minWidth: 150 },
-  figures: { fontVariant: ['tabular-nums'] },
+  figures: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });
 
 function LiveText({ sampleWindow, formatValue, ...props }: LiveTextProps): ReactElement {

@@ -1,6 +1,6 @@
 import CloseIcon from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { commonText } from '../../services/i18n/common';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
+import { ModalScrollView } from './ModalScrollView';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii, sizes, spacing } from './tokens';
@@ -57,14 +58,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           </Text>
           <IconButton icon={CloseIcon} label={commonText.close} onPress={onClose} />
         </Row>
-        <ScrollView
-          tabIndex={0}
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-        >
+        <ModalScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </ModalScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </GestureHandlerRootView>
     </ModalFrame>
