@@ -1,7 +1,8 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useSession } from '../../hooks/useSession';
+import { type GuideStepId, SETUP_STEP_IDS } from '../../services/guide/guideSteps';
 import { flowText } from '../../services/i18n/flow';
 import { LockoutReminder } from '../corrections/LockoutReminder';
 import { PreparationTools } from '../corrections/PreparationTools';
@@ -17,6 +18,8 @@ import { FlowScreen } from './FlowScreen';
 export function SetupScreen(): ReactElement {
   const { session, dispatchEvent } = useSession();
   const { isTwoPane } = useLayout();
+  // Held here, because rotating a tablet remounts the guide in the other pane.
+  const [guideStepId, setGuideStepId] = useState<GuideStepId>(SETUP_STEP_IDS[0]);
   return (
     <FlowScreen
       step="setup"
@@ -25,7 +28,11 @@ export function SetupScreen(): ReactElement {
           {!isTwoPane && <ScenarioBriefing />}
           {/* The laser guide opens with the lock-out. */}
           {session.instrument !== 'laser' && <LockoutReminder />}
-          {session.instrument === 'laser' ? <SetupGuide /> : <InstrumentSetup instrument={session.instrument} />}
+          {session.instrument === 'laser' ? (
+            <SetupGuide stepId={guideStepId} onChange={setGuideStepId} />
+          ) : (
+            <InstrumentSetup instrument={session.instrument} />
+          )}
         </>
       }
       footer={
