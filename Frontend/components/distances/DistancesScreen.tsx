@@ -24,7 +24,7 @@ export function DistancesScreen(): ReactElement {
   const { instrument, distanceEntry } = session;
   const unit = useLengthUnit();
   const { askChoice, showError } = useDialog();
-  const { isTwoPane, isShort } = useLayout();
+  const { isTwoPane, isShort, isTablet } = useLayout();
   const kitModel = useSessionKitLink().getState().units.S?.model;
 
   const [texts, setTexts] = useState(() =>
@@ -71,7 +71,7 @@ export function DistancesScreen(): ReactElement {
       aside={
         <Drawing
           diagram={createDistanceDiagram(instrument, focusedKey)}
-          maxHeight={isTwoPane ? undefined : isShort ? 112 : 170}
+          maxHeight={isTwoPane || isTablet ? 280 : isShort ? 112 : 170}
         />
       }
       footer={

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
 export function HomeScreen(): ReactElement {
   const { hasSeenFirstRun, isDemoMode } = useFlags();
   const { instrument } = useSettings();
-  const { isTwoPane, isShort } = useLayout();
+  const { isTwoPane, isShort, isTablet } = useLayout();
   const enterDemo = useEnterDemo();
   useInterruptedPickRecovery();
   const machineDiagram = createMachineDiagram(instrument);
@@ -68,7 +68,7 @@ export function HomeScreen(): ReactElement {
         !isTwoPane &&
         !isShort && (
           <View style={styles.hero}>
-            <Drawing diagram={machineDiagram} palette={DARK_PALETTE} maxHeight={104} />
+            <Drawing diagram={machineDiagram} palette={DARK_PALETTE} maxHeight={isTablet ? 200 : 104} />
           </View>
         )
       }

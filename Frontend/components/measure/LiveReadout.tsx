@@ -19,6 +19,7 @@ interface LiveTextProps extends TextProps {
 const styles = StyleSheet.create({
   // Wide enough for "359.9°", so that the layout does not change with the value.
   part: { minWidth: 150 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', flexGrow: 1 },
   figures: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });
 
@@ -31,11 +32,17 @@ function LiveText({ sampleWindow, formatValue, ...props }: LiveTextProps): React
   );
 }
 
-/** The shaft angle and both beams: side by side where they fit, and stacked otherwise. */
-export function LiveReadout({ sampleWindow }: { sampleWindow: SampleWindow }): ReactElement {
+/** The shaft angle and both beams: side by side where they fit, unless `isStacked`. */
+export function LiveReadout({
+  sampleWindow,
+  isStacked,
+}: {
+  sampleWindow: SampleWindow;
+  isStacked: boolean;
+}): ReactElement {
   const unit = useLengthUnit();
   return (
-    <Row isWrapping justify="space-between" align="flex-end">
+    <Row isWrapping={!isStacked} justify="space-between" align="flex-end" style={isStacked && styles.stacked}>
       <Column gap="none" style={styles.part}>
         <Text variant="caption" color="textMuted">
           {measureText.shaftAngle}

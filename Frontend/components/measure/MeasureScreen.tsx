@@ -1,6 +1,6 @@
 import Target from 'lucide-react-native/icons/circle-dot';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useLaserCapture } from '../../hooks/useLaserCapture';
 import { useSession } from '../../hooks/useSession';
@@ -23,14 +23,13 @@ import { CaptureOptions } from './CaptureOptions';
 import { LiveReadout } from './LiveReadout';
 import { ShaftDial } from './ShaftDial';
 
-const COMPACT_DIAL_SIZE = 160;
-
-const styles = StyleSheet.create({ compactReadout: { flexGrow: 1, flexBasis: 150 } });
+const COMPACT_DIAL_SIZE = 156;
 
 function useDialSize(isDemo: boolean): number {
-  const { isTwoPane, isShort } = useLayout();
+  const { isTwoPane, isShort, isTablet } = useLayout();
   const { width, height } = useWindowDimensions();
   if (isTwoPane) return Math.min(0.4 * width, 0.55 * height);
+  if (isTablet) return 0.4 * height;
   return isShort ? COMPACT_DIAL_SIZE : Math.min(0.8 * width, (isDemo ? 0.24 : 0.3) * height);
 }
 
@@ -45,7 +44,7 @@ export function MeasureScreen({ distances }: { distances: Distances }): ReactEle
   }, [session]);
 
   const isCompact = isShort && !isTwoPane;
-  const readout = <LiveReadout sampleWindow={capture.sampleWindow} />;
+  const readout = <LiveReadout sampleWindow={capture.sampleWindow} isStacked={isCompact} />;
   const dial = (
     <Column gap="xs">
       <Row isWrapping justify="center" gap="md">
@@ -54,7 +53,7 @@ export function MeasureScreen({ distances }: { distances: Distances }): ReactEle
             <ShaftDial capture={capture} suggestedAngleDeg={suggestedAngleDeg} />
           </View>
         </DemoShaftDrag>
-        {isCompact && <View style={styles.compactReadout}>{readout}</View>}
+        {isCompact && readout}
       </Row>
       <Text variant="caption" color="textMuted" align={isCompact ? undefined : 'center'}>
         {isCompact

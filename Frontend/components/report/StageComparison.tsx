@@ -88,7 +88,7 @@ export function StageComparison({ header, ...props }: ComparisonProps & { header
       <Row align="stretch" style={styles.row}>
         {stages.map((stage) => (
           <Column key={stage.title} isFlexible gap="none" justify="space-between">
-            <Text variant="strong">{formatTwoLineTitle(stage.title)}</Text>
+            <Text variant="label">{formatTwoLineTitle(stage.title)}</Text>
             <Text variant="label" color={getStageTone(stage.result.status, stage)}>
               {alignmentText.status[stage.result.status]}
             </Text>

@@ -21,7 +21,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  row: { rowGap: 0 },
+  row: { rowGap: 0, columnGap: spacing.xs },
+  value: { flexGrow: 1 },
 }));
 
 /** The measured value and the cold target, whose difference is the graded deviation. */
@@ -36,7 +37,9 @@ export function TargetComparison({ valueKey, ...values }: TargetComparisonProps)
           <Text variant="caption" color="textMuted">
             {`${alignmentText[kind]} ${name.toLowerCase()}`}
           </Text>
-          <Text variant="caption">{describeCouplingValue(valueKey, values[kind][valueKey], unit)}</Text>
+          <Text variant="caption" align="right" style={styles.value}>
+            {describeCouplingValue(valueKey, values[kind][valueKey], unit)}
+          </Text>
         </Row>
       ))}
     </Column>

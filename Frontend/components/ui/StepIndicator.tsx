@@ -22,7 +22,7 @@ const useStyles = createStyles(({ colors }) => ({
 /** Progress through a flow, drawn on the header. On a phone, the screen's title names the current step. */
 export function StepIndicator({ labels, currentIndex }: StepIndicatorProps): ReactElement {
   const styles = useStyles();
-  const { isTwoPane, isShort } = useLayout();
+  const { isTablet } = useLayout();
   return (
     <View
       accessible
@@ -36,7 +36,7 @@ export function StepIndicator({ labels, currentIndex }: StepIndicatorProps): Rea
       {labels.map((label, index) => (
         <View key={label} style={styles.step}>
           <View style={[styles.bar, index <= currentIndex && styles.reached]} />
-          {isTwoPane && !isShort && (
+          {isTablet && (
             <Text variant="label" color={index === currentIndex ? 'onHeader' : 'onHeaderMuted'}>
               {label}
             </Text>
