@@ -5,7 +5,7 @@ import { Dimensions, useWindowDimensions } from 'react-native';
 import { useTheme } from '../ui/theme';
 
 /** Android's own limit between phones and tablets, in dp. */
-const MIN_TABLET_SIDE = 600;
+const MIN_ROTATING_SCREEN_SIDE = 600;
 
 /**
  * A phone stays upright, because in landscape the header and footer leave no room for the values or the keyboard.
@@ -15,7 +15,7 @@ function useOrientation(): 'portrait_up' | 'default' {
   // Unfolding a phone changes its screen along with the window.
   useWindowDimensions();
   const { width, height } = Dimensions.get('screen');
-  return Math.min(width, height) < MIN_TABLET_SIDE ? 'portrait_up' : 'default';
+  return Math.min(width, height) < MIN_ROTATING_SCREEN_SIDE ? 'portrait_up' : 'default';
 }
 
 export function RootStack(): ReactElement {
