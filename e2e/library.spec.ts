@@ -167,10 +167,11 @@ test('a supervisor finds the machines left out of tolerance, and the one that ke
   await openApp(page);
   await loadSampleData(page);
   await pressButton(page, 'Machine library');
-  await expect(getMachineRows(page, 'Condensate pump')).toContainText('In tolerance, not re-measured');
+  await expect(getMachineRows(page, 'Hot oil pump')).toContainText('In tolerance, not re-measured');
   await expect(getMachineRows(page, 'Fire water pump')).toContainText('Not aligned yet');
   await page.getByRole('checkbox', { name: 'Out of tolerance' }).click();
-  await expect(getMachineRows(page)).toHaveCount(2);
+  await expect(getMachineRows(page)).toHaveCount(3);
+  await expect(getMachineRows(page, 'Condensate pump')).toContainText('Slightly out');
   await expect(getMachineRows(page, 'Cooling water pump 1')).toContainText(/Slightly out\d+ \w+ \d{4}/);
   await expect(getMachineRows(page, 'Induced draught fan')).toContainText('Out of tolerance');
   await page.getByRole('checkbox', { name: 'Out of tolerance' }).click();

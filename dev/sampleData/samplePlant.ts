@@ -82,7 +82,14 @@ export const SAMPLE_PLANT: readonly SampleMachine[] = [
         couplingDiameterMm: 160,
       },
     },
-    jobs: [{ ageDays: 118, asFound: createPose(0.03, 0.02, 0.08, -0.03), asLeft: createPose(0.24, 0.01, 0.02, -0.01) }],
+    jobs: [
+      {
+        ageDays: 118,
+        asFound: createPose(0.03, 0.02, 0.08, -0.03),
+        asLeft: createPose(0.24, 0.01, 0.02, -0.01),
+        ending: 'live',
+      },
+    ],
   },
   {
     fields: {
