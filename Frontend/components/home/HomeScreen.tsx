@@ -68,7 +68,7 @@ export function HomeScreen(): ReactElement {
         !isTwoPane &&
         !isShort && (
           <View style={styles.hero}>
-            <Drawing diagram={machineDiagram} palette={DARK_PALETTE} maxHeight={isTablet ? 200 : 104} />
+            <Drawing diagram={machineDiagram} palette={DARK_PALETTE} maxHeight={isTablet ? 200 : 116} />
           </View>
         )
       }

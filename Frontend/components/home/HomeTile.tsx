@@ -18,6 +18,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tall: { minHeight: 136, justifyContent: 'space-between' },
   large: { padding: spacing.xl, gap: spacing.lg },
   pressed: { backgroundColor: colors.surfaceMuted },
 }));
@@ -25,15 +26,20 @@ const useStyles = createStyles(({ colors }) => ({
 export function HomeTile({ icon, label, onPress }: { icon: IconGlyph; label: string; onPress: Action }): ReactElement {
   const styles = useStyles();
   const { runAction } = useAction(onPress);
-  const { isTablet } = useLayout();
+  const { isShort, isTablet } = useLayout();
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => runAction()}
-      style={({ pressed }) => [styles.tile, isTablet && styles.large, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.tile,
+        !isShort && styles.tall,
+        isTablet && styles.large,
+        pressed && styles.pressed,
+      ]}
     >
-      <Icon glyph={icon} color="accent" size={isTablet ? 40 : 28} />
+      <Icon glyph={icon} color="accent" size={isShort ? 28 : 40} />
       <Text variant={isTablet ? 'title' : 'strong'}>{label}</Text>
     </Pressable>
   );

@@ -30,7 +30,7 @@ function useDialSize(isDemo: boolean): number {
   const { width, height } = useWindowDimensions();
   if (isTwoPane) return Math.min(0.4 * width, 0.55 * height);
   if (isTablet) return 0.4 * height;
-  return isShort ? COMPACT_DIAL_SIZE : Math.min(0.8 * width, (isDemo ? 0.24 : 0.3) * height);
+  return isShort ? COMPACT_DIAL_SIZE : Math.min(0.8 * width, (isDemo ? 0.215 : 0.3) * height);
 }
 
 export function MeasureScreen({ distances }: { distances: Distances }): ReactElement {
