@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/jest/**'];
+const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', 'e2e/**', 'dev/jest/**'];
 const PURE_SERVICES = ['domain', 'alignment', 'units'];
 
 const RESTRICTED_MODULES = [
