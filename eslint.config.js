@@ -4,7 +4,7 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', 'e2e/**', 'dev/jest/**'];
-const PURE_SERVICES = ['domain', 'alignment', 'units'];
+const PURE_SERVICES = ['domain', 'alignment', 'units', 'utils'];
 
 const RESTRICTED_MODULES = [
   { name: 'three', allowTypeImports: true, message: 'A value import puts a second copy of three in native bundles.' },

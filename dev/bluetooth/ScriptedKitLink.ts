@@ -1,4 +1,3 @@
-import { createEmitter } from '../../Frontend/services/bluetooth/emitter';
 import type { Clock, Unsubscribe } from '../../Frontend/services/device/clock';
 import type { BeamReading } from '../../Frontend/services/domain';
 import type {
@@ -9,6 +8,7 @@ import type {
 import type { KitSample, UnitRole } from '../../Frontend/services/kit/KitLink';
 import { KIT_PROFILES } from '../../Frontend/services/kit/kitProfile';
 import { SAMPLE_PERIOD_MS } from '../../Frontend/services/simulator/simulatedKitLink';
+import { createEmitter } from '../../Frontend/services/utils/emitter';
 
 export interface ScriptedKitLink extends BluetoothKitLink {
   /** Reports the kit as connected and repeats exactly `reading`, without noise or quantisation. Null ends the script. */

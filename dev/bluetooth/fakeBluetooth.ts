@@ -1,13 +1,13 @@
 import { randomLcg } from 'd3-random';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createEmitter } from '../../Frontend/services/bluetooth/emitter';
 import type { Clock } from '../../Frontend/services/device/clock';
 import type { SettingsPage } from '../../Frontend/services/device/systemSettings';
 import type { CouplingValues } from '../../Frontend/services/domain';
 import { type BluetoothServices, createBluetoothServices } from '../../Frontend/services/kit/bluetoothServices';
 import type { UnitRole } from '../../Frontend/services/kit/KitLink';
 import { createSimulator, type Simulator } from '../../Frontend/services/simulator/simulator';
+import { createEmitter } from '../../Frontend/services/utils/emitter';
 import {
   createFakeBleTransport,
   DEFAULT_PHONE_STATE,

@@ -1,9 +1,10 @@
-import { createEmitter } from '../../Frontend/services/bluetooth/emitter';
 import type { Unsubscribe } from '../../Frontend/services/device/clock';
 import { type KitSample, UNIT_ROLES, type UnitRole } from '../../Frontend/services/kit/KitLink';
 import type { KitPacket } from '../../Frontend/services/kit/kitPacket';
 import { KIT_PROFILES, type KitModelId, type UnitIdentity } from '../../Frontend/services/kit/kitProfile';
 import type { Simulator } from '../../Frontend/services/simulator/simulator';
+import { createEmitter } from '../../Frontend/services/utils/emitter';
+import { clampNumber } from '../../Frontend/services/utils/numbers';
 import { createFakePeripheral, type FakeEnvironment, type FakePeripheral } from './fakePeripheral';
 import { createBytes, encodeKitPacket, encodeServiceData } from './kitEncoding';
 
@@ -57,7 +58,7 @@ export function createFakeKit(
     cancelTick = clock.scheduleTimeout(
       () => {
         const timeMs = clock.getTimeMs();
-        let dueMs = Math.min(Math.max(firstDueMs, timeMs - MAX_BACKLOG_MS), timeMs);
+        let dueMs = clampNumber(firstDueMs, timeMs - MAX_BACKLOG_MS, timeMs);
         for (; dueMs <= timeMs; dueMs += getTickPeriod()) {
           tickCount += 1;
           const roles = UNIT_ROLES.filter((_role, index) => !timing.isStaggered || index === tickCount % 2);

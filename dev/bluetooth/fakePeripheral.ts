@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Advertisement, BluetoothError, type Observer } from '../../Frontend/services/bluetooth/BleTransport';
-import { createEmitter } from '../../Frontend/services/bluetooth/emitter';
 import { BATTERY_LEVEL } from '../../Frontend/services/bluetooth/gatt';
 import type { Clock, Unsubscribe } from '../../Frontend/services/device/clock';
+import { createEmitter } from '../../Frontend/services/utils/emitter';
 
 export interface DeviceFaults {
   /** Switched off or out of reach: the link drops at once, and the device cannot be found. */

@@ -1,4 +1,3 @@
-import { createDataView } from '../../Frontend/services/bluetooth/gatt';
 import { UNIT_ROLES } from '../../Frontend/services/kit/KitLink';
 import {
   ANGLE_COUNTS_PER_DEG,
@@ -9,6 +8,7 @@ import {
   PROFILE_VERSION,
 } from '../../Frontend/services/kit/kitPacket';
 import { SERVICE_DATA_LAYOUT, type UnitIdentity } from '../../Frontend/services/kit/kitProfile';
+import { createDataView } from '../../Frontend/services/utils/bytes';
 
 export function createBytes(length: number, writeFields: (view: DataView) => void): Uint8Array {
   const bytes = new Uint8Array(length);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clampNumber } from '../../services/utils/numbers';
 import { createStyles } from './theme';
 import { radii } from './tokens';
 
@@ -12,7 +13,7 @@ const useStyles = createStyles(({ colors }) => ({
 /** `fraction` runs from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const styles = useStyles();
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
       accessible

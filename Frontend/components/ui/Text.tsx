@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { clampNumber } from '../../services/utils/numbers';
 import { useTheme } from './theme';
 import { type ColorName, typography } from './tokens';
 import { useLayout } from './useLayout';
@@ -38,7 +39,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize))}
+      maxFontSizeMultiplier={clampNumber(MAX_FONT_SIZE / typography[variant].fontSize, 1, MAX_FONT_SCALE)}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       style={[styles.text, variantStyles[variant], align && styles[align], { color: colors[color] }, style]}
       {...props}

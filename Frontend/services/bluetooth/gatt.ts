@@ -19,7 +19,3 @@ export function isBatteryLow(batteryPct: number | null): boolean {
 export function decodeBatteryLevel([batteryPct]: Uint8Array): number | null {
   return batteryPct !== undefined && batteryPct <= 100 ? batteryPct : null;
 }
-
-export function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}

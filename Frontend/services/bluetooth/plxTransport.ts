@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, ConnectionPriority, type Device, fullUUID, ScanMode, type State } from 'react-native-ble-plx';
 
+import { ignoreRejection } from '../utils/promises';
 import type { Advertisement, BleTransport, RadioState } from './BleTransport';
 import { mapBleError } from './mapBleError';
 
@@ -49,7 +50,7 @@ export function createPlxTransport(): BleTransport {
   }
 
   async function callManagerIgnoringFailure(operation: (manager: BleManager) => Promise<unknown>): Promise<void> {
-    await callManager(operation).catch(() => undefined);
+    await callManager(operation).catch(ignoreRejection);
   }
 
   return {

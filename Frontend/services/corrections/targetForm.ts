@@ -11,6 +11,7 @@ import {
 } from '../domain';
 import { alignmentText, getCouplingQuantity } from '../i18n/alignment';
 import { targetText } from '../i18n/corrections';
+import { buildRecord } from '../utils/records';
 import { createStationaryDistanceFields, readStationaryDistances, type StationaryDistanceFields } from './limitsForm';
 import { getFullSupportLabel } from './summary';
 import { EXPANSION_UNITS, TEMPERATURE_UNITS } from './temperature';
@@ -49,13 +50,6 @@ export interface TargetForm extends ToolForm<TargetInput> {
   distanceFields: StationaryDistanceFields;
   diameterField: FormField;
   readTarget: (reader: FormReader) => TargetSpec | null;
-}
-
-function buildRecord<Key extends string, Value>(
-  keys: readonly Key[],
-  getValue: (key: Key) => Value,
-): Record<Key, Value> {
-  return Object.fromEntries(keys.map((key) => [key, getValue(key)])) as Record<Key, Value>;
 }
 
 function createThermalFields(role: MachineRole, stored: ThermalSpec | undefined, unit: LengthUnit): ThermalFields {

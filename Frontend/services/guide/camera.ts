@@ -1,5 +1,6 @@
 import { toRadians } from '../alignment';
-import { computeDotProduct, subtractVectors, translatePoint } from '../simulator/vector';
+import { clampNumber, interpolateNumber } from '../utils/numbers';
+import { computeDotProduct, subtractVectors, translatePoint } from '../utils/vector';
 import type { Point } from './layout';
 
 export interface CameraView {
@@ -17,14 +18,6 @@ export const FIELD_OF_VIEW_DEG = 18;
 export const FRAME_ASPECT_RATIO = 1.6;
 const MIN_ELEVATION_DEG = 2;
 const MAX_ELEVATION_DEG = 80;
-
-export function interpolateNumber(from: number, to: number, fraction: number): number {
-  return from * (1 - fraction) + to * fraction;
-}
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 export function interpolateView(from: CameraView, to: CameraView, fraction: number): CameraView {
   return {

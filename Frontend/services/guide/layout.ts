@@ -1,11 +1,12 @@
 import { toRadians } from '../alignment';
 import { type Distances, type Foot, type FootPair, getFootPair } from '../domain';
+import type { Vector } from '../utils/vector';
 
 /**
  * Right-handed scene coordinates in mm, from the coupling centre: x toward the motor, y up, and z to the
  * left as seen from behind the motor. A camera on +z therefore has the pump on its left.
  */
-export type Point = readonly [x: number, y: number, z: number];
+export type Point = Vector;
 
 /** Sign of z on each side of the machine, as seen from behind the motor. */
 export const SIDE_SIGNS = { left: 1, right: -1 } as const;

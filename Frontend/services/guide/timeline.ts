@@ -1,4 +1,5 @@
-import { type CameraView, clampNumber, interpolateNumber, interpolateView } from './camera';
+import { clampNumber, interpolateNumber } from '../utils/numbers';
+import { type CameraView, interpolateView } from './camera';
 import type { Point } from './layout';
 import { DEFAULT_SCENE_VALUES, type SceneValues } from './sceneValues';
 

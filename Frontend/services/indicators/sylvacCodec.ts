@@ -1,6 +1,7 @@
 import type { CharacteristicAddress } from '../bluetooth/BleTransport';
-import { createDataView, expandUuid } from '../bluetooth/gatt';
+import { expandUuid } from '../bluetooth/gatt';
 import { MM_PER_INCH } from '../domain';
+import { createDataView } from '../utils/bytes';
 
 function createDataAddress(shortUuid: string): CharacteristicAddress {
   return { serviceUuid: expandUuid('5000'), characteristicUuid: expandUuid(shortUuid) };

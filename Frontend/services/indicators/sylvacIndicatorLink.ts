@@ -5,9 +5,9 @@ import type { Advertisement } from '../bluetooth/BleTransport';
 import type { Central } from '../bluetooth/central';
 import { createDeviceConnection, type DeviceConnection } from '../bluetooth/deviceConnection';
 import { createDeviceScan } from '../bluetooth/deviceScan';
-import { createEmitter } from '../bluetooth/emitter';
 import type { Unsubscribe } from '../device/clock';
 import type { DialRole } from '../domain';
+import { createEmitter } from '../utils/emitter';
 import {
   type DiscoveredIndicator,
   type IndicatorLink,

@@ -4,7 +4,7 @@ import type { ConnectionPhase, ConnectionStatus, DeviceScan } from '../bluetooth
 import type { Central } from '../bluetooth/central';
 import { createDeviceConnection, type DeviceConnection } from '../bluetooth/deviceConnection';
 import { createDeviceScan } from '../bluetooth/deviceScan';
-import { createEmitter } from '../bluetooth/emitter';
+import { createEmitter } from '../utils/emitter';
 import { createAimMonitor } from './aimMonitor';
 import {
   type AimStatus,

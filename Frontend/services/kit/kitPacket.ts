@@ -1,4 +1,4 @@
-import { createDataView } from '../bluetooth/gatt';
+import { createDataView } from '../utils/bytes';
 import type { UnitRole, UnitSample } from './KitLink';
 
 export const PROFILE_VERSION = 1;

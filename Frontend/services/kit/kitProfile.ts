@@ -1,5 +1,5 @@
 import type { Advertisement, CharacteristicAddress } from '../bluetooth/BleTransport';
-import { createDataView } from '../bluetooth/gatt';
+import { createDataView } from '../utils/bytes';
 import { UNIT_ROLES, type UnitModel, type UnitRole } from './KitLink';
 import { PROFILE_VERSION } from './kitPacket';
 

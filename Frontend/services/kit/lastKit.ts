@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Unsubscribe } from '../device/clock';
 import type { DraftKey, DraftRepository } from '../storage/repositories';
+import { ignoreRejection } from '../utils/promises';
 import type { BluetoothKitLink } from './bluetoothKitLink';
 import { UNIT_ROLES } from './KitLink';
 import { KIT_MODEL_IDS } from './kitProfile';
@@ -12,17 +13,17 @@ const lastKitSchema = z.array(
   z.object({ deviceId: z.string(), role: z.enum(UNIT_ROLES), modelId: z.enum(KIT_MODEL_IDS), kitNumber: z.int() }),
 );
 
-/** A kit that cannot be read or stored costs two taps on Connect kit, which is not worth an error message. */
-const ignoreStorageFailure = (): null => null;
-
-/** Reconnects the stored kit, if any, and stores each kit that connects, until the returned function is called. */
+/**
+ * Reconnects the stored kit, if any, and stores each kit that connects, until the returned function is called.
+ * Storage failures are ignored: their only effect is that the kit must be selected again on Connect kit.
+ */
 export function syncLastKit(kitLink: BluetoothKitLink, drafts: DraftRepository): Unsubscribe {
   let isActive = true;
   let storedJson = '';
 
   void drafts
     .read(LAST_KIT_KEY, lastKitSchema)
-    .catch(ignoreStorageFailure)
+    .catch(ignoreRejection)
     .then((units) => {
       if (units && isActive) kitLink.restoreUnits(units);
     });
@@ -34,7 +35,7 @@ export function syncLastKit(kitLink: BluetoothKitLink, drafts: DraftRepository):
     const lastKit = lastKitSchema.parse([units.S, units.M]);
     if (JSON.stringify(lastKit) === storedJson) return;
     storedJson = JSON.stringify(lastKit);
-    drafts.write(LAST_KIT_KEY, lastKit).catch(ignoreStorageFailure);
+    drafts.write(LAST_KIT_KEY, lastKit).catch(ignoreRejection);
   });
 
   return () => {

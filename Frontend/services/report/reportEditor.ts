@@ -13,6 +13,7 @@ import {
 } from '../domain';
 import { reportText } from '../i18n/report';
 import type { Repositories } from '../storage/repositories';
+import { ignoreRejection } from '../utils/promises';
 
 export interface ReportEditorState {
   /** The stored report. */
@@ -146,7 +147,7 @@ export async function openReportEditor(
     // Text typed during the save is kept, as an edit of the saved report.
     else state.setState((latest) => ({ content: { ...latest.content, ...NO_SIGNATURE } }));
     // The save has succeeded either way: a draft that remains has an obsolete `baseUpdatedAt`.
-    await storage.drafts.remove(draftKey).catch(() => undefined);
+    await storage.drafts.remove(draftKey).catch(ignoreRejection);
     return report;
   }
 

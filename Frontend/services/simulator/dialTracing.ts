@@ -1,7 +1,4 @@
 import type { CouplingValues, DialRole, DialSetup } from '../domain';
-import type { SimulatorState } from './kitModel';
-import { computeTruePose } from './machineModel';
-import { createMovableFrame, getAxisPoint, getRadialDirection, type ShaftFrame } from './shaftFrame';
 import {
   computeDotProduct,
   intersectPlane,
@@ -10,7 +7,10 @@ import {
   subtractVectors,
   translatePoint,
   type Vector,
-} from './vector';
+} from '../utils/vector';
+import type { SimulatorState } from './kitModel';
+import { computeTruePose } from './machineModel';
+import { createMovableFrame, getAxisPoint, getRadialDirection, type ShaftFrame } from './shaftFrame';
 
 export interface SimulatedDial {
   role: DialRole;

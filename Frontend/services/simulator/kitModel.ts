@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { normalizeAngle } from '../alignment';
 import type { KitSample, UnitSample } from '../kit/KitLink';
+import { clampNumber } from '../utils/numbers';
 import { type MountedUnit, traceBeam } from './laserTracing';
 import { computeTruePose, type MachineModel } from './machineModel';
 import { createMovableFrame, STATIONARY_FRAME } from './shaftFrame';
@@ -77,7 +78,7 @@ export function createKitSampler(seed: number): (state: SimulatorState, timeMs: 
       const detectorMm = traceBeam(units[emitter], units[receiver]) + noiseMm;
       return {
         angleDeg: normalizeAngle(units[receiver].angleDeg + kit.angleNoiseDeg * drawNormal()),
-        detectorMm: Math.min(Math.max(detectorMm, -kit.detectorHalfRangeMm), kit.detectorHalfRangeMm),
+        detectorMm: clampNumber(detectorMm, -kit.detectorHalfRangeMm, kit.detectorHalfRangeMm),
         isOutOfRange: Math.abs(detectorMm) > kit.detectorHalfRangeMm,
       };
     }

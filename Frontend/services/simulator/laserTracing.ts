@@ -1,5 +1,5 @@
+import { intersectPlane, translatePoint } from '../utils/vector';
 import { getAxisPoint, getRadialDirection, type ShaftFrame } from './shaftFrame';
-import { intersectPlane, translatePoint } from './vector';
 
 export const BRACKET_HEIGHT_MM = 100;
 

@@ -13,6 +13,7 @@ import {
   type Support,
   SUPPORTS,
 } from '../domain';
+import { clampNumber } from '../utils/numbers';
 
 const supportStateSchema = z.object({
   shimsMm: z.number(),
@@ -83,7 +84,7 @@ function updateSupport(model: MachineModel, support: Support, changes: Partial<S
 /** Pushes a foot pair to the right, or to the left when `requestedMm` is negative, until it meets its bolts. */
 export function pushSupport(model: MachineModel, support: Support, requestedMm: number): MachineModel {
   const { leftRoomMm, rightRoomMm } = model.supports[support];
-  const moveMm = Math.min(Math.max(requestedMm, -leftRoomMm), rightRoomMm);
+  const moveMm = clampNumber(requestedMm, -leftRoomMm, rightRoomMm);
   return updateSupport(displaceSupport(model, support, 'horizontal', moveMm), support, {
     leftRoomMm: leftRoomMm + moveMm,
     rightRoomMm: rightRoomMm - moveMm,

@@ -1,6 +1,8 @@
 import { toRadians } from '../alignment';
 import type { CouplingValues } from '../domain';
-import { computeDotProduct, normalizeVector, scaleVector, translatePoint, type Vector } from './vector';
+import { computeDotProduct, normalizeVector, scaleVector, translatePoint, type Vector } from '../utils/vector';
+
+// The simulator's vectors are `[axial, up, right]` in mm. The axial direction runs from the coupling toward the movable machine.
 
 /** Orthonormal frame of a shaft, with its origin in the plane of the coupling centre. */
 export interface ShaftFrame {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { clampNumber } from '../utils/numbers';
+
 export const shaftModelSchema = z.object({
   /** Rotation of the stationary shaft; not wrapped to 360°. */
   angleDeg: z.number(),
@@ -17,8 +19,8 @@ export const DEFAULT_SHAFT_MODEL: ShaftModel = { angleDeg: 0, backlashDeg: 0, mo
 /** Turns the stationary shaft clockwise by `rotationDeg`. The movable shaft follows once the play is taken up. */
 export function rotateShaft(shaft: ShaftModel, rotationDeg: number): ShaftModel {
   const { minDeg = -Infinity, maxDeg = Infinity } = shaft.limits ?? {};
-  const angleDeg = Math.min(Math.max(shaft.angleDeg + rotationDeg, minDeg), maxDeg);
+  const angleDeg = clampNumber(shaft.angleDeg + rotationDeg, minDeg, maxDeg);
   const halfPlayDeg = shaft.backlashDeg / 2;
   const leadDeg = shaft.movableLeadDeg - (angleDeg - shaft.angleDeg);
-  return { ...shaft, angleDeg, movableLeadDeg: Math.min(Math.max(leadDeg, -halfPlayDeg), halfPlayDeg) };
+  return { ...shaft, angleDeg, movableLeadDeg: clampNumber(leadDeg, -halfPlayDeg, halfPlayDeg) };
 }

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { createEmitter } from '../bluetooth/emitter';
+import { createEmitter } from '../utils/emitter';
 import type { FileStore, SqlConnection } from './backends';
 import { createQueryBuilder, type QueryBuilder } from './kysely';
 import { collectMedia } from './mediaReferences';

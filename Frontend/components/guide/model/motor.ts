@@ -1,5 +1,5 @@
-import { clampNumber } from '../../../services/guide/camera';
 import { FOOT_BOTTOM_Y, FOOT_EDGE_Z, FOOT_TOP_Y, FOOT_X } from '../../../services/guide/layout';
+import { clampNumber } from '../../../services/utils/numbers';
 import { createBoltCircle, createBoltHead } from './fasteners';
 import { PALETTE } from './palette';
 import {

@@ -1,6 +1,6 @@
 import { toRadians } from '../../../services/alignment';
 import { BASEPLATE_TOP_Y, FLOOR_Y, type Point } from '../../../services/guide/layout';
-import { translatePoint } from '../../../services/simulator/vector';
+import { translatePoint } from '../../../services/utils/vector';
 import { createBoltCircle, createBoltHead } from './fasteners';
 import { PALETTE } from './palette';
 import {

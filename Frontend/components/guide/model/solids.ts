@@ -1,6 +1,6 @@
 import { toRadians } from '../../../services/alignment';
 import type { Point } from '../../../services/guide/layout';
-import { translatePoint } from '../../../services/simulator/vector';
+import { translatePoint } from '../../../services/utils/vector';
 
 export type Axis = 'x' | 'y' | 'z';
 /** The two coordinates other than the axis, in x, y, z order. */

@@ -1,6 +1,5 @@
 import { ANGULARITY_BASE_MM, computeShaftLine, toDegrees } from '../../../services/alignment';
 import { DISTANCE_KEYS, FEET, FOOT_PAIRS } from '../../../services/domain';
-import { clampNumber } from '../../../services/guide/camera';
 import {
   DIMENSIONS,
   FOOT_X,
@@ -11,6 +10,7 @@ import {
   SWEEP_ARC_RADIUS,
 } from '../../../services/guide/layout';
 import type { SceneValues } from '../../../services/guide/sceneValues';
+import { clampNumber } from '../../../services/utils/numbers';
 import {
   createArcSectors,
   createDimensionLine,

@@ -3,7 +3,7 @@ import type { Object3D } from 'three';
 import { toRadians } from '../../../services/alignment';
 import type { Point } from '../../../services/guide/layout';
 import type { SceneValues } from '../../../services/guide/sceneValues';
-import { scaleVector } from '../../../services/simulator/vector';
+import { scaleVector } from '../../../services/utils/vector';
 import type { Model } from '../model/meshData';
 import { ORIGIN } from '../model/solids';
 

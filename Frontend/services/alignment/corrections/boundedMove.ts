@@ -1,4 +1,5 @@
 import type { SupportPair, Tolerance } from '../../domain';
+import { clampNumber } from '../../utils/numbers';
 import {
   computeToleranceUsage,
   mapPair,
@@ -80,7 +81,7 @@ function findPointNearestOrigin(polygon: Point[]): Point {
     .map(([start, end]) => {
       const [runX, runY] = mapPair(end, (value, axis) => value - start[axis]);
       const fraction = -(start[0] * runX + start[1] * runY) / (runX ** 2 + runY ** 2 || 1);
-      return interpolatePoints(start, end, Math.min(Math.max(fraction, 0), 1));
+      return interpolatePoints(start, end, clampNumber(fraction, 0, 1));
     })
     .reduce((nearest, point) => (Math.hypot(...point) < Math.hypot(...nearest) ? point : nearest));
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../../dev/testing/correctionJob';
 import { DEFAULT_CORRECTION_SETUP, DEFAULT_SHIM_SETS, EMPTY_CORRECTION_LOG, PLANES, SUPPORTS } from '../../domain';
 import { FREE_SUPPORT } from '../../simulator/machineModel';
+import { buildRecord } from '../../utils/records';
 import {
   computeToleranceUsage,
   getFootPositions,
@@ -22,7 +23,7 @@ import {
 
 const STATIONARY_DISTANCES = { couplingToFrontFeet: 300, frontToRearFeet: 350 };
 const unitArbitrary = fc.constantFrom('mm', 'mil');
-const mapSupports = (getValue) => Object.fromEntries(SUPPORTS.map((support) => [support, getValue(support)]));
+const mapSupports = (getValue) => buildRecord(SUPPORTS, getValue);
 const clearanceArbitrary = fc.oneof(fc.constant(0), createUniformArbitrary(0, 2));
 const limitsArbitrary = fc.record(
   mapSupports(() =>

@@ -13,6 +13,7 @@ import {
   type Tolerance,
 } from '../../domain';
 import { getDisplayUnit, roundToDisplay } from '../../units';
+import { clampNumber } from '../../utils/numbers';
 import { computeFootMove, type SupportMove } from '../footMoves';
 import { type FootPositions, projectToFeet } from '../geometry';
 import { gradeAlignment } from '../grading';
@@ -94,7 +95,7 @@ export function createPlannedMove(
   plane: Plane,
   unit: LengthUnit,
 ): PlannedMove {
-  return { support, moveMm, move: computeFootMove(-Math.min(Math.max(moveMm, minMm), maxMm), plane, unit) };
+  return { support, moveMm, move: computeFootMove(-clampNumber(moveMm, minMm, maxMm), plane, unit) };
 }
 
 export function getMoveRange(limits: SupportLimits, plane: Plane): MoveRange {

@@ -7,6 +7,7 @@ import {
   type PairCovariance,
   type Reading,
 } from '../../domain';
+import { clampNumber } from '../../utils/numbers';
 import { type BeamKey, type BeamObservation, fitBeams, type UncertainBeamFit } from './beamFit';
 import {
   addCovariances,
@@ -41,7 +42,7 @@ export function estimateMeanCovariance(samples: readonly Pick<BeamReading, BeamK
   const basis = createCosineBasis(samples.length, READING_COSINE_COUNT);
   const { first, second, cross } = estimateLongRunCovariance(...deviationsMm, basis, READING_COSINE_COUNT);
   // Correlated noise also has components slower than the window, which no cosine within the window measures.
-  const correlation = Math.min(Math.max(mean(deviationsMm.map(computeAutocorrelation)), 0), MAX_CORRELATION);
+  const correlation = clampNumber(mean(deviationsMm.map(computeAutocorrelation)), 0, MAX_CORRELATION);
   const effectiveCount = samples.length * (1 - correlation);
   return {
     first: Math.max(first / effectiveCount, MIN_READING_VARIANCE),

@@ -1,6 +1,6 @@
 import { alignmentText } from '../../i18n/alignment';
 import { guideText } from '../../i18n/guide';
-import { translatePoint } from '../../simulator/vector';
+import { translatePoint } from '../../utils/vector';
 import { ISOLATOR_POSITION, type Point, UNIT_OFFSET_X } from '../layout';
 import type { GuideStep, SceneLabel } from '../timeline';
 import { VIEWS } from './views';

@@ -6,6 +6,7 @@
 import { buf as computeCrc } from 'crc-32';
 import { inflateSync, strFromU8 } from 'fflate';
 
+import { createDataView } from '../../utils/bytes';
 import type { FileSource } from '../backends';
 import { assertIntact, BackupError } from './backupFormat';
 
@@ -39,21 +40,17 @@ async function readRange(source: FileSource, offset: number, length: number): Pr
   return source.readBytes(offset, length);
 }
 
-function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
 function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
 async function locateDirectory(source: FileSource): Promise<{ offset: number; length: number }> {
   const tailLength = Math.min(source.sizeBytes, ZIP64_LOCATOR.length + END_RECORD.length + MAX_COMMENT_LENGTH);
-  const tail = createView(await readRange(source, source.sizeBytes - tailLength, tailLength));
+  const tail = createDataView(await readRange(source, source.sizeBytes - tailLength, tailLength));
   let endOffset = tailLength - END_RECORD.length;
   while (endOffset >= 0 && tail.getUint32(endOffset, true) !== END_RECORD.signature) endOffset -= 1;
   if (endOffset < 0) {
-    const isZip = createView(await readRange(source, 0, 4)).getUint32(0, true) === LOCAL_HEADER.signature;
+    const isZip = createDataView(await readRange(source, 0, 4)).getUint32(0, true) === LOCAL_HEADER.signature;
     throw new BackupError(isZip ? 'damaged' : 'foreign', 'The file has no end of central directory record');
   }
 
@@ -61,7 +58,7 @@ async function locateDirectory(source: FileSource): Promise<{ offset: number; le
   if (locatorOffset < 0 || tail.getUint32(locatorOffset, true) !== ZIP64_LOCATOR.signature) {
     return { length: tail.getUint32(endOffset + 12, true), offset: tail.getUint32(endOffset + 16, true) };
   }
-  const record = createView(await readRange(source, getUint64(tail, locatorOffset + 8), ZIP64_END_RECORD_LENGTH));
+  const record = createDataView(await readRange(source, getUint64(tail, locatorOffset + 8), ZIP64_END_RECORD_LENGTH));
   return { length: getUint64(record, 40), offset: getUint64(record, 48) };
 }
 
@@ -86,7 +83,7 @@ export async function readZipDirectory(source: FileSource): Promise<ZipEntry[]> 
   let remaining = await readRange(source, offset, length);
   const entries: ZipEntry[] = [];
   while (remaining.length > 0) {
-    const header = createView(remaining);
+    const header = createDataView(remaining);
     assertIntact(
       remaining.length >= CENTRAL_HEADER.length && header.getUint32(0, true) === CENTRAL_HEADER.signature,
       `The central directory header at index = ${entries.length} is invalid`,
@@ -102,7 +99,7 @@ export async function readZipDirectory(source: FileSource): Promise<ZipEntry[]> 
       sizeBytes: header.getUint32(24, true),
       headerOffset: header.getUint32(42, true),
     };
-    applyZip64Fields(entry, createView(remaining.subarray(pathEnd, extraEnd)));
+    applyZip64Fields(entry, createDataView(remaining.subarray(pathEnd, extraEnd)));
     entries.push(entry);
     remaining = remaining.subarray(extraEnd + header.getUint16(32, true));
   }
@@ -125,7 +122,7 @@ export async function readZipEntry(source: FileSource, entry: ZipEntry): Promise
     throw new BackupError('unsupportedZip', `path = ${path} has method = ${method}, isEncrypted = ${isEncrypted}`);
   }
   assertIntact(compressedBytes <= 2 * sizeBytes + 1024, `path = ${path} has compressedBytes = ${compressedBytes}`);
-  const header = createView(await readRange(source, headerOffset, LOCAL_HEADER.length));
+  const header = createDataView(await readRange(source, headerOffset, LOCAL_HEADER.length));
   const dataOffset = headerOffset + LOCAL_HEADER.length + header.getUint16(26, true) + header.getUint16(28, true);
   const compressed = await readRange(source, dataOffset, compressedBytes);
   const bytes = method === METHODS.stored ? compressed : inflateEntry(entry, compressed);

@@ -1,7 +1,6 @@
-import type { Unsubscribe } from '../device/clock';
-
 export interface Emitter<Event> {
-  subscribe: (listener: (event: Event) => void) => Unsubscribe;
+  /** Returns the function that removes `listener`. */
+  subscribe: (listener: (event: Event) => void) => () => void;
   emit: (event: Event) => void;
   getListenerCount: () => number;
 }

@@ -1,4 +1,3 @@
-/** `[axial, up, right]` in mm. The axial direction runs from the coupling toward the movable machine. */
 export type Vector = readonly [number, number, number];
 
 /** Returns `origin + direction * length`. */

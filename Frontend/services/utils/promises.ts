@@ -1,0 +1,4 @@
+/** The `catch` handler of an operation whose failure needs no handling. */
+export function ignoreRejection(): undefined {
+  return undefined;
+}
