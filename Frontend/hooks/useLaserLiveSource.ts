@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { LiveSource } from '../services/alignment';
 import { createSampleWindow } from '../services/capture/sampleWindow';
@@ -12,8 +12,11 @@ export function useLaserLiveSource(measurement: Measurement): LiveSource | null 
   const { clock } = useServices();
   const { isReferenceLost } = useSession().session;
   const kitLink = useSessionKitLink();
-  return useMemo(
+  const source = useMemo(
     () => (isReferenceLost ? null : createLaserLiveSource(createSampleWindow({ kitLink, clock }), measurement)),
     [isReferenceLost, kitLink, clock, measurement],
   );
+  // Keeps the samples while a new plan resubscribes; otherwise the averaging of vibration would restart.
+  useEffect(() => source?.subscribe(() => undefined), [source]);
+  return source;
 }

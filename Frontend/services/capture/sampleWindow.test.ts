@@ -35,6 +35,16 @@ describe.each([
     expect(Math.abs(mMm - EXACT_READING.mMm)).toBeLessThan(0.0015);
   });
 
+  it.each([0.1, 0.4])('follows repeated pushes of %d mm to and fro without lengthening the averaging', (stepMm) => {
+    const { clock, simulator, getSnapshot } = openLossyWindow();
+    for (let index = 0; index < 12; index += 1) {
+      clock.advanceTime(1000);
+      simulator.shiftBeam('M', index % 2 === 0 ? stepMm : -stepMm);
+      clock.advanceTime(400);
+      expect(getSnapshot().live.mMm).toBeCloseTo(EXACT_READING.mMm + (index % 2 === 0 ? stepMm : 0), 2);
+    }
+  });
+
   it.each([0.7, 1.3, 2.9])('averages out 0.03 mm of vibration at %d Hz within 10 s', (vibrationHz) => {
     const { clock, getSnapshot } = openLossyWindow({ vibrationPeakToPeakMm: 0.03, vibrationHz });
     clock.advanceTime(10_200);

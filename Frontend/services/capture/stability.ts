@@ -1,4 +1,4 @@
-import { extent } from 'simple-statistics';
+import { extent, median } from 'simple-statistics';
 
 import { BEAM_KEYS, type BeamKey, countSwings, estimateMeanCovariance, normalizeAngle } from '../alignment';
 import type { PairCovariance } from '../domain';
@@ -19,6 +19,9 @@ const MIN_BIN_COUNT = 6;
 /** A displayed value that swings this far and this often is vibrating. A shim, a push or a knock gives fewer swings. */
 const VIBRATION_SWING_MM = 0.008;
 const VIBRATION_SWING_COUNT = 5;
+/** Limits on a resting value's change over the shortest averaging time: absolute, and relative to its range. */
+const MAX_RESTING_CHANGE_MM = 0.004;
+const MAX_RESTING_CHANGE_RATIO = 0.05;
 
 interface AveragingLevel {
   /** Length of the moving mean that is displayed. */
@@ -93,12 +96,24 @@ function listMovingMeans(bins: readonly SampleBin[], key: BeamKey, averagingMs: 
   return meansMm;
 }
 
+/** Whether a value rests between large changes, as when a machine is pushed to and fro. Vibration never rests. */
+function isStepwise(meansMm: number[]): boolean {
+  const lag = SHORTEST_LEVEL.averagingMs / BIN_MS;
+  const changesMm = meansMm.map((meanMm, index) => Math.abs(meanMm - (meansMm[index - lag] ?? Infinity)));
+  const [minMm, maxMm] = extent(meansMm);
+  return median(changesMm) < Math.min(MAX_RESTING_CHANGE_MM, MAX_RESTING_CHANGE_RATIO * (maxMm - minMm));
+}
+
 function selectAveragingLevel(restingBins: readonly SampleBin[]): AveragingLevel {
-  const isCalm = ({ averagingMs }: AveragingLevel): boolean =>
-    BEAM_KEYS.every(
-      (key) => countSwings(listMovingMeans(restingBins, key, averagingMs), VIBRATION_SWING_MM) < VIBRATION_SWING_COUNT,
-    );
-  return AVERAGING_LEVELS.find(isCalm) ?? LONGEST_LEVEL;
+  const isFreeOfVibration = (level: AveragingLevel): boolean =>
+    BEAM_KEYS.every((key) => {
+      const meansMm = listMovingMeans(restingBins, key, level.averagingMs);
+      return (
+        countSwings(meansMm, VIBRATION_SWING_MM) < VIBRATION_SWING_COUNT ||
+        (level === SHORTEST_LEVEL && isStepwise(meansMm))
+      );
+    });
+  return AVERAGING_LEVELS.find(isFreeOfVibration) ?? LONGEST_LEVEL;
 }
 
 function assessStability(windowBins: readonly SampleBin[], level: AveragingLevel, restMs: number): Stability {

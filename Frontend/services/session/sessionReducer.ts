@@ -190,7 +190,8 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
       };
     case 'correctionDataChanged':
       return {
-        correctionSetup: { ...session.correctionSetup, ...event.setup },
+        // An unchanged setup keeps its identity, on which the plan and the machine's copy depend.
+        correctionSetup: event.setup ? { ...session.correctionSetup, ...event.setup } : session.correctionSetup,
         correctionLog: { ...session.correctionLog, ...event.log },
       };
     case 'distancesReopened':

@@ -138,3 +138,12 @@ test('abandoning a session keeps a setup that the machine got elsewhere', async 
   await storage.machines.save(machine);
   expect((await store.startSession(machine.id)).correctionSetup).toEqual(machine.correctionSetup);
 });
+
+test('a change to the correction log alone does not touch the setup or the machine', async () => {
+  const { clock, storage, machine, dispatchEvents, getSession } = await startMeasuring();
+  const { correctionSetup } = getSession();
+  clock.skipTime(1000);
+  await dispatchEvents({ type: 'correctionDataChanged', log: { trackedPose: null } });
+  expect(getSession().correctionSetup).toBe(correctionSetup);
+  expect((await storage.machines.findById(machine.id)).updatedAt).toBe(machine.updatedAt);
+});
