@@ -196,3 +196,12 @@ test('links to missing records lead back to Home', async ({ page }) => {
     await expect(getButton(page, 'New alignment')).toBeVisible();
   }
 });
+
+test('a link to another job opens that job, and Back returns to the first', async ({ page }) => {
+  await openNewSession(page, { name: 'First pump' });
+  await openNewSession(page, { name: 'Second pump' });
+  await expect(getText(page, 'Second pump')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expectScreen(page, 'Setup');
+  await expect(getText(page, 'First pump')).toBeVisible();
+});

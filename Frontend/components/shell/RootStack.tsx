@@ -31,7 +31,7 @@ export function RootStack(): ReactElement {
       <Stack screenOptions={{ headerShown: false, orientation }}>
         <Stack.Screen name="index" />
         {/* The iOS back swipe covers the whole screen, and would compete with turning the shaft or orbiting. */}
-        <Stack.Screen name="alignment/[sessionId]" options={{ gestureEnabled: false }} />
+        <Stack.Screen name="alignment" options={{ gestureEnabled: false }} />
         <Stack.Screen name="videos/[videoId]" options={{ orientation: 'default' }} />
       </Stack>
     </ThemeProvider>
