@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme';
@@ -14,11 +14,15 @@ interface IconProps {
 }
 
 /** A decorative icon; the control or text beside it carries the label. */
-export function Icon({ glyph: Glyph, color = 'text', size = sizes.icon }: IconProps): ReactElement {
+export const Icon = memo(function IconView({
+  glyph: Glyph,
+  color = 'text',
+  size = sizes.icon,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
