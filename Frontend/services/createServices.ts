@@ -27,7 +27,7 @@ export interface Services extends DeviceServices {
 export async function createServices(device: DeviceServices): Promise<Services> {
   const { clock } = device;
   const generateId = randomUUID;
-  const storage = await openStorage({ backends: device.storageBackends, clock, generateId });
+  const storage = await openStorage({ backends: device.storageBackends, generateId });
   return {
     ...device,
     generateId,

@@ -55,6 +55,11 @@ export function createLaserEvent(beams: BeamComponents, anglesDeg: readonly numb
   return { type: 'measurementCompleted', source, estimate: evaluateLaserSource(source, JOB_DISTANCES) };
 }
 
+/** A measurement with a vertical offset of `offsetMm` and no other misalignment. */
+export function createOffsetEvent(offsetMm: number): SessionEvent {
+  return createLaserEvent([offsetMm, 0, offsetMm, 0]);
+}
+
 export function createSweepEvent(beams: BeamComponents, fields: Partial<LaserSweepSource> = {}): SessionEvent {
   const source: LaserSweepSource = {
     method: 'laserSweep',

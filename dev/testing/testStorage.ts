@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import initSqlJs, { type Database } from 'sql.js';
 
-import { type Clock, systemClock } from '../../Frontend/services/device/clock';
 import {
   DATABASE_FILE_NAME,
   type FileDirectory,
@@ -91,15 +90,14 @@ export interface TestStorage extends TestBackends {
 }
 
 interface TestStorageOptions {
-  clock?: Clock;
   generateId?: () => string;
   databaseBytes?: Uint8Array;
 }
 
 /** Opens the production storage layer on `createTestBackends`. */
 export async function openTestStorage(options: TestStorageOptions = {}): Promise<TestStorage> {
-  const { clock = systemClock, generateId = randomUUID, databaseBytes } = options;
+  const { generateId = randomUUID, databaseBytes } = options;
   const testBackends = createTestBackends(databaseBytes);
-  const reopenStorage = (): Promise<Storage> => openStorage({ backends: testBackends.backends, clock, generateId });
+  const reopenStorage = (): Promise<Storage> => openStorage({ backends: testBackends.backends, generateId });
   return { ...testBackends, storage: await reopenStorage(), reopenStorage };
 }

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { expectScreen, getButton, pressButton } from './app';
 
-export async function waitForKitPhase(page: Page, phase: string) {
+async function waitForKitPhase(page: Page, phase: string) {
   await page.waitForFunction(
     (expected) => window.collinear.services.bluetooth.kitLink.getState().phase === expected,
     phase,

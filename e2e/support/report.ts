@@ -43,7 +43,7 @@ export async function readPdf(bytes: Uint8Array) {
   return { document, pageTexts, text: pageTexts.join(' ') };
 }
 
-export async function readPdfDownload(download: Download) {
+async function readPdfDownload(download: Download) {
   const path = await download.path();
   return { path, fileName: download.suggestedFilename(), ...(await readPdf(await readFile(path))) };
 }

@@ -21,7 +21,7 @@ export function readSettings(page: Page) {
   return page.evaluate(() => window.collinear.services.storage.settings.getSettings());
 }
 
-export async function setDiskFull(page: Page, isFull: boolean) {
+async function setDiskFull(page: Page, isFull: boolean) {
   await page.evaluate((value) => window.collinear.storageFaults.setDiskFull(value), isFull);
 }
 

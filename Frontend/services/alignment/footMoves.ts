@@ -1,12 +1,4 @@
-import {
-  type AlignmentValues,
-  FOOT_PAIRS,
-  type FootPair,
-  type LengthUnit,
-  type Plane,
-  PLANE_KEYS,
-  type Support,
-} from '../domain';
+import { type AlignmentValues, FOOT_PAIRS, type LengthUnit, type Plane, PLANE_KEYS, type Support } from '../domain';
 import { roundToDisplay } from '../units';
 
 /** `up` adds shims and `down` removes them. Left and right are seen from behind the movable machine. */
@@ -26,15 +18,6 @@ export function computeFootMove(deviationMm: number, plane: Plane, unit: LengthU
   return { direction: deviationMm > 0 ? 'left' : 'right', amountMm };
 }
 
-export function computeFootMoves(
-  deviation: AlignmentValues,
-  plane: Plane,
-  unit: LengthUnit,
-): Record<FootPair, FootMove> {
-  const { front, rear } = PLANE_KEYS[plane];
-  return { front: computeFootMove(deviation[front], plane, unit), rear: computeFootMove(deviation[rear], plane, unit) };
-}
-
 export interface SupportMove {
   support: Support;
   move: FootMove;
@@ -42,6 +25,8 @@ export interface SupportMove {
 
 /** The moves of the movable machine's foot pairs that remove `deviation` in `plane`. */
 export function listFootMoves(deviation: AlignmentValues, plane: Plane, unit: LengthUnit): SupportMove[] {
-  const moves = computeFootMoves(deviation, plane, unit);
-  return FOOT_PAIRS.map((support) => ({ support, move: moves[support] }));
+  return FOOT_PAIRS.map((support) => ({
+    support,
+    move: computeFootMove(deviation[PLANE_KEYS[plane][support]], plane, unit),
+  }));
 }

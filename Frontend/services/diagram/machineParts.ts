@@ -17,7 +17,7 @@ export const STATIONS = {
 export const BASE_Y = 46;
 /** Y distance of the motor's bolts from the axis in the top view. */
 export const BOLT_Y = 41;
-export const SHAFT_RADIUS = 4;
+const SHAFT_RADIUS = 4;
 export const HUB_RADIUS = 15;
 export const HUB_LENGTH = 13;
 
@@ -88,7 +88,7 @@ export const MOTOR_TOP: readonly Shape[] = [
   drawRect(236, -15, 32, 30, DETAIL, 3),
 ];
 
-export const BASEPLATE: Shape = drawRect(16, BASE_Y, 324, 7, BODY, 1);
+const BASEPLATE: Shape = drawRect(16, BASE_Y, 324, 7, BODY, 1);
 
 /** The aligned pump and motor on their baseplate, from y = -54 to y = 53. */
 export const MACHINE_SIDE: readonly Shape[] = [BASEPLATE, ...PUMP_SIDE, ...MOTOR_SIDE];

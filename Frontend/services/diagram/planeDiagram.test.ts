@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { gradeAlignment, projectToFeet } from '../alignment';
+import { COLLINEAR_POSE } from '../domain';
 import { DIAGRAM_WIDTH, STATIONS } from './machineParts';
 import { computeDrawnLine, createPlaneDiagram } from './planeDiagram';
 import { drawText } from './shapes';
@@ -31,7 +32,7 @@ function findScreenPoints(shapes, predicate, point) {
 }
 
 function measureDiagram(plane, pose) {
-  const values = projectToFeet({ vOffsetMm: 0, vAngle: 0, hOffsetMm: 0, hAngle: 0, ...pose }, FEET);
+  const values = projectToFeet({ ...COLLINEAR_POSE, ...pose }, FEET);
   const result = gradeAlignment({ values, uncertainty: null }, TOLERANCE);
   const { shapes, label } = createPlaneDiagram({ plane, result, tolerance: TOLERANCE, feet: FEET, unit: 'mm' });
   const rearPoint = { x: STATIONS.rear, y: 0 };

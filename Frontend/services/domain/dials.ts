@@ -35,7 +35,7 @@ export function buildClockFace<Value>(getValue: (position: ClockPosition) => Val
 const dialSlotSchema = z.enum(DIAL_SLOTS);
 const clockPositionSchema = z.enum(CLOCK_POSITIONS);
 
-export const MIN_DIAL_READING_COUNT = 3;
+const MIN_DIAL_READING_COUNT = 3;
 
 /** One dial's readings in mm by that dial's own position; null where none was taken. Pushed in is positive. */
 const clockReadingsSchema = z.record(clockPositionSchema, z.number().nullable());

@@ -18,6 +18,7 @@ export const couplingValuesSchema = z.object({
 export type CouplingValues = z.infer<typeof couplingValuesSchema>;
 export type CouplingKey = keyof CouplingValues;
 export const COUPLING_KEYS = couplingValuesSchema.keyof().options;
+export const COLLINEAR_POSE: CouplingValues = { vOffsetMm: 0, vAngle: 0, hOffsetMm: 0, hAngle: 0 };
 
 /** Foot values are positions; the correction is their opposite. */
 export const alignmentValuesSchema = couplingValuesSchema.extend({

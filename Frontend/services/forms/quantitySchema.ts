@@ -35,18 +35,11 @@ export function validateQuantity(text: string, rule: QuantityRule): QuantityVali
   return { error: sign === 'any' ? numberInputText.formatOutOfRange(limit) : numberInputText.formatTooLarge(limit) };
 }
 
-function transformQuantity(text: string, rule: QuantityRule, context: z.RefinementCtx): number {
-  const { value, error } = validateQuantity(text, rule);
-  if (error === undefined) return value;
-  context.addIssue({ code: 'custom', message: error });
-  return z.NEVER;
-}
-
 export function createQuantitySchema(rule: QuantityRule): z.ZodType<number, string> {
-  return z.string().transform((text, context) => transformQuantity(text, rule, context));
-}
-
-/** Blank text gives null. */
-export function createOptionalQuantitySchema(rule: QuantityRule): z.ZodType<number | null, string> {
-  return z.string().transform((text, context) => (text.trim() === '' ? null : transformQuantity(text, rule, context)));
+  return z.string().transform((text, context) => {
+    const { value, error } = validateQuantity(text, rule);
+    if (error === undefined) return value;
+    context.addIssue({ code: 'custom', message: error });
+    return z.NEVER;
+  });
 }

@@ -60,7 +60,6 @@ export const alignmentText = {
   angularity: 'Angularity',
   measured: 'Measured',
   target: 'Target',
-  deviation: 'Deviation',
   tolerance: 'Tolerance',
   asFound: 'As found',
   asLeft: 'As left',

@@ -4,7 +4,6 @@ export const diagramText = {
   right: 'Right',
   viewer: 'You stand here',
   toleranceBand: 'Tolerance',
-  motorShaft: 'Motor shaft',
   formatHighlighted: (distanceLabel: string): string => `Pump and motor, highlighting ${distanceLabel}`,
   formatMachine: (instrumentName: string): string => `Pump and motor: ${instrumentName}`,
 } as const;

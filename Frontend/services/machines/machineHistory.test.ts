@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { CORRECTION_EVENTS, JOB_DISTANCES } from '../../../dev/testing/reportFixtures';
 import { buildAlignmentValues, getFootPositions, projectToFeet } from '../alignment';
-import { createMachine, DEFAULT_SETTINGS } from '../domain';
+import { COLLINEAR_POSE, createMachine, DEFAULT_SETTINGS } from '../domain';
 import { describeDrift, describeMovement, describeValueChange } from '../i18n/history';
 import { createReport } from '../report/createReport';
 import { createSession } from '../session/createSession';
@@ -19,10 +19,9 @@ const MACHINE = createMachine({
   demo: false,
   createdAt: 0,
 });
-const ZERO_POSE = { vOffsetMm: 0, vAngle: 0, hOffsetMm: 0, hAngle: 0 };
 
 function createMeasurement(pose, halfWidth = 0) {
-  const coupling = { ...ZERO_POSE, ...pose };
+  const coupling = { ...COLLINEAR_POSE, ...pose };
   const estimate = {
     values: projectToFeet(coupling, getFootPositions(JOB_DISTANCES)),
     uncertainty: buildAlignmentValues(() => halfWidth),
@@ -71,7 +70,7 @@ describe('movement between two jobs', () => {
 
   const targetEvent = {
     type: 'correctionDataChanged',
-    setup: { target: { kind: 'coupling', values: { ...ZERO_POSE, vOffsetMm: 0.3 } } },
+    setup: { target: { kind: 'coupling', values: { ...COLLINEAR_POSE, vOffsetMm: 0.3 } } },
   };
   test.each([
     [

@@ -7,7 +7,7 @@ const SIGNATURE = 'M10 10L200 120';
 
 async function openTestEditor() {
   const clock = createManualClock();
-  const { storage, controls, reopenStorage } = await openTestStorage({ clock });
+  const { storage, controls, reopenStorage } = await openTestStorage();
   const { machine, report } = createTestReport();
   await storage.machines.save(machine);
   await storage.reports.save(report);

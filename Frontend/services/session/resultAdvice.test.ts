@@ -1,9 +1,7 @@
 import { createCorrectionJob } from '../../../dev/testing/correctionJob';
-import { createLaserEvent, JOB_DISTANCES } from '../../../dev/testing/reportFixtures';
+import { createOffsetEvent, JOB_DISTANCES } from '../../../dev/testing/reportFixtures';
 import { describeResult } from './resultAdvice';
 import { gradeMeasurement } from './sessionResults';
-
-const createOffsetEvent = (offsetMm) => createLaserEvent([offsetMm, 0, offsetMm, 0]);
 
 test.each([
   ['a clear pass', [createOffsetEvent(0)], 'ok', /^The feet need no further move\.$/, 'finish', undefined],

@@ -2,6 +2,7 @@ import {
   ALIGNED_BEAMS,
   computeBeamValues,
   createLaserEvent,
+  createOffsetEvent,
   createTestReport,
   JOB_DISTANCES,
   MISALIGNED_BEAMS,
@@ -11,7 +12,6 @@ import { evaluateManualSource } from '../alignment';
 import { describeReportVerdict } from '../report/verdict';
 
 const REPEAT = { type: 'measurementRequested' };
-const createOffsetEvent = (offsetMm) => createLaserEvent([offsetMm, 0, offsetMm, 0]);
 
 function createDialJob({ sideMm = 0, sagMm = 0 }) {
   const distances = { instrument: 'reverseDial', ...JOB_DISTANCES };

@@ -1,4 +1,4 @@
-import type { CouplingValues, DialRole, DialSetup } from '../domain';
+import { COLLINEAR_POSE, type CouplingValues, type DialRole, type DialSetup } from '../domain';
 import {
   computeDotProduct,
   intersectPlane,
@@ -28,7 +28,6 @@ type MachineState = Pick<SimulatorState, 'machine' | 'shaft'>;
 const DEFAULT_DROOP_SLOPE = 1e-4;
 const DEFAULT_FACE_DIAMETER_MM = 200;
 const HUB_RADIUS_MM = 125;
-const COLLINEAR_POSE: CouplingValues = { vOffsetMm: 0, vAngle: 0, hOffsetMm: 0, hAngle: 0 };
 
 /** The frame about which a bracket turns: that of its shaft, tipped down toward the dial about the clamp. */
 function createBracketFrame(pose: CouplingValues, clampMm: number, dialMm: number, droopSlope: number): ShaftFrame {

@@ -1,11 +1,11 @@
 import laserVectors from '../../../dev/fixtures/vectors/laser.json';
 import { createManualClock } from '../../../dev/testing/manualClock';
+import { COLLINEAR_POSE } from '../domain';
 import { DEFAULT_MACHINE_MODEL, FREE_SUPPORT } from './machineModel';
 import { createSimulatedKitLink } from './simulatedKitLink';
 import { createSimulator } from './simulator';
 
 const NO_NOISE = { noiseMm: 0, angleNoiseDeg: 0 };
-const ALIGNED_POSE = { vOffsetMm: 0, vAngle: 0, hOffsetMm: 0, hAngle: 0 };
 
 function createExactSimulator(changes = {}) {
   return createSimulator({ clock: createManualClock(), seed: 1, kit: NO_NOISE, ...changes });
@@ -26,7 +26,7 @@ test.each(laserVectors)(
 );
 
 test('a move changes one foot pair and leaves the other', () => {
-  const simulator = createExactSimulator({ machine: { pose: ALIGNED_POSE } });
+  const simulator = createExactSimulator({ machine: { pose: COLLINEAR_POSE } });
   simulator.changeShims('front', 0.4);
   simulator.moveSideways('rear', -0.2);
   expect(simulator.getTrueValues()).toMatchObject({
@@ -39,7 +39,7 @@ test('a move changes one foot pair and leaves the other', () => {
 });
 
 test('raising the stationary machine leaves the movable one low', () => {
-  const simulator = createExactSimulator({ machine: { pose: ALIGNED_POSE } });
+  const simulator = createExactSimulator({ machine: { pose: COLLINEAR_POSE } });
   simulator.changeShims('stationaryFront', 0.3);
   simulator.changeShims('stationaryRear', 0.3);
   expect(simulator.getTrueValues()).toMatchObject({ vOffsetMm: expect.closeTo(-0.3, 9), vAngle: expect.closeTo(0, 9) });
@@ -47,7 +47,7 @@ test('raising the stationary machine leaves the movable one low', () => {
 
 test('moves stop at the last shim and at the bolts', () => {
   const supports = { ...DEFAULT_MACHINE_MODEL.supports, rear: { ...FREE_SUPPORT, shimsMm: 0.1, rightRoomMm: 0.2 } };
-  const simulator = createExactSimulator({ machine: { pose: ALIGNED_POSE, supports } });
+  const simulator = createExactSimulator({ machine: { pose: COLLINEAR_POSE, supports } });
   simulator.changeShims('rear', -1);
   simulator.moveSideways('rear', 1);
   expect(simulator.getTrueValues()).toMatchObject({
@@ -62,14 +62,14 @@ test('a machine at its cold target is collinear at operating temperature', () =>
     Object.entries(growth).map(([support, growthMm]) => [support, { ...FREE_SUPPORT, growthMm }]),
   );
   const simulator = createExactSimulator({
-    machine: { supports, pose: { ...ALIGNED_POSE, vOffsetMm: 0.065, vAngle: 0.01 } },
+    machine: { supports, pose: { ...COLLINEAR_POSE, vOffsetMm: 0.065, vAngle: 0.01 } },
   });
   expect(simulator.getOperatingPose()).toMatchObject({ vOffsetMm: expect.closeTo(0, 9), vAngle: expect.closeTo(0, 9) });
 });
 
 test('loosening a soft foot lifts the shaft by half its gap, until the foot is shimmed', () => {
   const feet = { ...DEFAULT_MACHINE_MODEL.feet, rearLeft: { gapMm: 0.2, isLoose: false } };
-  const simulator = createExactSimulator({ machine: { pose: ALIGNED_POSE, feet } });
+  const simulator = createExactSimulator({ machine: { pose: COLLINEAR_POSE, feet } });
   simulator.setFootLoose('rearLeft', true);
   expect(simulator.getTrueValues().rearVMm).toBeCloseTo(0.1, 9);
   simulator.shimFoot('rearLeft', 0.2);
@@ -78,7 +78,7 @@ test('loosening a soft foot lifts the shaft by half its gap, until the foot is s
 });
 
 test('backlash of 1° raises both detectors by bracketHeightMm * Δ² / 2', () => {
-  const simulator = createExactSimulator({ machine: { pose: ALIGNED_POSE }, shaft: { backlashDeg: 2 } });
+  const simulator = createExactSimulator({ machine: { pose: COLLINEAR_POSE }, shaft: { backlashDeg: 2 } });
   const before = simulator.takeSample();
   simulator.turnShaftBy(20);
   const after = simulator.takeSample();

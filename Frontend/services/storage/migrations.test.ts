@@ -1,6 +1,5 @@
 import { storeSampleLibrary } from '../../../dev/storage/sampleLibrary';
 import { createTestBackends, openTestStorage } from '../../../dev/testing/testStorage';
-import { systemClock } from '../device/clock';
 import { NewerDatabaseError } from './errors';
 import { migrateDatabase, MIGRATIONS } from './migrations';
 import { openStorage } from './openStorage';
@@ -22,7 +21,7 @@ test.each([
   async (_, createFile, expectedError) => {
     const bytes = await createFile();
     const { backends, files, controls } = createTestBackends(bytes);
-    const dependencies = { backends, clock: systemClock, generateId: () => 'process' };
+    const dependencies = { backends, generateId: () => 'process' };
     const onWrite = jest.fn();
     controls.interceptWrites(onWrite);
     await expect(openStorage(dependencies)).rejects.toThrow(expectedError);

@@ -1,4 +1,3 @@
-import type { Clock } from '../device/clock';
 import type { FileStore, SqlConnection, StorageBackends } from './backends';
 import { createDatabase, type Database } from './database';
 import { createDraftRepository } from './draftRepository';
@@ -28,7 +27,6 @@ export interface Storage extends Repositories {
 
 export interface StorageDependencies {
   backends: StorageBackends;
-  clock: Clock;
   generateId: () => string;
 }
 

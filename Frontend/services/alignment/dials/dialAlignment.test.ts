@@ -1,6 +1,7 @@
 import reverseDialVectors from '../../../../dev/fixtures/vectors/reverse-dial.json';
 import rimFaceVectors from '../../../../dev/fixtures/vectors/rim-face.json';
-import { ALIGNMENT_KEYS, MM_PER_INCH, MM_PER_MIL } from '../../domain';
+import { computeLargestError } from '../../../../dev/testing/alignmentError';
+import { MM_PER_INCH, MM_PER_MIL } from '../../domain';
 import { computeReverseDialAlignment, computeRimFaceAlignment, SingularFitError } from '..';
 
 const VECTOR_TOLERANCE = 0.002;
@@ -8,10 +9,6 @@ const DISTANCES = { sToM: 300, couplingToM: 60, mToFrontFeet: 200, frontToRearFe
 const FLAT_DIAL = { topMm: 0, rightMm: 0, bottomMm: 0, leftMm: 0 };
 const STATIONARY_DIAL = { topMm: 0, rightMm: 0.1, bottomMm: 0.4, leftMm: 0.3, sagMm: 0.14 };
 const MOVABLE_DIAL = { topMm: 0, rightMm: -0.9, bottomMm: -2.1, leftMm: -1.2, sagMm: 0.08 };
-
-function computeLargestError(actual, expected) {
-  return Math.max(...ALIGNMENT_KEYS.map((key) => Math.abs(actual[key] - expected[key])));
-}
 
 describe('computeReverseDialAlignment', () => {
   const dials = { stationaryDial: STATIONARY_DIAL, movableDial: MOVABLE_DIAL };

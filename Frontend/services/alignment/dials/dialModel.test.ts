@@ -1,6 +1,7 @@
 import { randomLcg, randomUniform } from 'd3-random';
 import { quantile } from 'simple-statistics';
 
+import { computeLargestError } from '../../../../dev/testing/alignmentError';
 import { createManualClock } from '../../../../dev/testing/manualClock';
 import { measureSimulatedDials } from '../../../../dev/testing/simulatedDials';
 import { mountSimulatedDials, readZeroedDial } from '../../dials/demoDials';
@@ -58,10 +59,6 @@ function measureDials(simulator, instrument, options = {}) {
   const state = simulator.state.getState();
   const distances = { ...state.machine.distances, instrument, faceDiameter: FACE_DIAMETER_MM };
   return { distances, source: measureSimulatedDials(state, distances, options) };
-}
-
-function computeLargestError(actual, expected) {
-  return Math.max(...ALIGNMENT_KEYS.map((key) => Math.abs(actual[key] - expected[key])));
 }
 
 function roundSource(source, zeroMm) {

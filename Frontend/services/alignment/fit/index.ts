@@ -1,14 +1,8 @@
 export { BEAM_KEYS, type BeamKey, computeAlignment, computeBacklashShift, isBacklashTakenUp } from './beamFit';
-export { addCovariances, createJointCovariance } from './covariance';
+export { addCovariances } from './covariance';
 export * from './laserSource';
 export { areReadingsConsistent, createReadingsSource, estimateMeanCovariance } from './readingsFit';
-export {
-  evaluateSinusoid,
-  fitSinusoidPair,
-  type PairObservation,
-  SingularFitError,
-  type SinusoidPairFit,
-} from './sinusoidFit';
+export { evaluateSinusoid, type PairObservation, SingularFitError, type SinusoidPairFit } from './sinusoidFit';
 export { propagateUncertainty } from './uncertainty';
 export * from './angleRules';
 export * from './quality';

@@ -5,7 +5,8 @@ import {
   createUniformSource,
   recordSweep,
 } from '../../../../dev/bench/accuracy/sweepSimulation';
-import { ALIGNMENT_KEYS, laserSweepSourceSchema } from '../../domain';
+import { computeLargestError } from '../../../../dev/testing/alignmentError';
+import { laserSweepSourceSchema } from '../../domain';
 import { DEFAULT_MACHINE_MODEL } from '../../simulator/machineModel';
 import { computeSweepAlignment, createSweepSource, evaluateLaserSource, SingularFitError } from '..';
 
@@ -23,7 +24,7 @@ function forEachSweep(
     testKit.simulator.applyChanges({ shaft });
     const result = computeSweepAlignment(disturbSamples(recordSweep(testKit, rotationsDeg), drawUniform), distances);
     const trueValues = testKit.simulator.getTrueValues();
-    checkResult(result, Math.max(...ALIGNMENT_KEYS.map((key) => Math.abs(result.values[key] - trueValues[key]))));
+    checkResult(result, computeLargestError(result.values, trueValues));
   }
 }
 
