@@ -74,18 +74,18 @@ test('under reduced motion the guide shows still images, which a drag orbits', a
   await pressButton(page, 'Skip ahead');
   await expect(getCurrentCue(page)).toContainText('Fit your own lock');
   await expectIdleCanvas(page);
-  const stillPicture = await captureCanvas(page);
-  const isShowingStill = async () => stillPicture.equals(await captureCanvas(page));
+  const initialFrame = await captureCanvas(page);
+  const isCanvasUnchanged = async () => initialFrame.equals(await captureCanvas(page));
 
   const { x, y } = await getViewport(page).boundingBox();
   await page.mouse.move(x + 100, y + 100);
   await page.mouse.down();
   await page.mouse.move(x + 220, y + 120, { steps: 6 });
   await page.mouse.up();
-  await expect.poll(isShowingStill).toBe(false);
+  await expect.poll(isCanvasUnchanged).toBe(false);
 
   await getCurrentCue(page).click();
-  await expect.poll(isShowingStill).toBe(true);
+  await expect.poll(isCanvasUnchanged).toBe(true);
   await expectAccessible(page);
 });
 

@@ -9,7 +9,7 @@ import {
   makeShownMoves,
   openHorizontal,
 } from './support/correct';
-import { followSoftFootCheck, readFactNumbers, readFeelerGauge, selectOption } from './support/corrections';
+import { readFactNumbers, readFeelerGauge, runSoftFootCheck, selectOption } from './support/corrections';
 import { expect, test } from './support/fixtures';
 import { fillFields } from './support/machines';
 import { callSimulator, takeReadings } from './support/measure';
@@ -31,7 +31,7 @@ async function measureAsFound(page: Page, anglesDeg?: number[]) {
 }
 
 /** Re-measures, checks the simulator's true pose at operating temperature, and returns the text of the PDF. */
-async function verifyAndReport(page: Page, { anglesDeg = undefined, offsetMm = 0.07, angularity = 0.07 } = {}) {
+async function verifyPoseAndReadPdf(page: Page, { anglesDeg = undefined, offsetMm = 0.07, angularity = 0.07 } = {}) {
   await pressButton(page, 'Re-measure');
   await takeReadings(page, anglesDeg);
   await expectGuidance(page, 'In tolerance');
@@ -66,7 +66,7 @@ test('tight space scenario: side moves are estimates and never green', async ({ 
   await makeShownMoves(page, 'horizontal');
   await expectGuidance(page, 'Stop and check');
   await expect(getText(page, 'In tolerance')).toHaveCount(0);
-  expect(await verifyAndReport(page, { anglesDeg, offsetMm: 0.1, angularity: 0.08 })).toContain('Sump pump');
+  expect(await verifyPoseAndReadPdf(page, { anglesDeg, offsetMm: 0.1, angularity: 0.08 })).toContain('Sump pump');
 });
 
 test('soft foot scenario: the kit finds the foot, and the feeler gauge gives its shim', async ({ page }) => {
@@ -74,7 +74,7 @@ test('soft foot scenario: the kit finds the foot, and the feeler gauge gives its
   await startScenario(page, 'Soft foot');
   await pressButton(page, 'Open soft foot');
   await pressButton(page, 'Check with the laser kit');
-  await followSoftFootCheck(page);
+  await runSoftFootCheck(page);
   await expect(getText(page, 'One soft foot')).toBeVisible();
 
   const diagramLabel = await page.getByRole('img', { name: /feet from above/ }).getAttribute('aria-label');
@@ -86,13 +86,13 @@ test('soft foot scenario: the kit finds the foot, and the feeler gauge gives its
   await pressButton(page, 'Shims fitted, rear right');
   await pressButton(page, 'Tighten bolt, rear right');
   await pressButton(page, 'Check with the laser kit');
-  await followSoftFootCheck(page);
+  await runSoftFootCheck(page);
   await expect(getText(page, 'No soft foot')).toBeVisible();
   await pressButton(page, 'Save');
 
   await measureAsFound(page);
   await correctMachine(page);
-  expect(await verifyAndReport(page)).toMatch(/Rear right Gap of 0.25 mm filled with 0.25 mm.*No soft foot/);
+  expect(await verifyPoseAndReadPdf(page)).toMatch(/Rear right Gap of 0.25 mm filled with 0.25 mm.*No soft foot/);
 });
 
 test('hot pump scenario: aligning to the cold target puts the hot machine in tolerance', async ({ page }) => {
@@ -115,7 +115,7 @@ test('hot pump scenario: aligning to the cold target puts the hot machine in tol
   await measureAsFound(page);
   await expect(getVisible(page, 'target-vOffsetMm')).toContainText('0.22 mm, motor high');
   await correctMachine(page);
-  expect(await verifyAndReport(page)).toContain('Cast iron, 280 mm from feet to shaft centre');
+  expect(await verifyPoseAndReadPdf(page)).toContain('Cast iron, 280 mm from feet to shaft centre');
 });
 
 test('bolt-bound scenario: the limits lead to a move that includes the pump', async ({ page }) => {
@@ -139,7 +139,7 @@ test('bolt-bound scenario: the limits lead to a move that includes the pump', as
   await expect(getText(page, 'Moving the pump strains its pipes')).toBeVisible();
   await pressButton(page, 'Move the pump');
   await correctMachine(page);
-  expect(await verifyAndReport(page)).toMatch(
+  expect(await verifyPoseAndReadPdf(page)).toMatch(
     /0.35 mm of shims, 0.50 mm of room to the left.*Feet chosen for side moves .*pump/i,
   );
 });

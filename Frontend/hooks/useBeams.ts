@@ -25,7 +25,7 @@ export function useBeamZones(link: KitLink): Record<UnitRole, BeamZone> {
   return zones;
 }
 
-/** The beams' positions, also while their aim is in doubt; null without a fresh sample. */
+/** The beams' positions, also while their aim is unconfirmed; null without a fresh sample. */
 export function useBeamSample(link: KitLink): KitSample | null {
   const { clock } = useServices();
   const [sample, setSample] = useState<KitSample | null>(null);

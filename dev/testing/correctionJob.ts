@@ -41,12 +41,12 @@ export const randomMachineArbitrary: fc.Arbitrary<Pick<MachineModel, 'distances'
   distances: fc
     .record({
       sToM: createUniformArbitrary(120, 900),
-      couplingShare: createUniformArbitrary(0.1, 0.9),
+      couplingFraction: createUniformArbitrary(0.1, 0.9),
       mToFrontFeet: createUniformArbitrary(80, 600),
       frontToRearFeet: createUniformArbitrary(150, 1500),
     })
     .filter(({ sToM, mToFrontFeet, frontToRearFeet }) => mToFrontFeet + frontToRearFeet <= 6 * sToM)
-    .map(({ couplingShare, ...distances }) => ({ ...distances, couplingToM: couplingShare * distances.sToM })),
+    .map(({ couplingFraction, ...distances }) => ({ ...distances, couplingToM: couplingFraction * distances.sToM })),
   pose: fc.record({
     vOffsetMm: createUniformArbitrary(-0.8, 0.8),
     vAngle: createUniformArbitrary(-0.15, 0.15),
@@ -75,7 +75,7 @@ export interface CorrectionJob extends TestKit {
   takeMeasurement: (anglesDeg?: number[]) => void;
   getPlan: () => CorrectionPlan;
   /** Makes `moves` on the simulator by parsing their wording, as a technician would read it. */
-  makeWordedMoves: (moves: readonly SupportMove[]) => void;
+  applyWordedMoves: (moves: readonly SupportMove[]) => void;
   /** Whether the simulator's true pose at operating temperature is in tolerance. */
   isTrulyAligned: () => boolean;
 }
@@ -140,7 +140,7 @@ export function createCorrectionJob({
       dispatchEvent({ type: 'measurementCompleted', source, estimate: evaluateLaserSource(source, distances) });
     },
     getPlan: () => planCorrection(createPlanRequest(session, getMeasurement(), settings)),
-    makeWordedMoves(moves) {
+    applyWordedMoves(moves) {
       for (const { support, move } of moves) {
         const [, verb, amount, unitLabel, side] =
           /^(Add|Remove|Move) ([\d.]+) (mm|mil) ?(\w*)$/.exec(describeFootMove(move, unit)) ?? [];

@@ -29,7 +29,7 @@ const POSTER_MOMENTS: Record<VideoId, { stepId: GuideStepId; timeS: number }> = 
 };
 
 /** The scene jumps between two chapters, so the video fades through the background there. */
-function isCut(before: Chapter | undefined, after: Chapter | undefined): boolean {
+function isSceneCut(before: Chapter | undefined, after: Chapter | undefined): boolean {
   if (!before || !after) return false;
   const serializePose = ({ values, view }: SceneState): string => JSON.stringify([values, view]);
   return (
@@ -47,10 +47,12 @@ export function computeFrame(videoId: VideoId, timeS: number): Frame {
     return { kind: 'title', scene: { ...scene, view }, ...videosText.videos[videoId] };
   }
   const index = chapters.indexOf(chapter);
-  const fadeIn = isCut(chapters[index - 1], chapter)
+  const fadeIn = isSceneCut(chapters[index - 1], chapter)
     ? computeProgress(timeS, chapter.startS, chapter.startS + FADE_S)
     : 1;
-  const fadeOut = isCut(chapter, chapters[index + 1]) ? computeProgress(timeS, chapter.endS - FADE_S, chapter.endS) : 0;
+  const fadeOut = isSceneCut(chapter, chapters[index + 1])
+    ? computeProgress(timeS, chapter.endS - FADE_S, chapter.endS)
+    : 0;
   return { kind: 'chapter', scene, sceneOpacity: fadeIn - fadeOut };
 }
 

@@ -38,7 +38,7 @@ export async function readFeelerGauge(page: Page) {
 }
 
 /** Follows the guided soft-foot check with the demo trainer's keys, for as many feet as it names. */
-export async function followSoftFootCheck(page: Page) {
+export async function runSoftFootCheck(page: Page) {
   const progress = await page.getByText(/^Foot 1 of \d$/).textContent();
   await pressUntilHidden(page, 'All bolts are tight');
   for (let footIndex = 0; footIndex < Number(progress.at(-1)); footIndex += 1) {

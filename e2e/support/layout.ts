@@ -111,7 +111,7 @@ function enlargeText() {
 }
 
 /** Runs in the page, and undoes `enlargeText`. */
-function restoreText() {
+function restoreTextSize() {
   for (const { dataset, style } of document.querySelectorAll<HTMLElement>('[data-font]')) {
     Object.assign(style, JSON.parse(dataset.font));
     delete dataset.font;
@@ -137,7 +137,7 @@ export async function expectUsableScreen(page: Page, name: string) {
         )
         .toEqual([]);
     }
-    await page.evaluate(restoreText);
+    await page.evaluate(restoreTextSize);
   }
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });

@@ -60,15 +60,15 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
   const isVertical = plane === 'vertical';
   const fullScaleMm = computeFullScale([gradeMeasurement(session, measurement)], session.tolerance, plan.request.feet);
 
-  async function leavePlane(proceed: () => Promise<void>): Promise<void> {
-    if (isVertical && !(await shims.askIfFitted())) return;
+  async function exitPlane(proceed: () => Promise<void>): Promise<void> {
+    if (isVertical && !(await shims.confirmShimsFitted())) return;
     await saveProgress();
     await proceed();
   }
   const selectPlane = (nextPlane: Plane): Promise<void> =>
-    leavePlane(() => dispatchEvent({ type: 'correctionPlaneSelected', plane: nextPlane }));
+    exitPlane(() => dispatchEvent({ type: 'correctionPlaneSelected', plane: nextPlane }));
 
-  const finishAction = { label: flowText.finish, onPress: () => leavePlane(finishSession) };
+  const finishAction = { label: flowText.finish, onPress: () => exitPlane(finishSession) };
 
   const shimAdvice = shimChanges && shims.hasChanges && (
     <ShimAdvice changes={shimChanges} isMuted={shims.isFitted || isWithinTolerance}>
@@ -117,7 +117,7 @@ export function CorrectScreen({ measurement }: { measurement: Measurement }): Re
               isFlexible
               variant={isVertical ? 'secondary' : 'primary'}
               label={resultsText.remeasure}
-              onPress={() => leavePlane(() => dispatchEvent({ type: 'measurementRequested' }))}
+              onPress={() => exitPlane(() => dispatchEvent({ type: 'measurementRequested' }))}
             />
             {isVertical && (
               <Button

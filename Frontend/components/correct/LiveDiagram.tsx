@@ -20,7 +20,7 @@ const NO_MOVE: FootMove = { direction: 'none', amountMm: 0 };
 /** Of `fullScaleMm`; about a third of a pixel on a phone. */
 const MIN_VISIBLE_CHANGE_RATIO = 0.02;
 
-function isDrawnAlike(previous: ViewDiagramProps, next: ViewDiagramProps): boolean {
+function areDiagramPropsEqual(previous: ViewDiagramProps, next: ViewDiagramProps): boolean {
   const serializeState = ({ view, fullScaleMm, maxHeight }: ViewDiagramProps): string =>
     [
       fullScaleMm,
@@ -55,7 +55,7 @@ const ViewDiagram = memo(function ViewDiagramElement({ view, request, ...options
       {...options}
     />
   );
-}, isDrawnAlike);
+}, areDiagramPropsEqual);
 
 /** The machine as it moves. Noise alone does not redraw it. */
 export function LiveDiagram({ store, ...options }: DiagramOptions & { store: LiveCorrection['view'] }): ReactElement {

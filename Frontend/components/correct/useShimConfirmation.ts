@@ -11,7 +11,7 @@ interface ShimConfirmation {
   isFitted: boolean;
   setFitted: (isFitted: boolean) => Promise<void>;
   /** Asks once whether unconfirmed shims were fitted. Resolves to false when the user dismisses the question. */
-  askIfFitted: () => Promise<boolean>;
+  confirmShimsFitted: () => Promise<boolean>;
 }
 
 /** Advice is not evidence: a stack is recorded only when the user states that it was fitted. */
@@ -27,7 +27,7 @@ export function useShimConfirmation({ vertical: { shimChanges } }: CorrectionPla
     return dispatchEvent({ type: 'correctionDataChanged', log: { pendingShimChanges } });
   }
 
-  async function askIfFitted(): Promise<boolean> {
+  async function confirmShimsFitted(): Promise<boolean> {
     if (!hasChanges || isFitted || isDeclinedRef.current) return true;
     const answer = await askChoice({
       title: shimText.fittedQuestion,
@@ -41,5 +41,5 @@ export function useShimConfirmation({ vertical: { shimChanges } }: CorrectionPla
     return answer !== null;
   }
 
-  return { hasChanges, isFitted, setFitted, askIfFitted };
+  return { hasChanges, isFitted, setFitted, confirmShimsFitted };
 }

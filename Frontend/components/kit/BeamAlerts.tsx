@@ -32,11 +32,11 @@ interface BeamAlertsProps extends UnsavedReadingsProps {
 function AimCheck({ aim, hasReadings, onDiscardUnsavedReadings, children }: AimCheckProps): ReactNode {
   const { dispatchEvent } = useSession();
   const isFocused = useIsFocused();
-  const isInDoubt = useSyncExternalStore(aim.subscribeToDoubt, aim.isAimInDoubt);
+  const isUnconfirmed = useSyncExternalStore(aim.subscribeToAimStatus, aim.isAimUnconfirmed);
   useEffect(() => {
-    if (isFocused && isInDoubt && !hasReadings) aim.confirmAim();
-  }, [aim, isFocused, isInDoubt, hasReadings]);
-  if (!isInDoubt || !hasReadings) return children;
+    if (isFocused && isUnconfirmed && !hasReadings) aim.confirmAim();
+  }, [aim, isFocused, isUnconfirmed, hasReadings]);
+  if (!isUnconfirmed || !hasReadings) return children;
 
   async function restartMeasurement(): Promise<void> {
     await dispatchEvent({ type: 'instrumentMoved' });

@@ -34,7 +34,7 @@ export function LibraryScreen(): ReactElement {
   const styles = useStyles();
   const { isTwoPane } = useLayout();
   const [filter, setFilter] = useState<MachineFilter>({ searchText: '', kind: 'all', isOutOfToleranceOnly: false });
-  const [chosenId, setChosenId] = useState<string>();
+  const [requestedId, setRequestedId] = useState<string>();
   const machines = useMachineList(filter);
   const { rows, isPrevious } = machines;
   const updateFilter = (changes: Partial<MachineFilter>): void => setFilter((current) => ({ ...current, ...changes }));
@@ -42,7 +42,7 @@ export function LibraryScreen(): ReactElement {
   const emptyReason = getEmptyReason(filter);
   const isLibraryEmpty = rows?.length === 0 && !isPrevious && emptyReason === 'noMachines';
   const hasDetailPane = isTwoPane && !isLibraryEmpty;
-  const selectedId = hasDetailPane ? (rows?.find(({ id }) => id === chosenId) ?? rows?.[0])?.id : undefined;
+  const selectedId = hasDetailPane ? (rows?.find(({ id }) => id === requestedId) ?? rows?.[0])?.id : undefined;
   const createButton = (
     <Button
       variant={hasDetailPane ? 'secondary' : 'primary'}
@@ -87,7 +87,7 @@ export function LibraryScreen(): ReactElement {
             }
             selectedId={selectedId}
             onSearch={(searchText) => updateFilter({ searchText })}
-            onSelect={({ id }) => (hasDetailPane ? setChosenId(id) : router.navigate(`/machines/${id}`))}
+            onSelect={({ id }) => (hasDetailPane ? setRequestedId(id) : router.navigate(`/machines/${id}`))}
           />
         </Pane>
         {selectedId !== undefined && <MachineDetailPane key={selectedId} machineId={selectedId} />}

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useReportEditor } from '../../hooks/useReportEditor';
 import { reportText } from '../../services/i18n/report';
 import type { ReportEditor } from '../../services/report/reportEditor';
-import { buildSignaturePath, isSignatureLargeEnough, type Stroke } from '../../services/report/signature';
+import { buildSignaturePath, meetsMinimumSignatureSize, type Stroke } from '../../services/report/signature';
 import { describeVerdict } from '../../services/report/verdict';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({ content: { padding: spacing.md } });
 function SignatureView({ editor }: { editor: ReportEditor }): ReactElement {
   const { id, snapshot } = useStore(editor.state, (state) => state.report);
   const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
-  const hasSignature = isSignatureLargeEnough(strokes);
+  const hasSignature = meetsMinimumSignatureSize(strokes);
   const releaseGuard = useDiscardGuard(hasSignature);
   const { tone, label } = describeVerdict(snapshot.outcome);
 

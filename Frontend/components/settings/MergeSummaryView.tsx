@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { describeConflict, formatCount, restoreText } from '../../services/i18n/backup';
+import { describeConflict, restoreText } from '../../services/i18n/backup';
+import { formatInteger } from '../../services/i18n/counts';
 import { formatDateTime } from '../../services/i18n/dates';
 import { RECORD_KINDS } from '../../services/storage/backup/backupFormat';
 import type { MergeSummary } from '../../services/storage/backup/mergePlan';
@@ -38,9 +39,9 @@ export function MergeSummaryView({
       <Section title={restoreText.formatBackupDate(formatDateTime(backupCreatedAt))}>
         <PanelList>
           {RECORD_KINDS.map((kind) => (
-            <ValueRow key={kind} label={labels[kind]} value={formatCount(addedCounts[kind])} />
+            <ValueRow key={kind} label={labels[kind]} value={formatInteger(addedCounts[kind])} />
           ))}
-          {unchangedCount > 0 && <ValueRow label={restoreText.unchanged} value={formatCount(unchangedCount)} />}
+          {unchangedCount > 0 && <ValueRow label={restoreText.unchanged} value={formatInteger(unchangedCount)} />}
           {children}
         </PanelList>
       </Section>

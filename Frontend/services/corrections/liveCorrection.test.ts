@@ -44,7 +44,7 @@ function openCorrection(job) {
       return getSettledView();
     },
     makeShownMoves() {
-      job.makeWordedMoves(correction.view.getState().moves);
+      job.applyWordedMoves(correction.view.getState().moves);
       return getSettledView();
     },
   };

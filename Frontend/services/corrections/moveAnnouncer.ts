@@ -16,7 +16,7 @@ const MIN_REPEAT_INTERVAL_MS = 6000;
 /** Above the flicker of the last displayed digit. */
 const MIN_ANNOUNCED_CHANGE_MM = 0.015;
 
-function getSituation({ plane, mode, reading, isWithinTolerance }: CorrectionView): string {
+function getStatusKey({ plane, mode, reading, isWithinTolerance }: CorrectionView): string {
   return [plane, mode, isWithinTolerance, reading?.state === 'unavailable' && reading.reason].join();
 }
 
@@ -26,19 +26,19 @@ function haveMovesChanged(view: CorrectionView, spoken: CorrectionView): boolean
   );
 }
 
-/** Speaks a new situation once it has lasted one poll, and the remaining move when it has changed. */
+/** Speaks a new status once it has lasted one poll, and the remaining move when it has changed. */
 export function startMoveAnnouncer({ getView, speakText, clock, unit }: AnnouncerDependencies): Unsubscribe {
-  let previousSituation = '';
+  let previousStatusKey = '';
   let spoken: { view: CorrectionView; timeMs: number } | null = null;
   return clock.scheduleInterval(() => {
     const view = getView();
-    const situation = getSituation(view);
-    const isSettled = situation === previousSituation;
-    previousSituation = situation;
+    const statusKey = getStatusKey(view);
+    const isSettled = statusKey === previousStatusKey;
+    previousStatusKey = statusKey;
     if (!isSettled || (view.reading?.state === 'unavailable' && view.reading.reason === 'turning')) return;
 
     const timeMs = clock.getTimeMs();
-    if (spoken && getSituation(spoken.view) === situation) {
+    if (spoken && getStatusKey(spoken.view) === statusKey) {
       const isDue = timeMs - spoken.timeMs >= MIN_REPEAT_INTERVAL_MS;
       if (!isDue || view.isWithinTolerance || !haveMovesChanged(view, spoken.view)) return;
     }

@@ -131,10 +131,10 @@ export function createTargetForm(
   });
 
   function readTarget(reader: FormReader): TargetSpec | null {
-    const readOrZero = (field: FormField): number => reader.readOptionalNumber(field) ?? 0;
+    const readNumberOrZero = (field: FormField): number => reader.readOptionalNumber(field) ?? 0;
     switch (reader.texts.kind) {
       case 'coupling':
-        return { kind: 'coupling', values: buildRecord(COUPLING_KEYS, (key) => readOrZero(couplingFields[key])) };
+        return { kind: 'coupling', values: buildRecord(COUPLING_KEYS, (key) => readNumberOrZero(couplingFields[key])) };
       case 'growth':
         // A blank is not taken as 0: that would tilt a machine of which only one end was entered.
         return {

@@ -22,12 +22,12 @@ interface Dimension {
 }
 
 function createAxialDimension(startX: number, endX: number, y: number): Dimension {
-  const hasRoomForMarker = endX - startX > 3 * MARKER_RADIUS;
+  const canFitMarker = endX - startX > 3 * MARKER_RADIUS;
   const getExtensionLine = (x: number): string => `M${x} ${y}V${x >= STATIONS.front ? BASE_Y - 5 : 0}`;
   return {
     line: `M${startX} ${y - 5}v10m0-5H${endX}m0-5v10`,
     extensionLines: getExtensionLine(startX) + getExtensionLine(endX),
-    marker: { x: hasRoomForMarker ? (startX + endX) / 2 : startX - MARKER_RADIUS - 4, y },
+    marker: { x: canFitMarker ? (startX + endX) / 2 : startX - MARKER_RADIUS - 4, y },
   };
 }
 

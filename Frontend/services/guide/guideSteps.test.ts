@@ -57,8 +57,8 @@ test('the motor never rises into a bolt head, and a shim moves only while its fo
 
 test('the bolts are tightened crosswise', () => {
   const samples = sampleValues('tighten');
-  const findTightIndex = (foot) => samples.findIndex((values) => values[`${foot}BoltMm`] === 0);
-  const order = [...FEET].sort((first, second) => findTightIndex(first) - findTightIndex(second));
+  const findTightenedSampleIndex = (foot) => samples.findIndex((values) => values[`${foot}BoltMm`] === 0);
+  const order = [...FEET].sort((first, second) => findTightenedSampleIndex(first) - findTightenedSampleIndex(second));
   expect(order).toEqual(['frontLeft', 'rearRight', 'frontRight', 'rearLeft']);
 });
 

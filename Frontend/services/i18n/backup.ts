@@ -2,13 +2,10 @@ import type { CouplingKey } from '../domain';
 import { BACKUP_LIMITS, type BackupFailureReason, type RecordKind } from '../storage/backup/backupFormat';
 import type { MergeConflict } from '../storage/backup/mergePlan';
 import { alignmentText, describeSign } from './alignment';
+import { formatInteger } from './counts';
 import { formatDate } from './dates';
 
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-GB');
-}
-
-const LIMITS = `A backup holds up to ${formatCount(BACKUP_LIMITS.recordCount)} machines, reports and jobs, ${formatCount(BACKUP_LIMITS.entryCount)} files of up to ${BACKUP_LIMITS.entryBytes / 1e6} MB each, and ${BACKUP_LIMITS.totalBytes / 1e9} GB in all.`;
+const LIMITS = `A backup holds up to ${formatInteger(BACKUP_LIMITS.recordCount)} machines, reports and jobs, ${formatInteger(BACKUP_LIMITS.entryCount)} files of up to ${BACKUP_LIMITS.entryBytes / 1e6} MB each, and ${BACKUP_LIMITS.totalBytes / 1e9} GB in all.`;
 
 export const backupText = {
   title: 'Back up',
@@ -23,7 +20,7 @@ export const backupText = {
   tooLargeMessage: `${LIMITS} Delete machines or reports that you no longer need, then try again.`,
   omittedTitle: 'The backup is incomplete',
   formatOmitted: (count: number): string =>
-    `Damaged records on this device were left out: ${formatCount(count)}. Keep your earlier backups too.`,
+    `Damaged records on this device were left out: ${formatInteger(count)}. Keep your earlier backups too.`,
   keepOpen: 'Keep Collinear open.',
 } as const;
 
@@ -53,7 +50,7 @@ export const restoreText = {
   useSettings: 'Use the backup’s settings',
   useSettingsHint: 'They differ from this device’s. This replaces units, tolerances, shims and report details.',
   restored: 'Backup restored',
-  formatConflicts: (count: number): string => `Conflicts (${formatCount(count)})`,
+  formatConflicts: (count: number): string => `Conflicts (${formatInteger(count)})`,
   showMore: 'Show more',
   refusedTitle: 'This file cannot be restored',
   formatRefusal: (reason: string): string => `${reason} Nothing on this device was changed.`,

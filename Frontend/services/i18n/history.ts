@@ -2,7 +2,7 @@ import type { CouplingKey, LengthUnit } from '../domain';
 import type { Movement, Trend, ValueChange } from '../machines/machineHistory';
 import { formatQuantity } from '../units';
 import { getCouplingQuantity } from './alignment';
-import { formatCount } from './machines';
+import { formatCount } from './counts';
 
 export const historyText = {
   title: 'History',

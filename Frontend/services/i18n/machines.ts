@@ -1,8 +1,5 @@
 import type { Machine } from '../domain';
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount } from './counts';
 
 export const machinesText = {
   libraryTitle: 'Machine library',

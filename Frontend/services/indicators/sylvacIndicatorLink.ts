@@ -64,14 +64,14 @@ export function createSylvacIndicatorLink(central: Central): IndicatorLink {
     readingChanges.emit();
   }
 
-  function getRemainingFreshTime({ confirmedAtMs = -Infinity }: InstrumentState): number {
+  function getTimeToExpiryMs({ confirmedAtMs = -Infinity }: InstrumentState): number {
     return MAX_REPLY_AGE_MS - Math.abs(clock.getTimeMs() - confirmedAtMs);
   }
 
   function computeReading({ connection, instrument }: Indicator, direction: CountingDirection): IndicatorReading {
     const { valueMm, mode = 'normal', resolutionMm = null } = instrument;
     if (connection.getStatus().phase !== 'connected') return { status: 'disconnected' };
-    if (getRemainingFreshTime(instrument) <= 0) return { status: 'stale' };
+    if (getTimeToExpiryMs(instrument) <= 0) return { status: 'stale' };
     if (mode !== 'normal') return { status: `${mode}Mode` };
     if (typeof valueMm !== 'number') return { status: 'invalidValue' };
     return { status: 'live', valueMm: direction * valueMm, resolutionMm };
@@ -100,7 +100,7 @@ export function createSylvacIndicatorLink(central: Central): IndicatorLink {
 
   function applyChanges(indicator: Indicator, changes: InstrumentState, reportFreshData: () => void): void {
     Object.assign(indicator.instrument, changes);
-    const freshTimeMs = getRemainingFreshTime(changes);
+    const freshTimeMs = getTimeToExpiryMs(changes);
     if (freshTimeMs > 0) {
       indicator.cancelExpiry?.();
       indicator.cancelExpiry = clock.scheduleTimeout(() => readingChanges.emit(), freshTimeMs + 1);
@@ -121,7 +121,7 @@ export function createSylvacIndicatorLink(central: Central): IndicatorLink {
         return startIndicatorStream(session, clock, {
           onChange: (changes) => applyChanges(indicator, changes, reportFreshData),
           onButtonPress() {
-            if (indicator.slot && getRemainingFreshTime(indicator.instrument) > 0) buttonPresses.emit(indicator.slot);
+            if (indicator.slot && getTimeToExpiryMs(indicator.instrument) > 0) buttonPresses.emit(indicator.slot);
           },
         });
       },

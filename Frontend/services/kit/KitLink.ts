@@ -51,11 +51,11 @@ export const MAX_SAMPLE_AGE_MS = 500;
 
 /**
  * Re-aiming a laser or remounting a unit invalidates earlier readings. Only the user knows whether that happened,
- * so once the samples suggest it, the aim stays in doubt until `confirmAim`.
+ * so once the samples suggest it, the aim stays unconfirmed until `confirmAim`.
  */
 export interface AimStatus {
-  isAimInDoubt: () => boolean;
-  subscribeToDoubt: (listener: () => void) => Unsubscribe;
+  isAimUnconfirmed: () => boolean;
+  subscribeToAimStatus: (listener: () => void) => Unsubscribe;
   /** Accepts the beams' present positions. */
   confirmAim: () => void;
   /** Treats the beams as interrupted until the returned function is called. */
@@ -73,7 +73,7 @@ export interface KitLink {
   /** Starts another reconnection period after `lost`. */
   reconnect: () => void;
   /**
-   * While the aim is being adjusted or in doubt, `subscribeToSamples` reports both beams as out of range.
+   * While the aim is being adjusted or unconfirmed, `subscribeToSamples` reports both beams as out of range.
    * Absent in Demo mode, whose lasers cannot be re-aimed.
    */
   aim?: AimStatus;

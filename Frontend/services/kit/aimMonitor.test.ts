@@ -27,14 +27,14 @@ describe('the aim of the lasers', () => {
   test.each([BLOCKED, DROPPED])('holds when the beams return to their positions after %j', async (faults) => {
     const { aim, usableSamples, interruptKit, simulator } = await connectMonitoredKit();
     await interruptKit(faults, 10_000, () => simulator.applyChanges({ kit: { vibrationPeakToPeakMm: 0.06 } }));
-    expect(aim.isAimInDoubt()).toBe(false);
+    expect(aim.isAimUnconfirmed()).toBe(false);
     expect(usableSamples.length).toBeGreaterThan(20);
   });
 
   test('holds when an arm crosses the beam while it turns the shaft', async () => {
     const { aim, usableSamples, interruptKit, simulator } = await connectMonitoredKit();
     await interruptKit(BLOCKED, 600, () => simulator.turnShaftBy(40));
-    expect(aim.isAimInDoubt()).toBe(false);
+    expect(aim.isAimUnconfirmed()).toBe(false);
     expect(usableSamples.length).toBeGreaterThan(20);
   });
 
@@ -49,7 +49,7 @@ describe('the aim of the lasers', () => {
       changeMachine();
       await clock.advanceTimeAsync(1000);
     }
-    expect(aim.isAimInDoubt()).toBe(false);
+    expect(aim.isAimUnconfirmed()).toBe(false);
     expect(usableSamples).toHaveLength(80);
   });
 
@@ -63,12 +63,12 @@ describe('the aim of the lasers', () => {
     async (_title, faults, durationMs, change) => {
       const { aim, clock, usableSamples, interruptKit, simulator } = await connectMonitoredKit();
       await interruptKit(faults, durationMs, () => change(simulator));
-      expect(aim.isAimInDoubt()).toBe(true);
+      expect(aim.isAimUnconfirmed()).toBe(true);
       expect(usableSamples).toEqual([]);
 
       aim.confirmAim();
       await clock.advanceTimeAsync(1000);
-      expect(aim.isAimInDoubt()).toBe(false);
+      expect(aim.isAimUnconfirmed()).toBe(false);
       expect(usableSamples).toHaveLength(20);
     },
   );
@@ -76,18 +76,21 @@ describe('the aim of the lasers', () => {
   test.each([
     [0, false],
     [40, true],
-  ])('after a turn of %d° while the app was suspended has isAimInDoubt = %s', async (rotationDeg, isInDoubt) => {
-    const { aim, clock, simulator } = await connectMonitoredKit();
-    clock.skipTime(60_000);
-    simulator.turnShaftBy(rotationDeg);
-    await clock.advanceTimeAsync(1000);
-    expect(aim.isAimInDoubt()).toBe(isInDoubt);
-  });
+  ])(
+    'after a turn of %d° while the app was suspended has isAimUnconfirmed = %s',
+    async (rotationDeg, isUnconfirmed) => {
+      const { aim, clock, simulator } = await connectMonitoredKit();
+      clock.skipTime(60_000);
+      simulator.turnShaftBy(rotationDeg);
+      await clock.advanceTimeAsync(1000);
+      expect(aim.isAimUnconfirmed()).toBe(isUnconfirmed);
+    },
+  );
 
   test.each([
     [0, false],
     [0.1, true],
-  ])('after an adjustment by %d mm has isAimInDoubt = %s', async (shiftMm, isInDoubt) => {
+  ])('after an adjustment by %d mm has isAimUnconfirmed = %s', async (shiftMm, isUnconfirmed) => {
     const { aim, clock, usableSamples, simulator } = await connectMonitoredKit();
     const rawSamples = [];
     aim.subscribeToRawSamples((sample) => rawSamples.push(sample));
@@ -99,6 +102,6 @@ describe('the aim of the lasers', () => {
 
     endAdjustment();
     await clock.advanceTimeAsync(1000);
-    expect(aim.isAimInDoubt()).toBe(isInDoubt);
+    expect(aim.isAimUnconfirmed()).toBe(isUnconfirmed);
   });
 });

@@ -44,7 +44,7 @@ function isContinuation(before: KitSample, after: KitSample): boolean {
 }
 
 export function createAimMonitor(): AimMonitor {
-  const doubt = createStore<boolean>(() => false);
+  const unconfirmedStore = createStore<boolean>(() => false);
   /** The accepted samples of the last `SETTLING_TIME_MS`, oldest first. */
   let recentSamples: KitSample[] = [];
   /** The last sample at which the shaft turned or both beams moved. */
@@ -68,14 +68,14 @@ export function createAimMonitor(): AimMonitor {
   }
 
   return {
-    isAimInDoubt: doubt.getState,
-    subscribeToDoubt: doubt.subscribe,
+    isAimUnconfirmed: unconfirmedStore.getState,
+    subscribeToAimStatus: unconfirmedStore.subscribe,
     reportInterruption,
     confirmAim() {
       recentSamples = [];
       restSample = null;
       reportInterruption();
-      doubt.setState(false);
+      unconfirmedStore.setState(false);
     },
     startAdjustment() {
       adjustmentCount += 1;
@@ -83,7 +83,7 @@ export function createAimMonitor(): AimMonitor {
       return () => void (adjustmentCount -= 1);
     },
     checkSample(sample) {
-      if (doubt.getState()) return false;
+      if (unconfirmedStore.getState()) return false;
       if (adjustmentCount > 0 || sample.stationary.isOutOfRange || sample.movable.isOutOfRange) {
         reportInterruption();
         return false;
@@ -94,7 +94,7 @@ export function createAimMonitor(): AimMonitor {
         : hasSingleBeamShifted(sample);
       if (isMismatch) {
         mismatchStartMs ??= sample.timeMs;
-        if (Math.abs(sample.timeMs - mismatchStartMs) >= SETTLING_TIME_MS) doubt.setState(true);
+        if (Math.abs(sample.timeMs - mismatchStartMs) >= SETTLING_TIME_MS) unconfirmedStore.setState(true);
         return false;
       }
       isInterrupted = false;

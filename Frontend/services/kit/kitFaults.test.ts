@@ -137,7 +137,7 @@ async function startJob(seed) {
       do {
         assert(clock.getTimeMs() < deadlineMs, `The kit did not recover: phase = ${kitLink.getState().phase}`);
         if (kitLink.getState().phase === 'lost') kitLink.reconnect();
-        if (kitLink.aim.isAimInDoubt()) kitLink.aim.confirmAim();
+        if (kitLink.aim.isAimUnconfirmed()) kitLink.aim.confirmAim();
         await clock.advanceTimeAsync(700);
       } while (sampleWindow.getSnapshot().state !== 'stable');
     },
@@ -172,7 +172,7 @@ async function finishJob(job) {
 }
 
 /** Moves the machine as the fault begins, and returns whether a value was usable in the 5 s from `MAX_AGE_MS` on. */
-async function workThroughFault(job, faultName, role) {
+async function runFaultScenario(job, faultName, role) {
   FAULTS[faultName](job, role);
   job.moveMachine();
   await job.clock.advanceTimeAsync(MAX_AGE_MS);
@@ -195,7 +195,7 @@ describe.each(Object.keys(FAULTS))('with %s', (faultName) => {
       job.moveMachine();
       await job.recoverKit();
 
-      expect(await workThroughFault(job, faultName, role)).toBe(faultName in TOLERATED_FAULTS);
+      expect(await runFaultScenario(job, faultName, role)).toBe(faultName in TOLERATED_FAULTS);
       await finishJob(job);
       expect(job.getSession().measurements[0].source.readings[0]).toEqual(firstReading);
     },
@@ -204,7 +204,7 @@ describe.each(Object.keys(FAULTS))('with %s', (faultName) => {
   test.each(['S', 'M'])('on the %s unit, Correct shows nothing stale as live and continues', async (role) => {
     const job = await startJob();
     await completeMeasurement(job);
-    expect(await workThroughFault(job, faultName, role)).toBe(faultName in TOLERATED_FAULTS);
+    expect(await runFaultScenario(job, faultName, role)).toBe(faultName in TOLERATED_FAULTS);
     await finishJob(job);
   });
 });

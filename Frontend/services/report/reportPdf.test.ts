@@ -158,11 +158,15 @@ test('as found and as left are drawn on one scale', () => {
 });
 
 test('text from every user field stays text', async () => {
-  const label = (field) => `${field}${SPECIAL_TEXT}`;
+  const createSpecialText = (field) => `${field}${SPECIAL_TEXT}`;
   const source = await renderHtml({
-    machine: { name: label('name'), tag: label('tag'), location: label('location') },
-    settings: { company: { name: label('company'), logoUri: null } },
-    content: { notes: label('notes'), technicianLabel: label('technician') },
+    machine: {
+      name: createSpecialText('name'),
+      tag: createSpecialText('tag'),
+      location: createSpecialText('location'),
+    },
+    settings: { company: { name: createSpecialText('company'), logoUri: null } },
+    content: { notes: createSpecialText('notes'), technicianLabel: createSpecialText('technician') },
   });
   expect(source).not.toContain('<b>"A"');
   for (const field of ['name', 'tag', 'location', 'company', 'notes', 'technician']) {

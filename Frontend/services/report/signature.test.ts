@@ -1,14 +1,14 @@
 import { array, assert, double, pre, property, record } from 'fast-check';
 
 import { reportSchema, SIGNATURE_SIZE } from '../domain';
-import { appendPoint, buildSignaturePath, isSignatureLargeEnough } from './signature';
+import { appendPoint, buildSignaturePath, meetsMinimumSignatureSize } from './signature';
 
 const createStroke = (...points) => points.map(([x, y]) => ({ x, y }));
 
 test('an empty pad and an accidental touch are not signatures', () => {
-  expect(isSignatureLargeEnough([])).toBe(false);
-  expect(isSignatureLargeEnough([createStroke([50, 50], [55, 58])])).toBe(false);
-  expect(isSignatureLargeEnough([createStroke([50, 50], [90, 50])])).toBe(true);
+  expect(meetsMinimumSignatureSize([])).toBe(false);
+  expect(meetsMinimumSignatureSize([createStroke([50, 50], [55, 58])])).toBe(false);
+  expect(meetsMinimumSignatureSize([createStroke([50, 50], [90, 50])])).toBe(true);
 });
 
 test('only the last stroke grows, and a resting finger adds no point', () => {
@@ -26,7 +26,7 @@ test('any strokes, also beyond the pad, give storable path data within the signa
   const stroke = array(record({ x: coordinate, y: coordinate }), { minLength: 1 });
   assert(
     property(array(stroke, { minLength: 1 }), (strokes) => {
-      pre(isSignatureLargeEnough(strokes));
+      pre(meetsMinimumSignatureSize(strokes));
       const path = reportSchema.shape.signatureSvg.parse(buildSignaturePath(strokes));
       path.match(/-?[\d.]+/g).forEach((text, index) => {
         expect(Number(text)).toBeGreaterThan(0);

@@ -43,7 +43,7 @@ function measureAxis(strokes: readonly Stroke[], axis: keyof Point): { center: n
   return { center: (min + max) / 2, extent: max - min };
 }
 
-export function isSignatureLargeEnough(strokes: readonly Stroke[]): boolean {
+export function meetsMinimumSignatureSize(strokes: readonly Stroke[]): boolean {
   return Math.max(measureAxis(strokes, 'x').extent, measureAxis(strokes, 'y').extent) >= MIN_SIGNATURE_EXTENT;
 }
 

@@ -12,7 +12,7 @@ function correctMachine(setup) {
   job.takeMeasurement();
   job.dispatchEvent({ type: 'correctionStarted' });
   const plan = job.getPlan();
-  PLANES.forEach((plane) => job.makeWordedMoves(plan[plane].moves));
+  PLANES.forEach((plane) => job.applyWordedMoves(plan[plane].moves));
   return { job, plan };
 }
 
@@ -57,7 +57,7 @@ test('a side move leaves a known stack as it is', () => {
   const job = createCorrectionJob({ machine: { pose: POSE }, setup: STACKED_SETUP, noiseMm: 0.002 });
   job.takeMeasurement();
   job.dispatchEvent({ type: 'correctionStarted' });
-  job.makeWordedMoves(job.getPlan().horizontal.moves);
+  job.applyWordedMoves(job.getPlan().horizontal.moves);
   job.takeMeasurement();
   expect(job.getSession().correctionSetup.shimStacksMm).toEqual({ front: [2, 0.5] });
 });

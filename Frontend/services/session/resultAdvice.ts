@@ -36,7 +36,7 @@ export function describeResult(
   measurement: Measurement,
   result: AlignmentResult,
 ): ResultAdvice {
-  const offerStatement = (label: string, event: SessionEvent): MoveStatement | null =>
+  const createMoveStatement = (label: string, event: SessionEvent): MoveStatement | null =>
     acceptsEvent(session, event) ? { label, event } : null;
 
   if (hasUnmeasuredCorrection(session)) {
@@ -45,19 +45,19 @@ export function describeResult(
       title: resultsText.outdatedTitle,
       message: resultsText.outdatedMessage,
       actionNames: ['measure', 'correct', 'finish'],
-      statement: offerStatement(resultsText.cancelCorrection, { type: 'correctionCancelled' }),
+      statement: createMoveStatement(resultsText.cancelCorrection, { type: 'correctionCancelled' }),
     };
   }
   const { status } = result;
   const cautions = listCautions(session, result);
   const hasDisagreeingRuns = Boolean(compareWithPreviousRun(session, measurement)?.length);
   const adviceStatus = hasDisagreeingRuns ? 'inconclusive' : status;
-  const isDoubtfulPass = adviceStatus === 'ok' && cautions.length > 0;
+  const isPassWithCautions = adviceStatus === 'ok' && cautions.length > 0;
   return {
     status,
     title: alignmentText.status[status],
-    message: (isDoubtfulPass ? cautions : [...cautions, resultsText.advice[adviceStatus]]).join(' '),
+    message: (isPassWithCautions ? cautions : [...cautions, resultsText.advice[adviceStatus]]).join(' '),
     actionNames: ACTION_NAMES[adviceStatus],
-    statement: hasDisagreeingRuns ? offerStatement(qualityText.declareMove, { type: 'moveDeclared' }) : null,
+    statement: hasDisagreeingRuns ? createMoveStatement(qualityText.declareMove, { type: 'moveDeclared' }) : null,
   };
 }

@@ -78,7 +78,7 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
     return abandoned;
   }
 
-  async function abandonIfExpired(session: AlignmentSession): Promise<AlignmentSession> {
+  async function abandonSessionIfExpired(session: AlignmentSession): Promise<AlignmentSession> {
     const isExpired = isSessionOpen(session) && clock.getTimeMs() - session.lastActivityAt > SESSION_TIMEOUT_MS;
     return isExpired ? abandonSession(session) : session;
   }
@@ -88,7 +88,7 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
     const stored = await storage.sessions.findById(sessionId);
     const machine = stored && (await storage.machines.findById(stored.machineId));
     if (!stored || !machine) return null;
-    const session = await abandonIfExpired(stored);
+    const session = await abandonSessionIfExpired(stored);
     if (!isSessionOpen(session)) return { session, machine };
     const tolerance = resolveTolerance(machine, storage.settings.getSettings().tolerances);
     return { session: { ...session, rpm: machine.rpm, tolerance }, machine };
@@ -131,7 +131,7 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
     dispatchEvent: (sessionId, event) =>
       mutex.runExclusive(async () => {
         const current = getActiveSession(sessionId) ?? (await requireSession(sessionId));
-        if (!isSessionOpen(await abandonIfExpired(current.session))) return;
+        if (!isSessionOpen(await abandonSessionIfExpired(current.session))) return;
         const session = reduceSession(current.session, event, clock.getTimeMs());
         if (session === current.session) return;
         const machine = getMachineUpdate(current.machine, current.session, session);
@@ -153,7 +153,7 @@ export function createSessionStore({ storage, clock, generateId }: SessionStoreD
       mutex.runExclusive(async () => {
         const resumable = [];
         for (const entry of await storage.sessions.listOpen(demo)) {
-          if (isSessionOpen(await abandonIfExpired(entry.session))) resumable.push(entry);
+          if (isSessionOpen(await abandonSessionIfExpired(entry.session))) resumable.push(entry);
         }
         return resumable;
       }),

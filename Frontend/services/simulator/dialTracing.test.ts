@@ -13,9 +13,9 @@ describe('traceDial', () => {
       const machine = { ...DEFAULT_MACHINE_MODEL, distances, pose: expected };
       for (const [role, { topMm, rightMm, bottomMm, leftMm, sagMm }] of Object.entries(readingsByRole)) {
         const dial = { role, faceDiameterMm, droopSlope: sagMm / (2 * distances.sToM) };
-        const traceAt = (angleDeg) => traceDial({ machine, shaft: { ...DEFAULT_SHAFT_MODEL, angleDeg } }, dial);
-        expect(traceAt(180) - traceAt(0)).toBeCloseTo(bottomMm - topMm, 4);
-        expect(traceAt(90) - traceAt(270)).toBeCloseTo(rightMm - leftMm, 4);
+        const traceAtAngle = (angleDeg) => traceDial({ machine, shaft: { ...DEFAULT_SHAFT_MODEL, angleDeg } }, dial);
+        expect(traceAtAngle(180) - traceAtAngle(0)).toBeCloseTo(bottomMm - topMm, 4);
+        expect(traceAtAngle(90) - traceAtAngle(270)).toBeCloseTo(rightMm - leftMm, 4);
       }
     },
   );

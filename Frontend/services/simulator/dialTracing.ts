@@ -82,10 +82,10 @@ export function traceDial(state: MachineState, dial: SimulatedDial): number {
 
 /** The sag test: the bottom reading of the dial, zeroed at the top, with its bracket on a straight bar. */
 export function traceSagTest({ machine, shaft }: MachineState, dial: SimulatedDial): number {
-  const traceAt = (angleDeg: number): number =>
+  const traceAtAngle = (angleDeg: number): number =>
     tracePlunger({ machine, shaft: { ...shaft, angleDeg, movableLeadDeg: 0 } }, COLLINEAR_POSE, {
       ...dial,
       mountingAngleDeg: 0,
     });
-  return traceAt(180) - traceAt(0);
+  return traceAtAngle(180) - traceAtAngle(0);
 }

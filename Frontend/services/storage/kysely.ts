@@ -52,16 +52,16 @@ function createDriver(connection: SqlConnection): KyselyModule.Driver {
       throw new Error('SqlConnection does not support streamQuery');
     },
   };
-  const doNothing = (): Promise<void> => Promise.resolve();
+  const noop = (): Promise<void> => Promise.resolve();
   return {
-    init: doNothing,
+    init: noop,
     acquireConnection: () => Promise.resolve(databaseConnection),
-    releaseConnection: doNothing,
+    releaseConnection: noop,
     beginTransaction: () => connection.executeScript('BEGIN IMMEDIATE'),
     commitTransaction: () => connection.executeScript('COMMIT'),
     // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already; that failure must not mask the cause.
-    rollbackTransaction: () => connection.executeScript('ROLLBACK').catch(doNothing),
-    destroy: doNothing,
+    rollbackTransaction: () => connection.executeScript('ROLLBACK').catch(noop),
+    destroy: noop,
   };
 }
 

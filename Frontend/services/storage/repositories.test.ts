@@ -13,7 +13,7 @@ import { DuplicateQrValueError } from './errors';
 
 const IMAGE_BYTES = Uint8Array.of(1, 2, 3);
 
-function createReportAt(machineId, startedAt, events) {
+function createDatedReport(machineId, startedAt, events) {
   const { report } = createTestReport({ machine: { id: machineId }, events });
   return { ...report, snapshot: { ...report.snapshot, session: { ...report.snapshot.session, startedAt } } };
 }
@@ -63,9 +63,9 @@ test('the last result follows the last-started measured session', async () => {
   const device = await openTestStorage();
   const { machine } = createTestReport();
   await device.storage.machines.save(machine);
-  const failed = createReportAt(machine.id, 2000, [createLaserEvent(MISALIGNED_BEAMS)]);
-  const passed = createReportAt(machine.id, 1000, undefined);
-  const unmeasured = createReportAt(machine.id, 3000, []);
+  const failed = createDatedReport(machine.id, 2000, [createLaserEvent(MISALIGNED_BEAMS)]);
+  const passed = createDatedReport(machine.id, 1000, undefined);
+  const unmeasured = createDatedReport(machine.id, 3000, []);
   for (const report of [failed, passed, unmeasured]) await device.storage.reports.save(report);
   const readEntry = async () => (await readLibrary(device)).machines[0];
 
@@ -88,18 +88,18 @@ test('an abandoned job replaces an earlier pass in the row and the filter', asyn
   const { storage } = await openTestStorage();
   const { machine } = createTestReport();
   await storage.machines.save(machine);
-  await storage.reports.save(createReportAt(machine.id, 1000, undefined));
-  const report = createReportAt(machine.id, 2000, [createLaserEvent(MISALIGNED_BEAMS)]);
-  const listFailing = () =>
+  await storage.reports.save(createDatedReport(machine.id, 1000, undefined));
+  const report = createDatedReport(machine.id, 2000, [createLaserEvent(MISALIGNED_BEAMS)]);
+  const listFailingMachines = () =>
     storage.machines.list({ searchText: '', kind: 'all', isOutOfToleranceOnly: true }, { offset: 0, limit: 10 });
 
   await storage.sessions.save({ ...report.snapshot.session, state: 'results' });
-  expect(await listFailing()).toEqual([]);
+  expect(await listFailingMachines()).toEqual([]);
   await storage.sessions.save({ ...report.snapshot.session, state: 'abandoned' });
-  expect(await listFailing()).toMatchObject([{ lastStatus: 'fail', lastBasis: 'unchanged' }]);
+  expect(await listFailingMachines()).toMatchObject([{ lastStatus: 'fail', lastBasis: 'unchanged' }]);
   await storage.reports.save(report);
   await storage.reports.remove(report.id);
-  expect(await listFailing()).toEqual([]);
+  expect(await listFailingMachines()).toEqual([]);
 });
 
 test('a session abandoned with nothing measured is not listed', async () => {

@@ -39,10 +39,10 @@ export function formatNumber(value: number, quantity: Quantity, unit: LengthUnit
       { length: MAX_LIMIT_EXTRA_DECIMAL_COUNT + 1 },
       (_, index) => decimalCount + index,
     );
-    const appearsOverLimit = (count: number): boolean =>
+    const isDisplayedOverLimit = (count: number): boolean =>
       roundDisplayValue(Math.abs(value), scale, count) >
       (isOverLimit ? Math.max(displayedLimit, roundDisplayValue(limit, scale, count)) : displayedLimit);
-    decimalCount = candidateCounts.find((count) => appearsOverLimit(count) === isOverLimit) ?? decimalCount + 1;
+    decimalCount = candidateCounts.find((count) => isDisplayedOverLimit(count) === isOverLimit) ?? decimalCount + 1;
   }
   const rounded = roundDisplayValue(value, scale, decimalCount);
   const text = quantity === 'distance' ? String(rounded) : rounded.toFixed(decimalCount);

@@ -22,17 +22,17 @@ const TABS = [
 /** A machine in one column. It opens on the history if there is one. */
 export function MachineTabs({ machine }: { machine: Machine }): ReactElement {
   const history = useMachineHistory(machine);
-  const [chosenTab, setChosenTab] = useState<(typeof TABS)[number]['value']>();
+  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]['value']>();
   if (!history.rows && !history.isError) return <LoadingState />;
 
-  const tab = chosenTab ?? (history.rows?.length === 0 ? 'details' : 'history');
+  const tab = selectedTab ?? (history.rows?.length === 0 ? 'details' : 'history');
   return (
     <HistoryList
       history={tab === 'history' ? history : null}
       header={
         <>
           <MachineHeading machine={machine} />
-          <SegmentedControl label={machinesText.view} options={TABS} value={tab} onChange={setChosenTab} />
+          <SegmentedControl label={machinesText.view} options={TABS} value={tab} onChange={setSelectedTab} />
           {tab === 'history' && machine.notes !== '' && (
             <Row align="flex-start">
               <Icon glyph={StickyNote} color="textMuted" size={18} />

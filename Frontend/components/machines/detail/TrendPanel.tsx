@@ -50,23 +50,33 @@ function LegendItem({ label, shapes }: { label: string; shapes: Shape[] }): Reac
 /** One value across the recent jobs, below a warning if the machine keeps drifting. */
 export function TrendPanel({ trend }: { trend: Trend }): ReactElement {
   const unit = useLengthUnit();
-  const [chosenKey, setChosenKey] = useState<CouplingKey>();
-  const key = chosenKey ?? trend.key;
-  const stepKey = (step: number): void =>
-    setChosenKey(COUPLING_KEYS.at((COUPLING_KEYS.indexOf(key) + step) % COUPLING_KEYS.length));
+  const [selectedKey, setSelectedKey] = useState<CouplingKey>();
+  const key = selectedKey ?? trend.key;
+  const cycleCouplingKey = (step: number): void =>
+    setSelectedKey(COUPLING_KEYS.at((COUPLING_KEYS.indexOf(key) + step) % COUPLING_KEYS.length));
   return (
     <Column>
       {trend.drift && <Banner tone="warn" title={historyText.driftTitle} message={describeDrift(trend.drift)} />}
       <Panel style={styles.panel}>
         <Row gap="none" justify="space-between" style={styles.title}>
-          <IconButton icon={ChevronLeft} color="accent" label={historyText.previousValue} onPress={() => stepKey(-1)} />
+          <IconButton
+            icon={ChevronLeft}
+            color="accent"
+            label={historyText.previousValue}
+            onPress={() => cycleCouplingKey(-1)}
+          />
           <Text variant="strong" align="center" aria-live="polite">
             {`${alignmentText.couplingValue[key]} `}
             <Text variant="caption" color="textMuted">
               {getUnitLabel(getCouplingQuantity(key), unit)}
             </Text>
           </Text>
-          <IconButton icon={ChevronRight} color="accent" label={historyText.nextValue} onPress={() => stepKey(1)} />
+          <IconButton
+            icon={ChevronRight}
+            color="accent"
+            label={historyText.nextValue}
+            onPress={() => cycleCouplingKey(1)}
+          />
         </Row>
         <Drawing diagram={createTrendDiagram(trend.entries, key, unit)} maxHeight={240} />
         <Row isWrapping gap="lg" justify="center" style={styles.legend}>

@@ -48,7 +48,7 @@ export function MachineForm({ title, seed, startsAlignment }: MachineFormProps):
     ? `/machines/${machine.id}/edit`
     : getNewMachineHref({ qrValue: prefilledValues.qrValue, startsAlignment });
 
-  async function saveAndContinue(): Promise<void> {
+  async function saveMachineAndNavigate(): Promise<void> {
     const savedMachine = await saveMachine();
     if (!savedMachine) return;
     releaseGuard();
@@ -73,7 +73,7 @@ export function MachineForm({ title, seed, startsAlignment }: MachineFormProps):
         <>
           <ErrorSummary control={control} />
           {hasDraftFailed && <FieldError message={machineFormText.draftFailed} />}
-          <Button variant="primary" label={commonText.save} onPress={saveAndContinue} />
+          <Button variant="primary" label={commonText.save} onPress={saveMachineAndNavigate} />
         </>
       }
     >

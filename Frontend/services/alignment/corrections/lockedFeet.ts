@@ -36,9 +36,9 @@ export function listLockOptions(request: PlanRequest, plane: Plane): PlanePlan[]
   );
 }
 
-/** The plan for `chosenSupports`. Without a choice it keeps the request's feet, unless only others reach tolerance. */
-export function selectLockOption(request: PlanRequest, plane: Plane, chosenSupports?: SupportPair): PlanePlan {
-  const plan = planPlane(request, plane, chosenSupports);
-  if (chosenSupports || !isPlanBound(plan)) return plan;
+/** The plan for `selectedSupports`. Without a choice it keeps the request's feet, unless only others reach tolerance. */
+export function selectLockOption(request: PlanRequest, plane: Plane, selectedSupports?: SupportPair): PlanePlan {
+  const plan = planPlane(request, plane, selectedSupports);
+  if (selectedSupports || !isPlanBound(plan)) return plan;
   return listLockOptions(request, plane).find(({ reachesTolerance }) => reachesTolerance) ?? plan;
 }

@@ -4,12 +4,12 @@ import { gradeMeasurement } from '../../session/sessionResults';
 import { DEFAULT_MACHINE_MODEL } from '../../simulator/machineModel';
 
 const POSE = { vOffsetMm: 0.2, vAngle: 0.14, hOffsetMm: -0.15, hAngle: -0.13 };
-const keepMoves = (movesMm) => movesMm;
+const getUnchangedMoves = (movesMm) => movesMm;
 
 /** Corrects with each plane's `[front, rear]` moves transformed, then re-measures and returns the diagnosis. */
 function diagnoseCorrection({
-  vertical = keepMoves,
-  horizontal = keepMoves,
+  vertical = getUnchangedMoves,
+  horizontal = getUnchangedMoves,
   trueDistances = {},
   confirmedPlanes = [],
   seed = 1,

@@ -84,10 +84,10 @@ function comparePlane(input: MoveCheckInput, plane: Plane): PlaneComparison {
 function findHandlingError({ expected, actual, toMoves, noiseMm }: PlaneComparison): MoveCause | null {
   const [firstMm, secondMm] = toMoves(expected);
   const actualMm = toMoves(actual);
-  const isNear = (valueMm: number, referenceMm: number): boolean =>
+  const isWithinHandlingError = (valueMm: number, referenceMm: number): boolean =>
     Math.abs(valueMm - referenceMm) <= noiseMm + HANDLING_ERROR_RATIO * Math.abs(referenceMm);
   const matchesMoves = (movesMm: Pair<number>): boolean =>
-    isNear(actualMm[0], movesMm[0]) && isNear(actualMm[1], movesMm[1]);
+    isWithinHandlingError(actualMm[0], movesMm[0]) && isWithinHandlingError(actualMm[1], movesMm[1]);
   const isReversed = (valueMm: number, referenceMm: number): boolean =>
     valueMm * referenceMm < 0 && Math.min(Math.abs(valueMm), Math.abs(referenceMm)) > noiseMm;
 
@@ -97,8 +97,8 @@ function findHandlingError({ expected, actual, toMoves, noiseMm }: PlaneComparis
   if (
     (isFirstReversed && isSecondReversed) ||
     matchesMoves([-firstMm, -secondMm]) ||
-    (isFirstReversed && (matchesMoves([-firstMm, secondMm]) || isNear(actualMm[1], 0))) ||
-    (isSecondReversed && (matchesMoves([firstMm, -secondMm]) || isNear(actualMm[0], 0)))
+    (isFirstReversed && (matchesMoves([-firstMm, secondMm]) || isWithinHandlingError(actualMm[1], 0))) ||
+    (isSecondReversed && (matchesMoves([firstMm, -secondMm]) || isWithinHandlingError(actualMm[0], 0)))
   ) {
     return { cause: 'wrongWay' };
   }
@@ -149,7 +149,7 @@ function computeFootError({ actual, toMoves }: PlaneComparison, predicted: Plane
 }
 
 /** A wrong distance must explain every plane that was moved by the computed amounts; live values cancel it. */
-function findWrongDistance(
+function findDistanceError(
   distances: InstrumentDistances,
   worst: PlaneComparison,
   comparisons: PlaneComparison[],
@@ -167,13 +167,13 @@ function findWrongDistance(
 }
 
 /** Every move lies between zero and its advised amount, and one falls short by more than a soft foot explains. */
-function findShortfall({ expected, actual, toMoves, noiseMm }: PlaneComparison): MoveCause | null {
+function detectPartialMove({ expected, actual, toMoves, noiseMm }: PlaneComparison): MoveCause | null {
   const actualMm = toMoves(actual);
   const moves = mapPair(toMoves(expected), (expectedMm, index) => {
-    const madeMm = actualMm[index] * (expectedMm < 0 ? -1 : 1);
-    return { madeMm, missingMm: Math.abs(expectedMm) - madeMm };
+    const completedMm = actualMm[index] * (expectedMm < 0 ? -1 : 1);
+    return { completedMm, missingMm: Math.abs(expectedMm) - completedMm };
   });
-  const isPartial = moves.every(({ madeMm, missingMm }) => madeMm >= -noiseMm && missingMm >= -noiseMm);
+  const isPartial = moves.every(({ completedMm, missingMm }) => completedMm >= -noiseMm && missingMm >= -noiseMm);
   return isPartial && moves.some(({ missingMm }) => missingMm > MAX_SOFT_FOOT_ERROR_MM)
     ? { cause: 'incomplete' }
     : null;
@@ -189,7 +189,7 @@ export function diagnoseMove(input: MoveCheckInput): MoveDiagnosis | null {
   // Live values that were in tolerance rule out the move itself: the machine shifted afterwards.
   const cause = worst.isConfirmed
     ? null
-    : (findHandlingError(worst) ?? findWrongDistance(input.distances, worst, comparisons) ?? findShortfall(worst));
+    : (findHandlingError(worst) ?? findDistanceError(input.distances, worst, comparisons) ?? detectPartialMove(worst));
   const { plane, expected, actual, toMoves } = worst;
   return { ...(cause ?? { cause: 'softFoot' }), plane, expectedMm: toMoves(expected), actualMm: toMoves(actual) };
 }

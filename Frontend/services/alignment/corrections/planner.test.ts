@@ -34,7 +34,7 @@ const limitsArbitrary = fc.record(
 function createArcArbitrary(arcArbitrary) {
   return fc
     .tuple(createUniformArbitrary(0, 360), fc.constantFrom(1, -1), arcArbitrary)
-    .map(([startDeg, sign, arcDeg]) => [0, 0.5, 1].map((share) => startDeg + sign * share * arcDeg));
+    .map(([startDeg, sign, arcDeg]) => [0, 0.5, 1].map((fraction) => startDeg + sign * fraction * arcDeg));
 }
 
 function createRequest({ distances, pose }, setup = {}, unit = 'mm') {
@@ -70,7 +70,7 @@ test('feet that are close together and far from the coupling are rounded jointly
     machine: { distances, pose: { vOffsetMm: 0.3049 - 14 * vAngle, vAngle, hOffsetMm: 0, hAngle: 0 } },
   });
   job.takeMeasurement();
-  job.makeWordedMoves(job.getPlan().vertical.moves);
+  job.applyWordedMoves(job.getPlan().vertical.moves);
   expect(Math.abs(job.simulator.getTrueValues().vOffsetMm)).toBeLessThan(0.036);
 });
 
@@ -86,7 +86,7 @@ test('without noise, one pass of the worded moves aligns every random machine', 
         const job = createCorrectionJob({ machine, unit, rpm });
         job.takeMeasurement(anglesDeg);
         const plan = job.getPlan();
-        PLANES.forEach((plane) => job.makeWordedMoves(plan[plane].moves));
+        PLANES.forEach((plane) => job.applyWordedMoves(plan[plane].moves));
         expect(job.isTrulyAligned()).toBe(true);
       },
     ),
@@ -126,7 +126,7 @@ test.each([
         expect(DEFAULT_SHIM_SETS[unit]).toEqual(expect.arrayContaining([...addedMm, ...removedMm]));
         job.simulator.changeShims(support, sumShims(addedMm) - sumShims(removedMm));
       }
-      job.makeWordedMoves(plan.horizontal.moves);
+      job.applyWordedMoves(plan.horizontal.moves);
       return job.isTrulyAligned();
     });
     expect(alignedCases.length / cases.length).toBeGreaterThanOrEqual(0.95);
@@ -163,7 +163,9 @@ test('each of the six choices of locked feet aligns the simulated machine', () =
   fc.assert(
     fc.property(randomMachineArbitrary, fc.nat(5), (machine, optionIndex) => {
       const job = createCorrectionJob({ machine: { ...machine, supports } });
-      PLANES.forEach((plane) => job.makeWordedMoves(listLockOptions(createRequest(machine), plane)[optionIndex].moves));
+      PLANES.forEach((plane) =>
+        job.applyWordedMoves(listLockOptions(createRequest(machine), plane)[optionIndex].moves),
+      );
       expect(job.isTrulyAligned()).toBe(true);
     }),
     { seed: 4, numRuns: 100 },

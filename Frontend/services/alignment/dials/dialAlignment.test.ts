@@ -63,9 +63,9 @@ describe('computeReverseDialAlignment', () => {
   });
 
   it('rejects two readings, and a reading that is not finite', () => {
-    const computeWith = (movableDial) => () => computeReverseDialAlignment({ ...dials, movableDial }, DISTANCES);
-    expect(computeWith({ topMm: 0, bottomMm: 1 })).toThrow(SingularFitError);
-    expect(computeWith({ ...MOVABLE_DIAL, leftMm: NaN })).toThrow('position = left');
+    const createComputation = (movableDial) => () => computeReverseDialAlignment({ ...dials, movableDial }, DISTANCES);
+    expect(createComputation({ topMm: 0, bottomMm: 1 })).toThrow(SingularFitError);
+    expect(createComputation({ ...MOVABLE_DIAL, leftMm: NaN })).toThrow('position = left');
   });
 });
 

@@ -27,24 +27,24 @@ const MOUNTINGS = [
 
 function createRandomSimulators(count) {
   const drawUniform = randomUniform.source(randomLcg(8));
-  const draw = (min, max) => drawUniform(min, max)();
+  const drawNumber = (min, max) => drawUniform(min, max)();
   const drawDistances = () => {
-    const sToM = draw(120, 900);
+    const sToM = drawNumber(120, 900);
     const distances = {
       sToM,
-      couplingToM: sToM * draw(0.1, 0.9),
-      mToFrontFeet: draw(80, 600),
-      frontToRearFeet: draw(150, 1500),
+      couplingToM: sToM * drawNumber(0.1, 0.9),
+      mToFrontFeet: drawNumber(80, 600),
+      frontToRearFeet: drawNumber(150, 1500),
     };
     return distances.mToFrontFeet + distances.frontToRearFeet <= 6 * sToM ? distances : drawDistances();
   };
   return Array.from({ length: count }, () => {
     const distances = drawDistances();
     const pose = {
-      vOffsetMm: draw(-0.8, 0.8),
-      vAngle: draw(-0.15, 0.15),
-      hOffsetMm: draw(-0.8, 0.8),
-      hAngle: draw(-0.15, 0.15),
+      vOffsetMm: drawNumber(-0.8, 0.8),
+      vAngle: drawNumber(-0.15, 0.15),
+      hOffsetMm: drawNumber(-0.8, 0.8),
+      hAngle: drawNumber(-0.15, 0.15),
     };
     return createSimulator({
       clock: createManualClock(),

@@ -8,7 +8,7 @@ import type { PairObservation, SinusoidDesign } from './sinusoidFit';
 
 const MIN_DRIFT_STANDARD_ERRORS = 4;
 /** At a constant speed over a short arc, less than this share of a drift's variance stays in the residuals. */
-const MIN_VISIBLE_SHARE = 0.002;
+const MIN_VISIBLE_FRACTION = 0.002;
 
 /** The drift, linear in time, of each beam at each sample; zero where it does not stand clear of the noise. */
 export function estimateDriftErrors(
@@ -19,7 +19,7 @@ export function estimateDriftErrors(
   const elapsedTimesMs = samples.map(({ timeMs }) => timeMs - (samples[0]?.timeMs ?? 0));
   const visibleTimesMs = design.computeResiduals(elapsedTimesMs);
   const visibleSumOfSquares = sumProducts(visibleTimesMs, visibleTimesMs);
-  const isVisible = variance(visibleTimesMs) > MIN_VISIBLE_SHARE * variance(elapsedTimesMs);
+  const isVisible = variance(visibleTimesMs) > MIN_VISIBLE_FRACTION * variance(elapsedTimesMs);
 
   function estimateRate(key: BeamKey): number {
     const valuesMm = samples.map((sample) => sample[key]);

@@ -58,7 +58,7 @@ export function rateMeasurement(
  * `keys` is empty. Null when no angle is free.
  */
 export function findMostHelpfulAngle(anglesDeg: readonly number[], keys: readonly CouplingKey[]): number | null {
-  const isRelevant = (plane: Plane): boolean =>
+  const isPlaneSelected = (plane: Plane): boolean =>
     keys.length === 0 || keys.includes(PLANE_KEYS[plane].offset) || keys.includes(PLANE_KEYS[plane].angle);
   const unitObservation = { firstMm: 0, secondMm: 0, covariance: { first: 1, second: 1, cross: 0 } };
   const [best] = Array.from({ length: 360 / CANDIDATE_STEP_DEG }, (_, index) => index * CANDIDATE_STEP_DEG)
@@ -69,7 +69,7 @@ export function findMostHelpfulAngle(anglesDeg: readonly number[], keys: readonl
       );
       return {
         candidateDeg,
-        variance: PLANES.filter(isRelevant).reduce((total, plane) => total + covariance[plane].first, 0),
+        variance: PLANES.filter(isPlaneSelected).reduce((total, plane) => total + covariance[plane].first, 0),
       };
     })
     .sort((first, second) => first.variance - second.variance);
@@ -87,9 +87,9 @@ export function listRunDifferences(
   second: CouplingValues,
   tolerance: Tolerance,
 ): RunDifference[] {
-  const getShare = ({ key, spread }: RunDifference): number =>
+  const getToleranceRatio = ({ key, spread }: RunDifference): number =>
     (spread - EPSILON_MM) / getToleranceLimit(tolerance, key);
   return COUPLING_KEYS.map((key) => ({ key, spread: Math.abs(first[key] - second[key]) }))
-    .filter((difference) => getShare(difference) > 0.5)
-    .sort((earlier, later) => getShare(later) - getShare(earlier));
+    .filter((difference) => getToleranceRatio(difference) > 0.5)
+    .sort((earlier, later) => getToleranceRatio(later) - getToleranceRatio(earlier));
 }

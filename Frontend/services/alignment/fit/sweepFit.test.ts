@@ -28,7 +28,7 @@ function forEachSweep(
   }
 }
 
-function replaceStretch(samples, fields) {
+function replaceSampleRange(samples, fields) {
   return samples.map((sample, index) => (index >= 60 && index < 100 ? { ...sample, ...fields } : sample));
 }
 
@@ -48,10 +48,10 @@ describe('computeSweepAlignment', () => {
     ],
     [
       'a stretch out of range',
-      { disturbSamples: (samples) => replaceStretch(samples, { sMm: 15, isOutOfRange: true }) },
+      { disturbSamples: (samples) => replaceSampleRange(samples, { sMm: 15, isOutOfRange: true }) },
       ['gap'],
     ],
-    ['a stretch without values', { disturbSamples: (samples) => replaceStretch(samples, { mMm: NaN }) }, ['gap']],
+    ['a stretch without values', { disturbSamples: (samples) => replaceSampleRange(samples, { mMm: NaN }) }, ['gap']],
     ['lost packets', { disturbSamples: (samples) => [...samples.slice(0, 60), ...samples.slice(100)] }, ['gap']],
   ])('measures through %s', (_, options, expectedWarnings) => {
     forEachSweep(options, ({ values, uncertainty, warnings }, errorMm) => {
@@ -66,7 +66,7 @@ describe('computeSweepAlignment', () => {
     ['that moves both beams', (samples) => addStep(samples, 0.4, { sMm: 0.05, mMm: 0.05 })],
     ['among spikes', (samples, drawUniform) => addSpikes(addStep(samples, 0.3, { mMm: -0.05 }), drawUniform)],
     ['that happens twice', (samples) => addStep(addStep(samples, 0.3, { sMm: 0.05 }), 0.6, { sMm: 0.05 })],
-    ['during a gap', (samples) => replaceStretch(addStep(samples, 0.4, { sMm: 0.05 }), { isOutOfRange: true })],
+    ['during a gap', (samples) => replaceSampleRange(addStep(samples, 0.4, { sMm: 0.05 }), { isOutOfRange: true })],
     ['as large as a re-aimed laser', (samples) => addStep(samples, 0.7, { mMm: 3 })],
   ])('flags a slip %s', (_, disturbSamples) => {
     forEachSweep({ disturbSamples }, ({ warnings }) => expect(warnings).toContain('bracketSlip'));

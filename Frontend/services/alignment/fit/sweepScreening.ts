@@ -41,7 +41,7 @@ export function computeSweptArc(samples: readonly SweepSample[]): number {
 }
 
 /** The angle between the units that held over most of the rotation. */
-function findPrevailingDifference(samples: readonly SweepSample[]): number {
+function findModalDifference(samples: readonly SweepSample[]): number {
   const buckets = new Map<number, { rotationDeg: number; differencesDeg: number[] }>();
   samples.forEach(({ angleDeg, unitAngleDifferenceDeg = 0 }, index) => {
     const bucketIndex = Math.round(unitAngleDifferenceDeg / MAX_DIFFERENCE_CHANGE_DEG);
@@ -50,8 +50,8 @@ function findPrevailingDifference(samples: readonly SweepSample[]): number {
     bucket.differencesDeg.push(unitAngleDifferenceDeg);
     buckets.set(bucketIndex, bucket);
   });
-  const [prevailing] = [...buckets.values()].sort((first, second) => second.rotationDeg - first.rotationDeg);
-  return prevailing ? median(prevailing.differencesDeg) : 0;
+  const [modalBucket] = [...buckets.values()].sort((first, second) => second.rotationDeg - first.rotationDeg);
+  return modalBucket ? median(modalBucket.differencesDeg) : 0;
 }
 
 /** Backlash shifts both detectors equally, which moves `sMm` and `mMm` in opposite directions. A slip does not. */
@@ -62,11 +62,11 @@ function isBacklashStep({ sMm, mMm }: BeamStep): boolean {
 /** Selects the samples that belong to one sinusoid for each beam. Throws `SingularFitError`. */
 export function screenSweep(allSamples: readonly SweepSample[], { slipMm, largeMm }: StepLimits): ScreenedSweep {
   const usableSamples = allSamples.filter(isUsableSample);
-  const prevailingDeg = findPrevailingDifference(usableSamples);
+  const modalDifferenceDeg = findModalDifference(usableSamples);
   const engagedSamples = usableSamples.filter(
     ({ unitAngleDifferenceDeg = 0 }) =>
-      isBacklashTakenUp(unitAngleDifferenceDeg, prevailingDeg) &&
-      Math.abs(unitAngleDifferenceDeg - prevailingDeg) <= MAX_DIFFERENCE_CHANGE_DEG,
+      isBacklashTakenUp(unitAngleDifferenceDeg, modalDifferenceDeg) &&
+      Math.abs(unitAngleDifferenceDeg - modalDifferenceDeg) <= MAX_DIFFERENCE_CHANGE_DEG,
   );
   const inliers = removeOutliers(engagedSamples);
 
@@ -84,7 +84,7 @@ export function screenSweep(allSamples: readonly SweepSample[], { slipMm, largeM
   }
   return {
     samples,
-    unitAngleDifferenceDeg: prevailingDeg,
+    unitAngleDifferenceDeg: modalDifferenceDeg,
     outlierFraction: 1 - inliers.length / engagedSamples.length,
     hasBacklash: engagedSamples.length < usableSamples.length || samples !== inliers,
     hasSlip: step !== null && reachesSlipLimit(step),
