@@ -55,7 +55,7 @@ export function hasEnoughReadings(readings: ClockReadings): boolean {
 const dialSetupSchema = z.object({
   /** `opposite`: the second dial is 180° from the first. */
   mounting: z.enum(['together', 'opposite']),
-  /** The hub face that the face dial touches; `near` looks toward the stationary machine. */
+  /** The hub face that the face dial touches; `near` is the one nearer the stationary machine. */
   faceSide: z.enum(['near', 'far']),
   resolutionMm: z.number().positive(),
   /** How much sag lowers the bottom reading; null when not entered. Only a face dial's can be negative. */

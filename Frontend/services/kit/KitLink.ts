@@ -14,7 +14,7 @@ export interface UnitSample {
 
 /** One sample of each unit, taken at the same time. */
 export interface KitSample {
-  /** When the samples were taken, on the app's `Clock`. It errs on the early side, so late delivery never looks fresh. */
+  /** When the samples were taken, on the app's `Clock`. It is a lower bound, so a delayed sample counts as stale. */
   timeMs: number;
   stationary: UnitSample;
   movable: UnitSample;

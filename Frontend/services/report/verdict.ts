@@ -63,7 +63,7 @@ export function listStages({ asFound, asLeft, asLeftBasis }: SessionOutcome): [R
   ];
 }
 
-/** The reasons to doubt `result`, which rests on the session's last measurement. */
+/** The cautions that qualify `result`, which derives from the last measurement of `session`. */
 export function listCautions(session: AlignmentSession, { status, grades }: AlignmentResult): string[] {
   const measurement = session.measurements.at(-1);
   if (!measurement) return [];
@@ -100,7 +100,7 @@ export function describeVerdict(outcome: SessionOutcome | null): StatusDescripti
   return describeAsLeftStatus(outcome.asLeft.status, outcome.asLeftBasis);
 }
 
-/** `describeVerdict`, with its basis and every reason to doubt it. */
+/** `describeVerdict`, with its basis and cautions. */
 export function describeReportVerdict({ outcome, session }: ReportSnapshot): ReportVerdict {
   if (!outcome) return { ...describeVerdict(outcome), basis: outcomeText.noMeasurementBasis };
   const { asLeft, asLeftBasis } = outcome;

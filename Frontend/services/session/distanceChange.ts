@@ -9,7 +9,7 @@ import {
 } from '../domain';
 import { hasPartialMeasurement } from './sessionResults';
 
-/** `typo`: the instrument sits where it did. `remount`: it was moved, and earlier readings keep their distances. */
+/** `typo`: the instrument's position is unchanged. `remount`: it was moved, and earlier readings keep their distances. */
 export type DistanceChangeCause = 'typo' | 'remount';
 
 /** Whether `distances` replace ones with which readings were taken, so that only the user knows what they mean. */

@@ -19,7 +19,7 @@ function createMeasurementEvent(vOffsetMm) {
 
 async function startMeasuring() {
   const clock = createManualClock();
-  const { storage, controls } = await openTestStorage({ clock });
+  const { storage, controls } = await openTestStorage();
   const machine = createMachine({ id: randomUUID(), name: 'Pump', demo: false, createdAt: clock.getTimeMs() });
   await storage.machines.save(machine);
   await storage.settings.updateSettings({ instrument: 'typed' });

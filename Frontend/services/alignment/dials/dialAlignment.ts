@@ -24,7 +24,7 @@ export interface RimFaceReadings {
   rimDial: DialReadings;
   faceDial: DialReadings;
   faceDiameterMm: number;
-  /** Defaults to `near`, the hub face that looks toward the stationary machine. */
+  /** Defaults to `near`, the hub face nearer the stationary machine. */
   faceSide?: DialSetup['faceSide'];
 }
 
