@@ -8,6 +8,7 @@ import {
   getText,
   navigateTo,
   openApp,
+  openMeasure,
   openNewSession,
   pressButton,
   readSession,
@@ -99,8 +100,7 @@ test('a trainee aligns the demo machine from red to green with the trainer, and 
 });
 
 test('dragging on the dial turns the demo shaft clockwise', async ({ page }) => {
-  await openNewSession(page, { demo: true });
-  await advanceToMeasure(page);
+  await openMeasure(page, { demo: true });
   const dial = page.getByTestId('shaft-drag-area');
   await dial.hover();
   const { x, y, width, height } = await dial.boundingBox();

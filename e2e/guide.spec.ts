@@ -1,13 +1,5 @@
 import { expectAccessible } from './support/accessibility';
-import {
-  advanceToMeasure,
-  expectScreen,
-  getButton,
-  getText,
-  openApp,
-  openNewSession,
-  pressButton,
-} from './support/app';
+import { expectScreen, getButton, getText, openApp, openMeasure, openNewSession, pressButton } from './support/app';
 import { openHorizontal } from './support/correct';
 import { expect, test } from './support/fixtures';
 import {
@@ -94,8 +86,7 @@ test('Measure opens its own step, and Correct shows the directions and amounts o
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page);
   await connectFakeKit(page);
-  await openNewSession(page);
-  await advanceToMeasure(page);
+  await openMeasure(page);
   await pressButton(page, 'Show me how');
   await expect(getViewport(page)).toHaveAccessibleName('3D animation: Turn and take readings');
   await expectLiveContextCount(page, 1);

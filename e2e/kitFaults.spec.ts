@@ -1,13 +1,4 @@
-import {
-  advanceToMeasure,
-  expectScreen,
-  getButton,
-  getText,
-  openApp,
-  openNewSession,
-  pressButton,
-  readSession,
-} from './support/app';
+import { expectScreen, getButton, getText, openApp, openMeasure, pressButton, readSession } from './support/app';
 import { expectLiveMode } from './support/correct';
 import { expect, test } from './support/fixtures';
 import { clearFaults, connectFakeKit, connectKitOnScreen, setPhoneState, setUnitFaults } from './support/kit';
@@ -15,11 +6,10 @@ import { takeReading, takeReadings, turnShaftTo } from './support/measure';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-async function openMeasure(page) {
+async function openMeasureWithKit(page) {
   await openApp(page);
   await connectFakeKit(page);
-  await openNewSession(page);
-  await advanceToMeasure(page);
+  await openMeasure(page);
 }
 
 async function shiftStationaryBeam(page, shiftMm) {
@@ -36,7 +26,7 @@ async function suspendApp(page, durationMs) {
 }
 
 test('acceptance 11: a dropped unit pauses measuring, keeps reading 1, and prompts after 30 s', async ({ page }) => {
-  await openMeasure(page);
+  await openMeasureWithKit(page);
   await takeReading(page);
   await turnShaftTo(page, 90);
   await expect(getButton(page, 'Take reading 2')).toBeEnabled();
@@ -56,7 +46,7 @@ test('acceptance 11: a dropped unit pauses measuring, keeps reading 1, and promp
 });
 
 test('Correct shows no live value during a fault, and continues after each', async ({ page }) => {
-  await openMeasure(page);
+  await openMeasureWithKit(page);
   await takeReadings(page);
   await pressButton(page, 'Correct');
   await expectLiveMode(page, 'Live');
@@ -92,8 +82,7 @@ test('Correct shows no live value during a fault, and continues after each', asy
 
 test('a blocked beam loses nothing, and a re-aimed laser restarts the measurement', async ({ page }) => {
   await openApp(page);
-  await openNewSession(page);
-  await advanceToMeasure(page);
+  await openMeasure(page);
   await shiftStationaryBeam(page, 12);
   await pressButton(page, 'Connect kit');
   await connectKitOnScreen(page);

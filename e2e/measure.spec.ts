@@ -1,10 +1,9 @@
 import {
-  advanceToMeasure,
   expectScreen,
   getButton,
   getText,
   openApp,
-  openNewSession,
+  openMeasure,
   pressButton,
   readSession,
   reloadApp,
@@ -12,11 +11,6 @@ import {
 import { stepDemoShaft } from './support/demo';
 import { expect, test } from './support/fixtures';
 import { expectShaftAngle, getCapturedReadings, takeReading, takeReadings, turnShaftTo } from './support/measure';
-
-async function openMeasure(page, machineFields = {}) {
-  await openNewSession(page, machineFields);
-  await advanceToMeasure(page);
-}
 
 function setScriptedReading(page, angleDeg, { sVerticalMm, mVerticalMm }) {
   const cosine = Math.cos((angleDeg * Math.PI) / 180);

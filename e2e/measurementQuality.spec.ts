@@ -25,7 +25,7 @@ import {
 
 const SWEEP_DURATION_MS = 4000;
 
-async function openMeasure(page, simulatorChanges = {}, machineFields = {}) {
+async function openSimulatedMeasure(page, simulatorChanges = {}, machineFields = {}) {
   await openNewSession(page, machineFields);
   await callSimulator(page, 'applyChanges', simulatorChanges);
   await advanceToMeasure(page);
@@ -52,7 +52,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a sweep is refused when a bracket slips, and accepted once it holds', async ({ page }) => {
-  await openMeasure(page);
+  await openSimulatedMeasure(page);
   await startSweep(page);
   await sweepShaft(page, 0, 60);
   await callSimulator(page, 'shiftBeam', 'M', 0.05);
@@ -72,7 +72,7 @@ test('a sweep is refused when a bracket slips, and accepted once it holds', asyn
 
 test('a result that is too close to call is decided by a reading at the suggested angle', async ({ page }) => {
   const pose = { vOffsetMm: 0.067, vAngle: 0, hOffsetMm: 0, hAngle: 0 };
-  await openMeasure(page, { machine: { pose }, kit: { noiseMm: 0, angleNoiseDeg: 0 } }, { demo: true });
+  await openSimulatedMeasure(page, { machine: { pose }, kit: { noiseMm: 0, angleNoiseDeg: 0 } }, { demo: true });
   await takeReadings(page, [340, 0, 20]);
   await expect(page.getByTestId('measurement-quality')).toContainText('Too close to call');
 
@@ -88,7 +88,7 @@ test('a result that is too close to call is decided by a reading at the suggeste
 test('0.03 mm of vibration lengthens the averaging, with progress, and still gives the true result', async ({
   page,
 }) => {
-  await openMeasure(page, { kit: { vibrationPeakToPeakMm: 0.03 } });
+  await openSimulatedMeasure(page, { kit: { vibrationPeakToPeakMm: 0.03 } });
   await page.getByRole('progressbar', { name: 'Averaging' }).waitFor();
   await takeReading(page);
   await takeReadings(page, [90, 180]);
@@ -123,7 +123,7 @@ test('hands-free goes from Home to Results in five taps, and is remembered for a
 });
 
 test('a repeat that differs is flagged, and is no correction unless the user says so', async ({ page }) => {
-  await openMeasure(page);
+  await openSimulatedMeasure(page);
   await takeReadings(page);
   await callSimulator(page, 'changeShims', 'front', 0.1);
   await pressButton(page, 'Re-measure');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomLcg } from 'd3-random';
 
-import { advanceToMeasure, getText, openApp, openNewSession, waitForApp } from './support/app';
+import { getText, openApp, openMeasure, waitForApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { connectFakeKit } from './support/kit';
 import { takeReading } from './support/measure';
@@ -34,8 +34,7 @@ for (let seed = 1; seed <= WALK_COUNT; seed += 1) {
     await openApp(page);
     await page.evaluate(() => window.collinear.loadSampleData());
     await connectFakeKit(page);
-    await openNewSession(page, { demo: seed % 2 === 0 });
-    await advanceToMeasure(page);
+    await openMeasure(page, { demo: seed % 2 === 0 });
     await takeReading(page);
     expect(await auditReadings()).toBe(1);
 

@@ -3,12 +3,11 @@ import { extractImages, getResolvedPDFJS } from 'unpdf';
 import { FULL_JOB, LIVE_JOB } from '../dev/testing/reportJobs';
 import { expectAccessible } from './support/accessibility';
 import {
-  advanceToMeasure,
   getButton,
   getField,
   getText,
   openApp,
-  openNewSession,
+  openMeasure,
   pressButton,
   reloadApp,
   updateSettings,
@@ -40,8 +39,7 @@ test.beforeEach(({ page }) => openApp(page));
 
 test('acceptance 10: the shared PDF holds the note, photo, signature and both results', async ({ page }) => {
   const readOffset = () => page.getByTestId('result-vOffsetMm-value').textContent();
-  await openNewSession(page, { demo: true });
-  await advanceToMeasure(page);
+  await openMeasure(page, { demo: true });
   await takeReadings(page);
   const asFoundOffset = await readOffset();
   await correctMachine(page);

@@ -69,6 +69,12 @@ export async function advanceToMeasure(page: Page) {
   await expectScreen(page, 'Measure');
 }
 
+/** Seeds a machine, and opens Measure of a new session. */
+export async function openMeasure(page: Page, machineFields = {}) {
+  await openNewSession(page, machineFields);
+  await advanceToMeasure(page);
+}
+
 export function readSession(page: Page) {
   return page.evaluate(() => window.collinear.services.sessionStore.state.getState().active?.session);
 }

@@ -22,8 +22,6 @@ export interface IndicatorStatus extends ConnectionStatus {
 export interface IndicatorLinkState {
   /** The indicators passed to `connectIndicator`, including those that failed to connect. */
   indicators: readonly IndicatorStatus[];
-  /** The slot that waits for a plunger to be pressed and released. */
-  pendingSlot: DialRole | null;
 }
 
 /** In the three modes, the instrument's value is not the plunger's position. */

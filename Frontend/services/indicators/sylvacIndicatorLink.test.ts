@@ -51,7 +51,7 @@ describe('the Sylvac indicator link', () => {
       controls.setAngle(180);
       await clock.advanceTimeAsync(500);
       expect(listZeros()).toEqual(zerosMm.map((zeroMm) => expect.closeTo(zeroMm, 2)));
-      expect(link.getState().pendingSlot).toBeNull();
+      expect(link.getState().indicators.map(({ slot }) => slot)).toEqual(ROLES);
     },
   );
 

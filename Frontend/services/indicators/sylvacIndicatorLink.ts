@@ -45,14 +45,13 @@ export function createSylvacIndicatorLink(central: Central): IndicatorLink {
   const { clock, radio } = central;
   const indicators = new Map<string, Indicator>();
   const lastReadings = new Map<DialRole, IndicatorReading>();
-  const state = createStore<IndicatorLinkState>(() => ({ indicators: [], pendingSlot: null }));
+  const state = createStore<IndicatorLinkState>(() => ({ indicators: [] }));
   const readingChanges = createEmitter();
   const buttonPresses = createEmitter<DialRole>();
   let assignment: { slot: DialRole; detectPress: ReturnType<typeof createPressDetector> } | null = null;
 
   function publishState(): void {
     state.setState({
-      pendingSlot: assignment?.slot ?? null,
       indicators: [...indicators.values()].map(({ deviceId, label, slot, connection, instrument }) => ({
         ...connection.getStatus(),
         deviceId,
