@@ -1,5 +1,11 @@
-export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
+import { CrashScreen } from '../components/shell/CrashScreen';
+
+export { CrashScreen as ErrorBoundary };
 export { RootStack as default } from '../components/shell/RootStack';
 
-/** A deep link opens above Home, so that Back always leads somewhere. */
-export const unstable_settings = { anchor: 'index' };
+export const unstable_settings = {
+  /** A deep link opens above Home, so that Back always leads somewhere. */
+  anchor: 'index',
+  /** Unlike the layout's `ErrorBoundary`, this keeps the navigator mounted, so the user can leave the screen. */
+  screenErrorBoundary: CrashScreen,
+};

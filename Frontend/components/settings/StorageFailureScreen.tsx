@@ -9,6 +9,7 @@ import { storageFailureText } from '../../services/i18n/settings';
 import { DATABASE_FILE_NAME } from '../../services/storage/backends';
 import { DatabaseLockedError, NewerDatabaseError } from '../../services/storage/errors';
 import { Button } from '../ui/Button';
+import { ErrorDetails } from '../ui/ErrorDetails';
 import { StateMessage } from '../ui/StateMessage';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
@@ -72,11 +73,7 @@ export function StorageFailureScreen({ error, deviceServices, onRetry }: Storage
               <Button variant="plain" label={storageFailureText.startEmpty} onPress={startEmptyLibrary} />
             </>
           )}
-          {kind === 'unreadable' && (
-            <Text variant="caption" color="textMuted" align="center" numberOfLines={4}>
-              {error instanceof Error ? error.message : String(error)}
-            </Text>
-          )}
+          {kind === 'unreadable' && <ErrorDetails error={error} />}
         </StateMessage>
       </ScrollView>
     </>

@@ -19,6 +19,7 @@ export const commonText = {
     'Nothing was changed or lost. If this device is low on storage, free some space. Then try again.',
   loadFailedTitle: 'This could not be loaded',
   loadFailedMessage: 'Your data is unchanged. Try again, or restart Collinear.',
+  formatErrorDetails: (message: string): string => `Technical details: ${message}`,
   crashTitle: 'This screen stopped working',
   crashMessage: 'Your readings and reports are saved.',
   notFoundTitle: 'Not found',

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { SessionLayout } from '../../../components/flow/SessionLayout';
 
+export { CrashScreen as ErrorBoundary } from '../../../components/shell/CrashScreen';
+
 export const unstable_settings = { anchor: 'index' };
 
 export default function SessionRoute(): ReactElement {
