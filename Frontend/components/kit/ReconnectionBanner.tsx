@@ -48,12 +48,12 @@ export function ReconnectionBanner({ deviceNames, deadlineMs, onReconnect }: Rec
   return (
     <Banner tone="fail" icon={BluetoothOff} {...(problem ? bluetoothText.problem[problem] : lostText)}>
       <Row isWrapping>
+        <Button isFlexible variant="danger" label={flowText.abandon} onPress={abandonSession} />
         {problem ? (
           <BluetoothRemedyButton problem={problem} onRetry={onReconnect} />
         ) : (
-          <Button isFlexible label={bluetoothText.reconnect} onPress={onReconnect} />
+          <Button isFlexible variant="primary" label={bluetoothText.reconnect} onPress={onReconnect} />
         )}
-        <Button isFlexible variant="danger" label={flowText.abandon} onPress={abandonSession} />
       </Row>
     </Banner>
   );
