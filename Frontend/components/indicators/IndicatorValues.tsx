@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useLengthUnit } from '../../hooks/useSettings';
@@ -8,37 +9,45 @@ import { DIAL_SLOTS, type DialMethod, type DialSlot } from '../../services/domai
 import { dialText } from '../../services/i18n/dials';
 import { indicatorText } from '../../services/i18n/indicators';
 import { getUnitLabel } from '../../services/units';
-import { Column } from '../ui/Flex';
-import { Grid } from '../ui/Grid';
-import { Text } from '../ui/Text';
+import { Column, Row } from '../ui/Flex';
+import { LiveNumber, Text } from '../ui/Text';
 
 interface IndicatorValuesProps {
   monitor: IndicatorMonitor;
   method: DialMethod;
 }
 
+const styles = StyleSheet.create({ value: { flexShrink: 0 } });
+
 function IndicatorValue({ monitor, method, slot }: IndicatorValuesProps & { slot: DialSlot }): ReactElement {
   const unit = useLengthUnit();
   const reading = useStore(monitor.state, ({ readings }) => readings[slot]);
   const isLive = reading.status === 'live';
   return (
-    <Column gap="none" align="center">
-      <Text variant="label" color="textMuted">
+    <Row justify="space-between">
+      <Text variant="strong" color="textMuted">
         {dialText.formatColumn(getDialName(method, slot), getUnitLabel('length', unit))}
       </Text>
-      <Text variant="value" color={isLive ? 'text' : 'textMuted'} testID={`indicator-${slot}-value`}>
-        {isLive ? formatDialReading(reading.valueMm, unit, reading.resolutionMm ?? Infinity) : indicatorText.noValue}
-      </Text>
-    </Column>
+      <LiveNumber style={styles.value} color={isLive ? 'text' : 'textMuted'} testID={`indicator-${slot}-value`}>
+        {isLive ? (
+          formatDialReading(reading.valueMm, unit, reading.resolutionMm ?? Infinity)
+        ) : (
+          <Text variant="valueSmall" color="textMuted">
+            {indicatorText.noValue}
+          </Text>
+        )}
+      </LiveNumber>
+    </Row>
   );
 }
 
+/** One row for each indicator, so that a value that gains a digit does not move the controls below. */
 export function IndicatorValues(props: IndicatorValuesProps): ReactElement {
   return (
-    <Grid>
+    <Column gap="none">
       {DIAL_SLOTS.map((slot) => (
         <IndicatorValue key={slot} slot={slot} {...props} />
       ))}
-    </Grid>
+    </Column>
   );
 }
