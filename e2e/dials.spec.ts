@@ -131,7 +131,7 @@ test('a user typing decimal commas aligns by rim and face with Bluetooth denied,
   expect(text).toContain('Plunger on the motor side of the hub');
 });
 
-test('readings survive a restart and a change of unit, and sag is asked for', async ({ page }) => {
+test('readings survive a restart and a change of unit, sag is asked for, and both can be edited', async ({ page }) => {
   await openApp(page);
   await openNewSession(page);
   await selectInstrument(page, 'Reverse dial');
@@ -160,6 +160,14 @@ test('readings survive a restart and a change of unit, and sag is asked for', as
   await pressButton(page, 'Continue without sag');
   await expect(getVisible(page, 'move-vertical-rear')).toContainText(/Remove shims\s*19\.7\s*mil/);
   await expect(getVisible(page, 'measurement-quality')).toContainText('Sag not allowed for');
+
+  await pressButton(page, 'Edit readings');
+  await expect(getField(page, 'S dial, 3 o’clock')).toHaveValue('1.05');
+  await enterSag(page, { 'S dial sag': '0', 'M dial sag': '0' });
+  await typeReading(page, 'S dial', 6, '1.4');
+  await calculateResults(page);
+  await expect(getVisible(page, 'move-vertical-rear')).toContainText(/Remove shims\s*7\.9\s*mil/);
+  expect((await readSession(page)).measurements).toMatchObject([{ source: { setup: { sagMm: { first: 0 } } } }]);
 });
 
 test('typed results take their signs from the pictured directions', async ({ page }) => {

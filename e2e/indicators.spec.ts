@@ -1,5 +1,14 @@
 import { expectAccessible } from './support/accessibility';
-import { expectScreen, getButton, getText, openApp, openNewSession, pressButton, updateSettings } from './support/app';
+import {
+  expectScreen,
+  getButton,
+  getText,
+  openApp,
+  openNewSession,
+  pressButton,
+  readSession,
+  updateSettings,
+} from './support/app';
 import { expectGuidance, expectLiveMode, getVisible, makeShownMoves, openHorizontal } from './support/correct';
 import {
   calculateResults,
@@ -90,4 +99,37 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
   await expect(getVisible(page, 'verdict')).toHaveText('In tolerance');
   await finishJob(page);
   expect((await shareReportPdf(page)).text).toContain('Captured from Bluetooth indicators');
+});
+
+test('without a sag, Calculate asks how the indicators are mounted, and the answer can be edited', async ({ page }) => {
+  test.slow();
+  await openApp(page);
+  await updateSettings(page, { instrument: 'reverseDial' });
+  await openNewSession(page);
+  await enterDistances(page, REVERSE_DIAL_DISTANCES);
+  await getRadio(page, 'Bluetooth indicators').click();
+  await pairIndicators(page);
+  await pressButton(page, 'Take reading at 12 o’clock');
+  for (const hour of [3, 6]) {
+    await turnIndicatorsTo(page, hour);
+    await pressButton(page, `Take reading at ${hour} o’clock`);
+  }
+  await pressButton(page, 'Calculate');
+  await pressButton(page, 'Continue without sag');
+  await expect(getText(page, 'How are the two indicators mounted?')).toBeVisible();
+  const { first, second } = (await readSession(page)).manualEntry.captures;
+  await pressButton(page, '180° apart');
+  await expectScreen(page, 'Results');
+  const refiled = { top: second.bottom, right: null, bottom: second.top, left: second.right };
+  expect((await readSession(page)).measurements).toMatchObject([
+    { source: { setup: { mounting: 'opposite' }, readings: { first, second: refiled } } },
+  ]);
+
+  await pressButton(page, 'Edit dial setup');
+  await enterSag(page, { 'S dial sag': '0.06', 'M dial sag': '0.06' }, ['Together']);
+  await calculateResults(page);
+  await expect(getVisible(page, 'result-vOffsetMm-value')).toHaveText('0.28');
+  expect((await readSession(page)).measurements).toMatchObject([
+    { source: { setup: { mounting: 'together', input: 'indicators' }, readings: { first, second } } },
+  ]);
 });

@@ -3,6 +3,8 @@ import {
   type CorrectionSetup,
   DEFAULT_CORRECTION_SETUP,
   type DialSetup,
+  EMPTY_CORRECTION_LOG,
+  limitUpdateSchema,
   type ManualEntry,
   type ShimChange,
   type TargetSpec,
@@ -57,6 +59,11 @@ export const FULL_CORRECTION_LOG: CorrectionLog = {
   originPose: POSE,
   trackedPose: { pose: POSE, basis: { vertical: 'live', horizontal: 'unobserved' } },
   prediction: { correctionCount: 1, goalPose: POSE, confirmedPlanes: ['vertical'] },
+  limitUpdate: limitUpdateSchema.parse({
+    setup: FULL_CORRECTION_SETUP,
+    log: { ...EMPTY_CORRECTION_LOG, pendingShimChanges: [SHIM_CHANGE], originPose: POSE },
+    updatedLimits: FULL_CORRECTION_SETUP.limits,
+  }),
 };
 
 const DIAL_SETUP: DialSetup = {

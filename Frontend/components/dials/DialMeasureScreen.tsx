@@ -10,7 +10,9 @@ import { restoreDialEntry } from '../../services/dials/dialEntry';
 import { summarizeDialSetup } from '../../services/dials/dialSetup';
 import type { DialDistances } from '../../services/domain';
 import { dialText } from '../../services/i18n/dials';
+import { isEditingMeasurement } from '../../services/session/sessionResults';
 import { Drawing } from '../diagram/Drawing';
+import { CapturedReadingsScreen } from '../indicators/CapturedReadingsScreen';
 import { IndicatorMeasureScreen } from '../indicators/IndicatorMeasureScreen';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Flex';
@@ -44,6 +46,8 @@ export function DialMeasureScreen({ distances }: { distances: DialDistances }): 
     },
   });
 
+  const isEditing = isEditingMeasurement(session);
+  const IndicatorScreen = isEditing ? CapturedReadingsScreen : IndicatorMeasureScreen;
   const screenProps = {
     entry,
     onChange: changeEntry,
@@ -51,7 +55,8 @@ export function DialMeasureScreen({ distances }: { distances: DialDistances }): 
     aside: (
       <Column gap={isTwoPane ? 'lg' : 'sm'}>
         {hasSaveFailed && <Banner tone="fail" message={dialText.notSaved} />}
-        {!session.demo && (
+        {isEditing && <Banner message={dialText.editingNotice} />}
+        {!session.demo && !isEditing && (
           <SegmentedControl
             label={dialText.inputTitle}
             options={listOptions(dialText.input)}
@@ -80,7 +85,7 @@ export function DialMeasureScreen({ distances }: { distances: DialDistances }): 
   return (
     <>
       {entry.setup.input === 'indicators' ? (
-        <IndicatorMeasureScreen {...screenProps} />
+        <IndicatorScreen {...screenProps} />
       ) : (
         <DialFormScreen {...screenProps} distances={distances} />
       )}

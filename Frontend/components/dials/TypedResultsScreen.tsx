@@ -21,6 +21,7 @@ import {
 } from '../../services/domain';
 import { alignmentText, describeCouplingValue, describeGap } from '../../services/i18n/alignment';
 import { dialText, typedText } from '../../services/i18n/dials';
+import { isEditingMeasurement } from '../../services/session/sessionResults';
 import { getUnitLabel } from '../../services/units';
 import { Drawing } from '../diagram/Drawing';
 import { FlowScreen } from '../flow/FlowScreen';
@@ -103,6 +104,7 @@ export function TypedResultsScreen({ distances }: { distances: InstrumentDistanc
       aside={
         <>
           {hasSaveFailed && <Banner tone="fail" message={dialText.notSaved} />}
+          {isEditingMeasurement(session) && <Banner message={dialText.editingNotice} />}
           <Text>{typedText.intro}</Text>
           <LabelledChoice
             label={typedText.angularityForm}

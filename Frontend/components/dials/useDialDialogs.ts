@@ -4,6 +4,7 @@ import { changeDialSetup, describeValidityFailure, hasDivisionCounts } from '../
 import { getDialName } from '../../services/dials/dialFormatting';
 import { hasMeasuredSpans, isSagMissing } from '../../services/dials/dialSetup';
 import { convertToOppositeMounting, listCaptures } from '../../services/dials/indicatorCapture';
+import { reviseDialSetup } from '../../services/dials/reopenedEntry';
 import {
   DEFAULT_DIAL_MOUNTING,
   DIAL_SLOTS,
@@ -13,16 +14,17 @@ import {
   type DialSource,
 } from '../../services/domain';
 import { dialText } from '../../services/i18n/dials';
+import { isEditingMeasurement } from '../../services/session/sessionResults';
 import { useDialog } from '../ui/useDialog';
 import type { DialEntryProps } from './dialScreenProps';
 import { listOptions } from './LabelledChoice';
 
-export function useClearConfirmation(): () => Promise<boolean> {
+export function useClearConfirmation(message: string = dialText.clearMessage): () => Promise<boolean> {
   const { askConfirmation } = useDialog();
   return () =>
     askConfirmation({
       title: dialText.clearTitle,
-      message: dialText.clearMessage,
+      message,
       confirmLabel: dialText.clearConfirm,
       isDestructive: true,
     });
@@ -30,9 +32,10 @@ export function useClearConfirmation(): () => Promise<boolean> {
 
 /** Returns the action that changes the setup, after asking if that would discard captures. */
 export function useSetupChange({ entry, onChange }: DialEntryProps): (changes: Partial<DialSetup>) => Promise<void> {
+  const { session } = useSession();
   const confirmClear = useClearConfirmation();
   return async (changes) => {
-    const changed = changeDialSetup(entry, changes);
+    const changed = isEditingMeasurement(session) ? reviseDialSetup(entry, changes) : changeDialSetup(entry, changes);
     if (listCaptures(changed).length === listCaptures(entry).length || (await confirmClear())) onChange(changed);
   };
 }

@@ -5,18 +5,21 @@ import { useCorrectionPlan } from '../../hooks/useCorrectionPlan';
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import { assessMeasurement } from '../../services/capture/measurementAssessment';
+import { reopenManualEntry } from '../../services/dials/reopenedEntry';
 import { listDistances, type Measurement, PLANES } from '../../services/domain';
 import { alignmentText, describeToleranceSource } from '../../services/i18n/alignment';
 import { flowText } from '../../services/i18n/flow';
 import { resultsText } from '../../services/i18n/results';
 import { hasRecordedMove } from '../../services/session/correctionProgress';
 import { describeResult } from '../../services/session/resultAdvice';
+import { acceptsEvent } from '../../services/session/sessionReducer';
 import { gradeMeasurement } from '../../services/session/sessionResults';
 import { formatNumber, getUnitLabel } from '../../services/units';
 import { CorrectionTools } from '../corrections/CorrectionTools';
 import { MoveCheck } from '../corrections/MoveCheck';
 import { PlanNotice } from '../corrections/PlanNotice';
 import { ScenarioBriefing } from '../corrections/ScenarioBriefing';
+import { EditEntryRow } from '../dials/EditEntryRow';
 import { FlowScreen } from '../flow/FlowScreen';
 import { useSessionExit } from '../flow/useSessionExit';
 import { MeasurementQuality } from '../measure/MeasurementQuality';
@@ -39,6 +42,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
   const plan = useCorrectionPlan(measurement);
   const { actionNames, statement, ...verdict } = describeResult(session, measurement, result);
   const assessment = assessMeasurement(session, measurement);
+  const manualEntry = reopenManualEntry(measurement.source, unit);
   const distanceTexts = listDistances(measurement.distances).map(({ valueMm }) =>
     formatNumber(valueMm, 'distance', unit),
   );
@@ -94,6 +98,9 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       {!isDoubtful && quality}
       <CorrectionTools />
       <PanelList>
+        {manualEntry && acceptsEvent(session, { type: 'manualEntryReopened', manualEntry }) && (
+          <EditEntryRow manualEntry={manualEntry} />
+        )}
         <ListRow
           icon={Ruler}
           title={resultsText.distances}

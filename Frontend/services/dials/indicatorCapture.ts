@@ -29,11 +29,15 @@ export function listCaptures({ captures, setup }: DialEntry): Capture[] {
   });
 }
 
+/** Refiles captures for the other mounting: the second indicator was 180° from where it was assumed. */
+export function refileCaptures({ first, second }: DialEntry['captures']): DialEntry['captures'] {
+  return { first, second: buildClockFace((position) => second[getDialPosition(position, 'second', 'opposite')]) };
+}
+
 /** Refiles captures that were taken as if mounted together, for indicators that are 180° apart. */
 export function convertToOppositeMounting(source: DialSource): DialSource {
   const { setup, readings } = source;
-  const second = buildClockFace((position) => readings.second[getDialPosition(position, 'second', 'opposite')]);
-  return { ...source, setup: { ...setup, mounting: 'opposite' }, readings: { ...readings, second } };
+  return { ...source, setup: { ...setup, mounting: 'opposite' }, readings: refileCaptures(readings) };
 }
 
 /** The first position without a capture, clockwise from `start`. */

@@ -105,6 +105,17 @@ const movePredictionSchema = z.object({
 });
 export type MovePrediction = z.infer<typeof movePredictionSchema>;
 
+/** The inputs from which a re-measure updated the limits. Clearances stop at 0, so the update cannot be inverted. */
+export const limitUpdateSchema = z.object({
+  setup: correctionSetupSchema.pick({ limits: true, shimStacksMm: true, stationaryDistances: true }),
+  log: z.object({
+    movedSupports: z.record(planeSchema, supportPairSchema),
+    pendingShimChanges: z.array(shimChangeSchema),
+    originPose: couplingValuesSchema.nullable(),
+  }),
+  updatedLimits: moveLimitsSchema,
+});
+
 /** What was checked and changed during one session. */
 export const correctionLogSchema = z.object({
   completedPreChecks: z.array(z.enum(PRE_CHECKS)),
@@ -124,6 +135,8 @@ export const correctionLogSchema = z.object({
   originPose: couplingValuesSchema.nullable(),
   trackedPose: trackedPoseSchema.nullable(),
   prediction: movePredictionSchema.nullable(),
+  /** Null unless the last measurement updated the limits. */
+  limitUpdate: limitUpdateSchema.nullable(),
 });
 export type CorrectionLog = z.infer<typeof correctionLogSchema>;
 
@@ -139,4 +152,5 @@ export const EMPTY_CORRECTION_LOG: CorrectionLog = {
   originPose: null,
   trackedPose: null,
   prediction: null,
+  limitUpdate: null,
 };

@@ -28,7 +28,7 @@ export const alignmentSessionSchema = z.object({
   tolerance: appliedToleranceSchema,
   /** Laser readings of the measurement in progress. */
   readings: z.array(readingSchema),
-  /** The measurement in progress adds readings to the last one, and will replace it. */
+  /** The measurement in progress extends or edits the last one, and will replace it. */
   isExtendingMeasurement: z.boolean(),
   manualEntry: manualEntrySchema.nullable(),
   /** Completed measurements, oldest first. */

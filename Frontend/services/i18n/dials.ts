@@ -66,6 +66,13 @@ export const dialText = {
   notSaved: 'Your last change is not saved. Free some storage on this device; keep this screen open until then.',
 
   setup: 'Dial setup',
+  editEntry: {
+    keyboard: { title: 'Edit readings', subtitle: 'Fix a mistyped reading, sag or mounting' },
+    indicators: { title: 'Edit dial setup', subtitle: 'Fix the sag or mounting' },
+    typed: { title: 'Edit typed results', subtitle: 'Fix a mistyped amount or direction' },
+  },
+  discardRepeatMessage: 'You started another measurement and did not calculate it. Editing the last one clears it.',
+  editingNotice: 'Calculate replaces the last result.',
   mountingTitle: 'Mounting',
   mounting: { together: 'Together', opposite: '180° apart' } satisfies Record<DialSetup['mounting'], string>,
   mountingQuestion: 'How are the two indicators mounted?',

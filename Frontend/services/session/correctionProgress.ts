@@ -24,8 +24,11 @@ import {
   couplingValuesSchema,
   createUnobservedPose,
   isSessionOpen,
+  LIMIT_KEYS,
+  limitUpdateSchema,
   type Measurement,
   PLANES,
+  SUPPORTS,
 } from '../domain';
 import { hasUnmeasuredCorrection } from './sessionResults';
 
@@ -140,14 +143,46 @@ function rebaseLog(log: CorrectionLog, mistyped: CouplingValues, corrected: Coup
 
 /** The data of `next`, in which `latest` has succeeded `replaced` as the last measurement. */
 function followMeasurement(next: AlignmentSession, latest: Measurement, replaced: Measurement): CorrectionData {
-  const { setup, log } =
-    latest.correctionCount > replaced.correctionCount
-      ? advanceCorrectionData(next, next.measurements.at(-2) ?? replaced, latest.values)
-      : { setup: next.correctionSetup, log: next.correctionLog };
+  const { correctionSetup: setup, correctionLog: log } = next;
+  if (latest.correctionCount > replaced.correctionCount) {
+    const advanced = advanceCorrectionData(next, next.measurements.at(-2) ?? replaced, latest.values);
+    const limitUpdate = limitUpdateSchema.parse({ setup, log, updatedLimits: advanced.setup.limits });
+    return { setup: advanced.setup, log: { ...advanced.log, originPose: null, trackedPose: null, limitUpdate } };
+  }
   // The limits already include the moves up to a re-measure that was then rejected.
   const isRemeasureRejected = latest.correctionCount < replaced.correctionCount;
   const originPose = isRemeasureRejected ? couplingValuesSchema.parse(replaced.values) : null;
-  return { setup, log: { ...log, originPose, trackedPose: null } };
+  return { setup, log: { ...log, originPose, trackedPose: null, limitUpdate: null } };
+}
+
+/** Repeats the last limit update with the values of `revised`. A limit that the user entered since is kept. */
+function reviseLimitUpdate(session: AlignmentSession, revised: Measurement): CorrectionData {
+  const { correctionSetup: setup, correctionLog } = session;
+  const log = { ...correctionLog, originPose: null, trackedPose: null };
+  const [update, previous] = [log.limitUpdate, session.measurements.at(-2)];
+  if (!update || !previous) return { setup, log };
+
+  const updated = advanceCorrectionData(
+    { ...session, correctionSetup: { ...setup, ...update.setup }, correctionLog: { ...log, ...update.log } },
+    previous,
+    revised.values,
+  ).setup;
+  const [limits, shimStacksMm] = [{ ...setup.limits }, { ...setup.shimStacksMm }];
+  for (const support of SUPPORTS) {
+    for (const key of LIMIT_KEYS) {
+      const valueMm = updated.limits[support][key];
+      if (limits[support][key] !== update.updatedLimits[support][key] || limits[support][key] === valueMm) continue;
+      limits[support] = { ...limits[support], [key]: valueMm };
+      if (key !== 'shimsMm') continue;
+      const stackMm = updated.shimStacksMm[support];
+      if (stackMm) shimStacksMm[support] = stackMm;
+      else delete shimStacksMm[support];
+    }
+  }
+  return {
+    setup: { ...setup, limits, shimStacksMm },
+    log: { ...log, limitUpdate: { ...update, updatedLimits: updated.limits } },
+  };
 }
 
 /** Keeps the correction data of `next`, the successor of `previous`, true to the machine as it was moved. */
@@ -155,8 +190,9 @@ export function carryCorrectionData(previous: AlignmentSession, next: AlignmentS
   let { correctionSetup: setup, correctionLog: log } = next;
   const [replaced, latest] = [previous.measurements.at(-1), next.measurements.at(-1)];
   if (replaced && latest && next.measurements !== previous.measurements) {
-    if (next.distances === previous.distances) ({ setup, log } = followMeasurement(next, latest, replaced));
-    else log = rebaseLog(log, replaced.values, latest.values);
+    const isRevised = previous.isExtendingMeasurement && next.measurements.length === previous.measurements.length;
+    if (next.distances !== previous.distances) log = rebaseLog(log, replaced.values, latest.values);
+    else ({ setup, log } = isRevised ? reviseLimitUpdate(next, latest) : followMeasurement(next, latest, replaced));
   } else if (isSessionOpen(previous) && !isSessionOpen(next) && hasUnmeasuredCorrection(next)) {
     ({ setup, log } = closeCorrection(next));
   } else {

@@ -1,3 +1,4 @@
+import { hasMeasuredSpans } from '../dials/dialSetup';
 import {
   type AlignmentEstimate,
   type AlignmentSession,
@@ -16,7 +17,7 @@ import {
 } from '../domain';
 import { carryCorrectionData, hasRecordedMove } from './correctionProgress';
 import { type DistanceChangeCause, needsChangeCause, recalculateMeasurements } from './distanceChange';
-import { hasUnmeasuredCorrection } from './sessionResults';
+import { hasUnmeasuredCorrection, isEditingMeasurement } from './sessionResults';
 
 /** What live correction had recorded at one moment. */
 export type LiveProgress = Pick<AlignmentSession, 'liveValues' | 'correctionLog'>;
@@ -36,6 +37,8 @@ export type SessionEvent =
   | { type: 'manualEntryChanged'; manualEntry: ManualEntry | null }
   | { type: 'measurementCompleted'; source: MeasurementSource; estimate: AlignmentEstimate }
   | { type: 'extraReadingRequested' }
+  /** `manualEntry` is that of the last measurement, which the next `measurementCompleted` replaces. */
+  | { type: 'manualEntryReopened'; manualEntry: ManualEntry }
   /** A repeat, or a re-measure if a correction was started since the last measurement. */
   | { type: 'measurementRequested' }
   /** The user states that the machine was moved before the last measurement, which was taken as a repeat. */
@@ -137,6 +140,11 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
     case 'measurementCompleted': {
       if (state !== 'measuring' || !distances) return null;
       const { values, uncertainty } = event.estimate;
+      if (lastMeasurement && isEditingMeasurement(session)) {
+        // Nothing was measured again, so `takenAt` and `isReferenceLost` are unchanged.
+        const edited = { ...lastMeasurement, values, uncertainty, source: event.source };
+        return { ...NO_PARTIAL_MEASUREMENT, state: 'results', measurements: [...measurements.slice(0, -1), edited] };
+      }
       const measurement = { values, uncertainty, source: event.source, distances, correctionCount, takenAt: timeMs };
       return {
         ...NO_PARTIAL_MEASUREMENT,
@@ -151,6 +159,10 @@ function getEventChanges(session: AlignmentSession, event: SessionEvent, timeMs:
       if (state !== 'results' || lastMeasurement?.source.method !== 'laserReadings') return null;
       if (session.isReferenceLost || lastMeasurement.correctionCount < correctionCount) return null;
       return { state: 'measuring', readings: lastMeasurement.source.readings, isExtendingMeasurement: true };
+    case 'manualEntryReopened':
+      if (state !== 'results' || lastMeasurement?.source.method !== event.manualEntry.method) return null;
+      if (hasUnmeasuredCorrection(session) || !hasMeasuredSpans(session)) return null;
+      return { state: 'measuring', manualEntry: event.manualEntry, isExtendingMeasurement: true };
     case 'measurementRequested':
       if (state !== 'results' && state !== 'correcting') return null;
       return { state: distances ? 'measuring' : 'distances' };

@@ -57,6 +57,11 @@ export function hasPartialMeasurement({ readings, manualEntry }: AlignmentSessio
   return readings.length > 0 || manualEntry !== null;
 }
 
+/** Whether `manualEntry` is the reopened entry of the last measurement. */
+export function isEditingMeasurement({ isExtendingMeasurement, instrument }: AlignmentSession): boolean {
+  return isExtendingMeasurement && instrument !== 'laser';
+}
+
 /** Whether the session holds anything that the user measured. */
 export function hasMeasuredData(session: AlignmentSession): boolean {
   return session.measurements.length > 0 || hasPartialMeasurement(session);
@@ -77,7 +82,7 @@ export function computeSessionOutcome(session: AlignmentSession): SessionOutcome
 
 /** Whether the session would combine earlier readings with new ones from the same mounting. */
 export function dependsOnMounting(session: AlignmentSession): boolean {
-  if (session.instrument === 'typed') return false;
+  if (session.instrument === 'typed' || isEditingMeasurement(session)) return false;
   const hasLiveReference =
     session.instrument === 'laser' && session.measurements.length > 0 && !session.isReferenceLost;
   return hasPartialMeasurement(session) || hasLiveReference;
