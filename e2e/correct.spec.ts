@@ -1,11 +1,10 @@
-import { expectScreen, getText, pressButton, readSession, reloadApp, updateSettings } from './support/app';
+import { expectScreen, getElement, getText, pressButton, readSession, reloadApp, updateSettings } from './support/app';
 import {
+  applyDisplayedMoves,
   correctMachine,
   correctPlane,
   expectGuidance,
   expectLiveMode,
-  getVisible,
-  makeShownMoves,
   openHorizontal,
   readMoves,
 } from './support/correct';
@@ -29,13 +28,13 @@ test('the vertical is held across a reload, the side shift shows, and the job me
   const pose = { vOffsetMm: -0.25, vAngle: -0.1, hOffsetMm: 0, hAngle: 0 };
   const { sessionId } = await measureMachine(page, { pose, shimSideShiftRatio: 0.5 });
   await pressButton(page, 'Correct');
-  await expect(getVisible(page, 'live-move-front')).toContainText(/Add shims0.60mm ±/);
-  await expect(getVisible(page, 'live-move-rear-amount')).toHaveCSS('font-size', '48px');
+  await expect(getElement(page, 'live-move-front')).toContainText(/Add shims0.60mm ±/);
+  await expect(getElement(page, 'live-move-rear-amount')).toHaveCSS('font-size', '48px');
   await correctPlane(page, 'vertical');
   await openHorizontal(page);
   await pressButton(page, 'Back');
-  await expect(getVisible(page, 'verdict')).toHaveText('Measured before correcting');
-  await expect(getVisible(page, 'move-vertical-front')).toHaveCount(0);
+  await expect(getElement(page, 'verdict')).toHaveText('Measured before correcting');
+  await expect(getElement(page, 'move-vertical-front')).toHaveCount(0);
   await pressButton(page, 'Correct');
   await expectGuidance(page, 'Turn to 3 o’clock');
   await callSimulator(page, 'turnShaftTo', 88.5);
@@ -50,7 +49,7 @@ test('the vertical is held across a reload, the side shift shows, and the job me
       { support: 'front', moveMm: -0.3 },
       { support: 'rear', moveMm: -0.5 },
     ]);
-  await makeShownMoves(page, 'horizontal');
+  await applyDisplayedMoves(page, 'horizontal');
   await expectGuidance(page, 'In tolerance');
   await expect.poll(async () => Math.abs((await readSession(page)).liveValues?.rearHMm)).toBeLessThan(0.02);
 
@@ -76,7 +75,7 @@ test('a silent kit is not live, and an estimate never becomes the as-left result
 
   await callSimulator(page, 'turnShaftTo', 150);
   await expectLiveMode(page, 'Estimate');
-  await makeShownMoves(page, 'vertical');
+  await applyDisplayedMoves(page, 'vertical');
   await expectGuidance(page, 'Stop and check');
   await finishJob(page);
   expect(await readOutcome(page, sessionId)).toMatchObject({ asLeftBasis: 'unverified', asLeft: { status: 'fail' } });
@@ -87,9 +86,9 @@ test('Correct can be left without a move, and the measured result stands', async
   await pressButton(page, 'Correct');
   await expectLiveMode(page, 'Live');
   await pressButton(page, 'Back');
-  await expect(getVisible(page, 'verdict')).toHaveText('Measured before correcting');
+  await expect(getElement(page, 'verdict')).toHaveText('Measured before correcting');
   await pressButton(page, 'I did not move the machine');
-  await expect(getVisible(page, 'verdict')).toHaveText('In tolerance');
+  await expect(getElement(page, 'verdict')).toHaveText('In tolerance');
   await finishJob(page);
   expect(await readOutcome(page, sessionId)).toMatchObject({ asLeftBasis: 'unchanged', asLeft: { status: 'ok' } });
 });
@@ -104,7 +103,7 @@ test('hands-free speaks the remaining move, then "in tolerance"', async ({ page 
   await pressButton(page, 'Correct');
   const readLastSpeech = () => page.evaluate(() => window.spokenTexts.at(-1));
   await expect.poll(readLastSpeech).toBe('Front feet, remove 0.30 millimetres. Rear feet, remove 0.50 millimetres.');
-  await makeShownMoves(page, 'vertical');
+  await applyDisplayedMoves(page, 'vertical');
   await expect.poll(readLastSpeech).toBe('In tolerance. Stop.');
 });
 
@@ -112,7 +111,7 @@ test('a move the wrong way is named after the re-measure, and the next pass clea
   await measureMachine(page, { pose: { vOffsetMm: 0, vAngle: 0, hOffsetMm: 0.15, hAngle: 0.02 } });
   await pressButton(page, 'Correct');
   await openHorizontal(page);
-  await makeShownMoves(page, 'horizontal', -1);
+  await applyDisplayedMoves(page, 'horizontal', -1);
   await pressButton(page, 'Re-measure');
   await takeReadings(page);
   await expect(getText(page, 'Moved the wrong way?')).toBeVisible();

@@ -2,6 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
   getButton,
+  getElement,
   getField,
   getText,
   navigateTo,
@@ -9,10 +10,11 @@ import {
   openNewSession,
   pressButton,
   readSession,
+  selectOption,
   updateSettings,
 } from './support/app';
-import { correctPlane, expectLiveMode, getVisible, openHorizontal } from './support/correct';
-import { measureMachine, openTool, selectOption } from './support/corrections';
+import { correctPlane, expectLiveMode, openHorizontal } from './support/correct';
+import { measureMachine, openTool } from './support/corrections';
 import { fillLaserDistances } from './support/demo';
 import { expect, test } from './support/fixtures';
 import { fillFields } from './support/machines';
@@ -26,13 +28,13 @@ const HIGH_POSE = { vOffsetMm: 0.125, vAngle: 0.05, hOffsetMm: 0, hAngle: 0 };
 test('shim packs name the shims to exchange, and the fitted stack is kept for the next job', async ({ page }) => {
   const { machineId } = await measureMachine(page, { pose: HIGH_POSE });
   await openTool(page, 'Shim packs');
-  await expect(getVisible(page, 'shims-rear')).toContainText('Take out 0.50 mm');
+  await expect(getElement(page, 'shims-rear')).toContainText('Take out 0.50 mm');
   await pressButton(page, 'Front feet');
   await pressButton(page, 'Add 2.00 mm');
   await pressButton(page, 'Add 0.50 mm');
   await expectAccessible(page);
   await pressButton(page, 'Save');
-  await expect(getVisible(page, 'shims-front')).toContainText('Take out 0.50 mmPut in 0.20 mmLeaves 2.00 + 0.20 mm');
+  await expect(getElement(page, 'shims-front')).toContainText('Take out 0.50 mmPut in 0.20 mmLeaves 2.00 + 0.20 mm');
   await pressButton(page, 'Use these packs');
 
   await pressButton(page, 'Correct');
@@ -57,25 +59,25 @@ test('bolts that bind part-way through a move lead to a smaller one, and what-if
   await expectLiveMode(page, 'Live');
   await callSimulator(page, 'moveSideways', 'rear', -0.3);
   await callSimulator(page, 'moveSideways', 'front', -0.2);
-  await expect(getVisible(page, 'live-move-rear-amount')).toHaveText('0.50');
+  await expect(getElement(page, 'live-move-rear-amount')).toHaveText('0.50');
   await expect.poll(async () => (await readSession(page)).liveValues?.frontHMm).toBeCloseTo(0.28, 2);
 
   await openTool(page, 'Move limits');
   await getField(page, 'Motor rear feet: room to the left').fill('0');
-  await expect(getVisible(page, 'preview-horizontal')).toContainText('Ends in tolerance');
+  await expect(getElement(page, 'preview-horizontal')).toContainText('Ends in tolerance');
   await expectAccessible(page);
   await pressButton(page, 'Save');
-  await expect(getVisible(page, 'live-move-rear-action')).toHaveText('No change');
+  await expect(getElement(page, 'live-move-rear-action')).toHaveText('No change');
 
   await openTool(page, 'What if');
-  await expect(getVisible(page, 'what-if-status')).toContainText('In tolerance');
+  await expect(getElement(page, 'what-if-status')).toContainText('In tolerance');
   await getField(page, 'Rear feet').fill('0,4');
   await page
     .getByRole('radiogroup', { name: 'Rear feet: direction' })
     .getByRole('radio', { name: 'Move left' })
     .click();
   await expect(getText(page, 'Your limit is 0.00 mm')).toBeVisible();
-  await expect(getVisible(page, 'what-if-status')).toContainText('Out of tolerance');
+  await expect(getElement(page, 'what-if-status')).toContainText('Out of tolerance');
   await expectAccessible(page);
   await pressButton(page, 'Done');
   await correctPlane(page, 'horizontal');

@@ -3,6 +3,7 @@ import { type Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
+  getElement,
   getField,
   getText,
   openApp,
@@ -10,15 +11,15 @@ import {
   pressButton,
   readSession,
   reloadApp,
+  selectOption,
   updateSettings,
 } from './support/app';
-import { expectLiveMode, getVisible, makeShownMoves, openHorizontal } from './support/correct';
+import { applyDisplayedMoves, expectLiveMode, openHorizontal } from './support/correct';
 import { readDemoTrueValues } from './support/demo';
 import {
   calculateResults,
   enterDistances,
   enterSag,
-  getRadio,
   REVERSE_DIAL_DISTANCES,
   selectInstrument,
   typeReading,
@@ -30,7 +31,7 @@ import { createMachineWithForm } from './support/machines';
 import { finishJob, shareReportPdf, signReport } from './support/report';
 
 const formatMil = (valueMm: number) => (valueMm / 0.0254).toFixed(1);
-const formatWithComma = (valueMm: number) => valueMm.toFixed(2).replace('.', ',');
+const formatDecimalComma = (valueMm: number) => valueMm.toFixed(2).replace('.', ',');
 
 /** From the first run, with Bluetooth denied, to Setup of a job with `instrument`. */
 async function startFirstJob(page: Page, instrument: string, lengthUnit: string) {
@@ -38,24 +39,24 @@ async function startFirstJob(page: Page, instrument: string, lengthUnit: string)
   await setPhoneState(page, { permission: 'blocked' });
   await updateSettings(page, { lengthUnit });
   await pressButton(page, 'Instrument');
-  await getRadio(page, instrument).click();
+  await selectOption(page, instrument);
   await pressButton(page, 'New alignment');
   await createMachineWithForm(page, 'Cooling pump');
   await expect(page.getByRole('heading', { name: instrument })).toBeVisible();
 }
 
 /** From Correct, makes the computed moves in both planes and returns to Measure. */
-async function makeComputedMoves(page: Page) {
+async function applyComputedMoves(page: Page) {
   await expectLiveMode(page, 'Computed');
-  await makeShownMoves(page, 'vertical');
+  await applyDisplayedMoves(page, 'vertical');
   await openHorizontal(page);
-  await makeShownMoves(page, 'horizontal');
+  await applyDisplayedMoves(page, 'horizontal');
   await pressButton(page, 'Re-measure');
   await expectScreen(page, 'Measure');
 }
 
 async function readSignedPdf(page: Page) {
-  await expect(getVisible(page, 'verdict')).toHaveText('In tolerance');
+  await expect(getElement(page, 'verdict')).toHaveText('In tolerance');
   await finishJob(page);
   await signReport(page, 'Day shift');
   const { text } = await shareReportPdf(page);
@@ -86,11 +87,11 @@ test('a user in inches aligns by reverse dial with Bluetooth denied, and signs t
 
   await calculateResults(page);
   // The true value is 17.91 mil; from readings rounded to 0.1 mil it is 17.97.
-  await expect(getVisible(page, 'move-vertical-front')).toContainText(/Add shims\s*18\.0\s*mil/);
+  await expect(getElement(page, 'move-vertical-front')).toContainText(/Add shims\s*18\.0\s*mil/);
   await pressButton(page, 'Correct');
   const expectedReadings = page.getByRole('table', { name: 'Dial readings when aligned' });
   await expect(expectedReadings.getByRole('row', { name: '6 o’clock' }).getByRole('cell')).toHaveText(['-2.4', '0.0']);
-  await makeComputedMoves(page);
+  await applyComputedMoves(page);
 
   await expect(getText(page, 'Dials 180° apart · Sag 2.4 mil and 2.4 mil')).toBeVisible();
   await typeTracedReadings(page, formatMil, { mounting: 'opposite' });
@@ -112,19 +113,19 @@ test('a user typing decimal commas aligns by rim and face with Bluetooth denied,
     'Rim dial to front feet': '200,5',
     'Front feet to rear feet': '399,5',
   });
-  await getRadio(page, 'Bluetooth indicators').click();
+  await selectOption(page, 'Bluetooth indicators');
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
-  await getRadio(page, 'Type readings').click();
+  await selectOption(page, 'Type readings');
 
   await enterSag(page, { 'Rim dial sag': '0,06', 'Face dial sag': '0,04' }, ['Motor side', 'Read plus']);
-  await typeTracedReadings(page, formatWithComma, { faceSide: 'far' });
+  await typeTracedReadings(page, formatDecimalComma, { faceSide: 'far' });
   await calculateResults(page);
-  await expect(getVisible(page, 'result-vOffsetMm-value')).toHaveText('0.28');
+  await expect(getElement(page, 'result-vOffsetMm-value')).toHaveText('0.28');
   await pressButton(page, 'Correct');
-  await makeComputedMoves(page);
+  await applyComputedMoves(page);
 
   await expect(getText(page, 'on the motor side of the hub')).toBeVisible();
-  await typeTracedReadings(page, formatWithComma, { faceSide: 'far' });
+  await typeTracedReadings(page, formatDecimalComma, { faceSide: 'far' });
   await calculateResults(page);
   const text = await readSignedPdf(page);
   expect(text).toContain('Rim and face');
@@ -158,15 +159,15 @@ test('readings survive a restart and a change of unit, sag is asked for, and bot
   await typeReading(page, 'M dial', 12, '0');
   await pressButton(page, 'Calculate');
   await pressButton(page, 'Continue without sag');
-  await expect(getVisible(page, 'move-vertical-rear')).toContainText(/Remove shims\s*19\.7\s*mil/);
-  await expect(getVisible(page, 'measurement-quality')).toContainText('Sag not allowed for');
+  await expect(getElement(page, 'move-vertical-rear')).toContainText(/Remove shims\s*19\.7\s*mil/);
+  await expect(getElement(page, 'measurement-quality')).toContainText('Sag not allowed for');
 
   await pressButton(page, 'Edit readings');
   await expect(getField(page, 'S dial, 3 o’clock')).toHaveValue('1.05');
   await enterSag(page, { 'S dial sag': '0', 'M dial sag': '0' });
   await typeReading(page, 'S dial', 6, '1.4');
   await calculateResults(page);
-  await expect(getVisible(page, 'move-vertical-rear')).toContainText(/Remove shims\s*7\.9\s*mil/);
+  await expect(getElement(page, 'move-vertical-rear')).toContainText(/Remove shims\s*7\.9\s*mil/);
   expect((await readSession(page)).measurements).toMatchObject([{ source: { setup: { sagMm: { first: 0 } } } }]);
 });
 
@@ -177,17 +178,17 @@ test('typed results take their signs from the pictured directions', async ({ pag
   await getField(page, 'Vertical angularity').fill('0,05');
   await getField(page, 'Horizontal offset').fill('0,2');
   await getField(page, 'Horizontal angularity').fill('0');
-  await getRadio(page, 'Motor high').click();
-  await getRadio(page, 'Rear high').click();
+  await selectOption(page, 'Motor high');
+  await selectOption(page, 'Rear high');
   await pressButton(page, 'Calculate');
   await expect(getText(page, 'Choose the direction below')).toBeVisible();
   await expectAccessible(page);
-  await getRadio(page, 'Motor left').click();
+  await selectOption(page, 'Motor left');
 
   await calculateResults(page);
-  await expect(getVisible(page, 'move-vertical-front')).toContainText(/Remove shims\s*0\.30/);
-  await expect(getVisible(page, 'move-vertical-rear')).toContainText(/Remove shims\s*0\.50/);
-  await expect(getVisible(page, 'move-horizontal-rear')).toContainText(/Move right\s*0\.20/);
+  await expect(getElement(page, 'move-vertical-front')).toContainText(/Remove shims\s*0\.30/);
+  await expect(getElement(page, 'move-vertical-rear')).toContainText(/Remove shims\s*0\.50/);
+  await expect(getElement(page, 'move-horizontal-rear')).toContainText(/Move right\s*0\.20/);
   await finishJob(page);
   expect((await shareReportPdf(page)).text).toContain('typed from another alignment system');
 });

@@ -4,6 +4,7 @@ import {
   advanceToMeasure,
   expectScreen,
   getButton,
+  getElement,
   getField,
   getText,
   navigateTo,
@@ -17,8 +18,8 @@ import {
   STANDARD_DISTANCES,
   updateSettings,
 } from './support/app';
-import { expectGuidance, expectLiveMode, getVisible, openHorizontal, readMoves } from './support/correct';
-import { fillLaserDistances, makeTrainerMoves, readDemoTrueValues, stepDemoShaft } from './support/demo';
+import { expectGuidance, expectLiveMode, openHorizontal, readMoves } from './support/correct';
+import { applyTrainerMoves, fillLaserDistances, readDemoTrueValues, stepDemoShaft } from './support/demo';
 import { expect, test } from './support/fixtures';
 import { createMachineWithForm, readMachine } from './support/machines';
 import { expectShaftAngle, takeReading, takeReadings } from './support/measure';
@@ -63,8 +64,8 @@ test('acceptance 4: readings at 0°, 20° and 40° in Demo mode give four number
     const displayed = Number(await page.getByTestId(`result-${key}-value`).textContent());
     expect(Math.abs(displayed - Math.abs(trueValues[key]))).toBeLessThan(0.025);
   }
-  await expect(getVisible(page, 'verdict')).toHaveText('Out of tolerance');
-  await expect(getVisible(page, 'demo-ribbon')).toContainText('DEMO');
+  await expect(getElement(page, 'verdict')).toHaveText('Out of tolerance');
+  await expect(getElement(page, 'demo-ribbon')).toContainText('DEMO');
 });
 
 test('a trainee aligns the demo machine from red to green with the trainer, and shares its PDF', async ({ page }) => {
@@ -74,19 +75,19 @@ test('a trainee aligns the demo machine from red to green with the trainer, and 
   const { distances } = await readSession(page);
   expect(distances.couplingToM).not.toBe(distances.sToM / 2);
   await measureWithSteppers(page, 0, 90);
-  await expect(getVisible(page, 'verdict')).toHaveText('Out of tolerance');
+  await expect(getElement(page, 'verdict')).toHaveText('Out of tolerance');
 
   await pressButton(page, 'Correct');
   for (const plane of ['vertical', 'horizontal'] as const) {
     if (plane === 'horizontal') await openHorizontal(page);
     await pressButton(page, `Turn the shaft to ${plane === 'vertical' ? 12 : 3} o’clock`);
     await expectLiveMode(page, 'Live');
-    await makeTrainerMoves(page, plane, await readMoves(page));
+    await applyTrainerMoves(page, plane, await readMoves(page));
     await expectGuidance(page, 'In tolerance');
   }
   await pressButton(page, 'Re-measure');
   await measureWithSteppers(page, 90, 90);
-  await expect(getVisible(page, 'verdict')).toHaveText('In tolerance');
+  await expect(getElement(page, 'verdict')).toHaveText('In tolerance');
 
   await finishJob(page);
   const { text } = await shareReportPdf(page);

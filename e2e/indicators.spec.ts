@@ -2,20 +2,22 @@ import { expectAccessible } from './support/accessibility';
 import {
   expectScreen,
   getButton,
+  getElement,
+  getRadio,
   getText,
   openApp,
   openNewSession,
   pressButton,
   readSession,
+  selectOption,
   updateSettings,
 } from './support/app';
-import { expectGuidance, expectLiveMode, getVisible, makeShownMoves, openHorizontal } from './support/correct';
+import { applyDisplayedMoves, expectGuidance, expectLiveMode, openHorizontal } from './support/correct';
 import {
   calculateResults,
   callIndicators,
   enterDistances,
   enterSag,
-  getRadio,
   pairIndicators,
   REVERSE_DIAL_DISTANCES,
   turnIndicatorsTo,
@@ -32,7 +34,7 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
   await enterDistances(page, REVERSE_DIAL_DISTANCES);
   await enterSag(page, { 'S dial sag': '0.06', 'M dial sag': '0.06' });
   await callIndicators(page, 'configure', 1, { isReversed: true });
-  await getRadio(page, 'Bluetooth indicators').click();
+  await selectOption(page, 'Bluetooth indicators');
   await pairIndicators(page);
 
   await test.step('a hold mode is refused', async () => {
@@ -61,7 +63,7 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
       await pressButton(page, `Take reading at ${hour} o’clock`);
     }
     await calculateResults(page);
-    await expect(getVisible(page, 'result-vOffsetMm-value')).toHaveText('0.28');
+    await expect(getElement(page, 'result-vOffsetMm-value')).toHaveText('0.28');
   });
 
   await test.step('both planes are corrected live', async () => {
@@ -70,14 +72,14 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
     await expect(getText(page, 'Both indicators read what they did at 9 o’clock.')).toBeVisible();
     await setShaftAngle(page, 0);
     await expectLiveMode(page, 'Live');
-    await makeShownMoves(page, 'vertical');
+    await applyDisplayedMoves(page, 'vertical');
     await expectGuidance(page, 'In tolerance');
 
     await openHorizontal(page);
     await setShaftAngle(page, 90);
     await pressButton(page, 'Go live at 3');
     await expectLiveMode(page, 'Live');
-    await makeShownMoves(page, 'horizontal');
+    await applyDisplayedMoves(page, 'horizontal');
     await expectGuidance(page, 'In tolerance');
   });
 
@@ -89,14 +91,14 @@ test('a job runs over two Bluetooth indicators, of which one drops out', async (
     await expectScreen(page, 'Measure');
   });
 
-  await getRadio(page, '3 o’clock').click();
+  await selectOption(page, '3 o’clock');
   await pressButton(page, 'Take reading at 3 o’clock');
   for (const hour of [6, 9]) {
     await turnIndicatorsTo(page, hour);
     await pressButton(page, `Take reading at ${hour} o’clock`);
   }
   await calculateResults(page);
-  await expect(getVisible(page, 'verdict')).toHaveText('In tolerance');
+  await expect(getElement(page, 'verdict')).toHaveText('In tolerance');
   await finishJob(page);
   expect((await shareReportPdf(page)).text).toContain('Captured from Bluetooth indicators');
 });
@@ -107,7 +109,7 @@ test('without a sag, Calculate asks how the indicators are mounted, and the answ
   await updateSettings(page, { instrument: 'reverseDial' });
   await openNewSession(page);
   await enterDistances(page, REVERSE_DIAL_DISTANCES);
-  await getRadio(page, 'Bluetooth indicators').click();
+  await selectOption(page, 'Bluetooth indicators');
   await pairIndicators(page);
   await pressButton(page, 'Take reading at 12 o’clock');
   for (const hour of [3, 6]) {
@@ -128,7 +130,7 @@ test('without a sag, Calculate asks how the indicators are mounted, and the answ
   await pressButton(page, 'Edit dial setup');
   await enterSag(page, { 'S dial sag': '0.06', 'M dial sag': '0.06' }, ['Together']);
   await calculateResults(page);
-  await expect(getVisible(page, 'result-vOffsetMm-value')).toHaveText('0.28');
+  await expect(getElement(page, 'result-vOffsetMm-value')).toHaveText('0.28');
   expect((await readSession(page)).measurements).toMatchObject([
     { source: { setup: { mounting: 'together', input: 'indicators' }, readings: { first, second } } },
   ]);

@@ -1,15 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { advanceToMeasure, expectScreen, getField, getText, openApp, pressButton } from './support/app';
 import {
-  correctMachine,
-  expectGuidance,
-  expectLiveMode,
-  getVisible,
-  makeShownMoves,
-  openHorizontal,
-} from './support/correct';
-import { readFactNumbers, readFeelerGauge, runSoftFootCheck, selectOption } from './support/corrections';
+  advanceToMeasure,
+  expectScreen,
+  getElement,
+  getField,
+  getText,
+  openApp,
+  pressButton,
+  selectOption,
+} from './support/app';
+import { applyDisplayedMoves, correctMachine, expectGuidance, expectLiveMode, openHorizontal } from './support/correct';
+import { readFactNumbers, readFeelerGauge, runSoftFootCheck } from './support/corrections';
 import { expect, test } from './support/fixtures';
 import { fillFields } from './support/machines';
 import { callSimulator, takeReadings } from './support/measure';
@@ -57,13 +59,13 @@ test('tight space scenario: side moves are estimates and never green', async ({ 
   await expectLiveMode(page, 'Computed');
   await pressButton(page, 'Turn the shaft to 12 o’clock');
   await expectLiveMode(page, 'Live');
-  await makeShownMoves(page, 'vertical');
+  await applyDisplayedMoves(page, 'vertical');
   await expectGuidance(page, 'In tolerance');
 
   await openHorizontal(page);
   await pressButton(page, 'Turn the shaft to 3 o’clock');
   await expectLiveMode(page, 'Estimate');
-  await makeShownMoves(page, 'horizontal');
+  await applyDisplayedMoves(page, 'horizontal');
   await expectGuidance(page, 'Stop and check');
   await expect(getText(page, 'In tolerance')).toHaveCount(0);
   expect(await verifyPoseAndReadPdf(page, { anglesDeg, offsetMm: 0.1, angularity: 0.08 })).toContain('Sump pump');
@@ -113,7 +115,7 @@ test('hot pump scenario: aligning to the cold target puts the hot machine in tol
   await pressButton(page, 'Save');
 
   await measureAsFound(page);
-  await expect(getVisible(page, 'target-vOffsetMm')).toContainText('0.22 mm, motor high');
+  await expect(getElement(page, 'target-vOffsetMm')).toContainText('0.22 mm, motor high');
   await correctMachine(page);
   expect(await verifyPoseAndReadPdf(page)).toContain('Cast iron, 280 mm from feet to shaft centre');
 });
@@ -132,7 +134,7 @@ test('bolt-bound scenario: the limits lead to a move that includes the pump', as
   await pressButton(page, 'Save');
 
   await measureAsFound(page);
-  await expect(getVisible(page, 'move-horizontal-rear')).toContainText('0.50 mm');
+  await expect(getElement(page, 'move-horizontal-rear')).toContainText('0.50 mm');
   await pressButton(page, 'Choose other feet');
   await copyPumpDistances(page);
   await pressButton(page, 'Use these moves');

@@ -7,6 +7,7 @@ import { LIVE_JOB } from '../dev/testing/reportJobs';
 import {
   expectScreen,
   getButton,
+  getElement,
   getField,
   getText,
   navigateTo,
@@ -15,7 +16,7 @@ import {
   pressButton,
   updateSettings,
 } from './support/app';
-import { expectLiveMode, getVisible, openHorizontal } from './support/correct';
+import { expectLiveMode, openHorizontal } from './support/correct';
 import { measureMachine } from './support/corrections';
 import { enterDistances, REVERSE_DIAL_DISTANCES } from './support/dials';
 import { expect, test } from './support/fixtures';
@@ -104,20 +105,20 @@ test('each step of the demo job is usable, with its values and drawing in view o
 
   await takeReadings(page, [90, 180]);
   await expectInViewOnSmallPhone(page, [
-    getVisible(page, 'result-hAngle'),
+    getElement(page, 'result-hAngle'),
     page.getByRole('img', { name: 'Side view' }),
   ]);
   await expectUsableScreen(page, 'Results');
 
   await pressButton(page, 'Correct');
   await expectInViewOnSmallPhone(page, [
-    getVisible(page, 'live-move-rear'),
+    getElement(page, 'live-move-rear'),
     page.getByRole('img', { name: 'Side view' }),
   ]);
   await expectUsableScreen(page, 'Correct');
   await openHorizontal(page);
   await expectInViewOnSmallPhone(page, [
-    getVisible(page, 'live-move-rear'),
+    getElement(page, 'live-move-rear'),
     page.getByRole('img', { name: 'Top view' }),
   ]);
 

@@ -31,6 +31,14 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
 }
 
+export function getRadio(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+export async function selectOption(page: Page, name: string) {
+  await getRadio(page, name).click();
+}
+
 export function getField(page: Page, label: string | RegExp) {
   return page.getByRole('textbox', { name: label, exact: true });
 }
@@ -38,6 +46,10 @@ export function getField(page: Page, label: string | RegExp) {
 /** Matches visible text only: screens lower in the stack stay in the DOM. */
 export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
+}
+
+export function getElement(page: Page, testId: string | RegExp) {
+  return page.getByTestId(testId).filter({ visible: true });
 }
 
 export async function expectScreen(page: Page, title: string | RegExp) {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { expectScreen, pressButton } from './app';
+import { expectScreen, getElement, pressButton } from './app';
 import { callSimulator } from './measure';
 
 type Plane = 'vertical' | 'horizontal';
@@ -15,21 +15,17 @@ const ACTION_SIGNS = {
   'Close enough': 0,
 };
 
-export function getVisible(page: Page, testId: string | RegExp) {
-  return page.getByTestId(testId).filter({ visible: true });
-}
-
 export async function expectLiveMode(page: Page, mode: string | RegExp) {
-  await expect(getVisible(page, 'live-mode')).toHaveText(mode);
+  await expect(getElement(page, 'live-mode')).toHaveText(mode);
 }
 
 export async function expectGuidance(page: Page, title: string | RegExp) {
-  await expect(getVisible(page, 'verdict')).toHaveText(title);
+  await expect(getElement(page, 'verdict')).toHaveText(title);
 }
 
 /** Reads the two moves that Correct words. Positive `moveMm` is up or right. */
 export async function readMoves(page: Page) {
-  const cells = await getVisible(page, /^live-move-[a-zA-Z]+$/).evaluateAll((elements) =>
+  const cells = await getElement(page, /^live-move-[a-zA-Z]+$/).evaluateAll((elements) =>
     elements.map((element) => ({ testId: element.getAttribute('data-testid'), text: element.textContent })),
   );
   return cells.map(({ testId, text }) => {
@@ -41,8 +37,8 @@ export async function readMoves(page: Page) {
 }
 
 /** Makes the moves on screen. A `factor` of -1 makes them the wrong way. */
-export async function makeShownMoves(page: Page, plane: Plane, factor = 1) {
-  await expect(getVisible(page, 'live-mode')).toBeVisible();
+export async function applyDisplayedMoves(page: Page, plane: Plane, factor = 1) {
+  await expect(getElement(page, 'live-mode')).toBeVisible();
   for (const { support, moveMm } of await readMoves(page)) {
     await callSimulator(page, plane === 'vertical' ? 'changeShims' : 'moveSideways', support, factor * moveMm);
   }
@@ -56,7 +52,7 @@ export async function openHorizontal(page: Page) {
 export async function correctPlane(page: Page, plane: Plane) {
   await callSimulator(page, 'turnShaftTo', plane === 'vertical' ? 0 : 90);
   await expectLiveMode(page, 'Live');
-  await makeShownMoves(page, plane);
+  await applyDisplayedMoves(page, plane);
   await expectGuidance(page, 'In tolerance');
 }
 

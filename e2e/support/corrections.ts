@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { advanceToMeasure, expectScreen, getText, openApp, openNewSession, pressButton } from './app';
-import { getVisible } from './correct';
+import { advanceToMeasure, expectScreen, getElement, getText, openApp, openNewSession, pressButton } from './app';
 import { connectFakeKit } from './kit';
 import { callSimulator, pressUntilHidden, takeReadings } from './measure';
 
@@ -21,13 +20,9 @@ export async function openTool(page: Page, name: string) {
   await expectScreen(page, name);
 }
 
-export async function selectOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
-
 /** The numbers in the demo machine's fact that starts with `label`. */
 export async function readFactNumbers(page: Page, label: string) {
-  const text = await getVisible(page, 'scenario-fact')
+  const text = await getElement(page, 'scenario-fact')
     .filter({ hasText: new RegExp(`^${label}:`) })
     .textContent();
   return text.match(/\d+(\.\d+)?/g);
@@ -42,10 +37,10 @@ export async function runSoftFootCheck(page: Page) {
   const progress = await page.getByText(/^Foot 1 of \d$/).textContent();
   await pressUntilHidden(page, 'All bolts are tight');
   for (let footIndex = 0; footIndex < Number(progress.at(-1)); footIndex += 1) {
-    const [, foot] = /^Loosen the (.+) bolt$/.exec(await getVisible(page, 'soft-foot-instruction').textContent());
+    const [, foot] = /^Loosen the (.+) bolt$/.exec(await getElement(page, 'soft-foot-instruction').textContent());
     await pressButton(page, `Loosen bolt, ${foot}`);
     const gapMm = Number(await readFeelerGauge(page));
-    await expect.poll(async () => Number(await getVisible(page, 'live-lift').textContent())).toBeCloseTo(gapMm, 1);
+    await expect.poll(async () => Number(await getElement(page, 'live-lift').textContent())).toBeCloseTo(gapMm, 1);
     await pressUntilHidden(page, 'Bolt is loose: read');
     await pressButton(page, `Tighten bolt, ${foot}`);
     await pressUntilHidden(page, 'Bolt is tight');

@@ -35,7 +35,7 @@ const TRAINER_ACTIONS = { vertical: ['remove shims', 'add shims'], horizontal: [
 const TRAINER_STEPS = [10, 5, 1];
 
 /** Makes `moves` with the trainer's keys, starting from its default step size. */
-export async function makeTrainerMoves(page: Page, plane: string, moves: { support: string; moveMm: number }[]) {
+export async function applyTrainerMoves(page: Page, plane: string, moves: { support: string; moveMm: number }[]) {
   const remainders = moves.map(({ moveMm }) => Math.round(Math.abs(moveMm) * 100));
   for (const step of TRAINER_STEPS) {
     for (const [index, { support, moveMm }] of moves.entries()) {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { measureSimulatedDials } from '../../dev/testing/simulatedDials';
-import { expectScreen, getButton, getField, getText, pressButton, readSession } from './app';
+import { expectScreen, getButton, getField, getText, pressButton, readSession, selectOption } from './app';
 import { setShaftAngle } from './kit';
 import { fillFields } from './machines';
 
@@ -17,10 +17,6 @@ export const REVERSE_DIAL_DISTANCES = {
   'M dial to front feet': '200',
   'Front feet to rear feet': '400',
 };
-
-export function getRadio(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true });
-}
 
 /** On Setup, selects the instrument of the job. */
 export async function selectInstrument(page: Page, name: string) {
@@ -41,7 +37,7 @@ export async function enterDistances(page: Page, texts: Record<string, string>) 
 export async function enterSag(page: Page, texts: Record<string, string>, options: string[] = []) {
   await pressButton(page, 'Dial setup');
   await fillFields(page, texts);
-  for (const option of options) await getRadio(page, option).click();
+  for (const option of options) await selectOption(page, option);
   await pressButton(page, 'Done');
 }
 

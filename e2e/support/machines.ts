@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { expectScreen, getField, navigateTo, pressButton } from './app';
+import { expectScreen, getElement, getField, navigateTo, pressButton } from './app';
 
 /** The visible rows of the library or the picker; with `name`, only that machine's. */
 export function getMachineRows(page: Page, name?: string) {
-  const rows = page.getByTestId('machine-row').filter({ visible: true });
+  const rows = getElement(page, 'machine-row');
   return name === undefined ? rows : rows.filter({ has: page.getByText(name, { exact: true }) });
 }
 

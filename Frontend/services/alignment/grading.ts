@@ -51,7 +51,7 @@ export function gradeAlignment(
 }
 
 /** Turns a pass in any of `keys` into `inconclusive`. */
-export function withholdPass(result: AlignmentResult, keys: readonly CouplingKey[]): AlignmentResult {
+export function markPassesInconclusive(result: AlignmentResult, keys: readonly CouplingKey[]): AlignmentResult {
   const grades = { ...result.grades };
   for (const key of keys) {
     if (grades[key].status === 'ok') grades[key] = { ...grades[key], status: 'inconclusive' };

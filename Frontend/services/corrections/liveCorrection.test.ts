@@ -43,7 +43,7 @@ function openCorrection(job) {
       job.simulator.turnShaftTo(angleDeg);
       return getSettledView();
     },
-    makeShownMoves() {
+    applyDisplayedMoves() {
       job.applyWordedMoves(correction.view.getState().moves);
       return getSettledView();
     },
@@ -82,7 +82,7 @@ test('live values follow the true pose within 0.01 mm, also when shimming shifts
           const initialView = correction.showPlane(plane, angleDeg);
           expect(initialView.mode).toBe('live');
           expect(computeWorstError(job, initialView.result.measured, plane)).toBeLessThan(0.01);
-          const finalView = correction.makeShownMoves();
+          const finalView = correction.applyDisplayedMoves();
           expect(finalView.isWithinTolerance).toBe(true);
           expect(computeWorstError(job, finalView.result.measured, plane)).toBeLessThan(0.01);
         }
@@ -112,7 +112,7 @@ test('estimates align a machine in both planes, yet are never green and never re
     ['horizontal', 60],
   ]) {
     correction.showPlane(plane, angleDeg);
-    expect(correction.makeShownMoves()).toMatchObject({
+    expect(correction.applyDisplayedMoves()).toMatchObject({
       mode: 'estimate',
       status: 'inconclusive',
       isWithinTolerance: true,
@@ -127,7 +127,7 @@ test('estimates align a machine in both planes, yet are never green and never re
 test('shims fitted by the computed moves do not leak into a horizontal estimate', () => {
   const { job, correction } = startCorrection({}, [120, 180, 240]);
   const computedView = correction.showPlane('vertical', 55);
-  expect(correction.makeShownMoves().moves).toEqual(computedView.moves);
+  expect(correction.applyDisplayedMoves().moves).toEqual(computedView.moves);
   expect(computeWorstError(job, correction.showPlane('horizontal', 55).result.measured, 'horizontal')).toBeLessThan(
     0.01,
   );
@@ -136,7 +136,7 @@ test('shims fitted by the computed moves do not leak into a horizontal estimate'
 test('a finished vertical is held through a slow turn with pauses, and across a restart', async () => {
   const { job, correction } = startCorrection({ machine: { shimSideShiftRatio: 0.5 } });
   correction.showPlane('vertical', 0);
-  correction.makeShownMoves();
+  correction.applyDisplayedMoves();
   for (const angleDeg of [10, 30, 44, 70])
     expect(correction.showPlane('vertical', angleDeg)).toMatchObject({ mode: 'held', status: 'inconclusive' });
   await correction.recorder.saveProgress();
@@ -149,13 +149,13 @@ test('a finished vertical is held through a slow turn with pauses, and across a 
 test('shims changed between the clock positions withdraw the held vertical from the report', () => {
   const { job, correction } = startCorrection();
   correction.showPlane('vertical', 0);
-  correction.makeShownMoves();
+  correction.applyDisplayedMoves();
   correction.showPlane('vertical', 30);
   expect(correction.getProgress().reportableValues).not.toBeNull();
   job.simulator.changeShims('front', 0.3);
   correction.getSettledView();
   correction.showPlane('horizontal', 90);
-  correction.makeShownMoves();
+  correction.applyDisplayedMoves();
   expect(correction.getProgress().reportableValues).toBeNull();
 });
 
@@ -166,7 +166,7 @@ test.each([
 ])('a %s reading is neither live nor green', (reason, causeFault) => {
   const { job, correction } = startCorrection();
   correction.showPlane('vertical', 0);
-  expect(correction.makeShownMoves().status).toBe('ok');
+  expect(correction.applyDisplayedMoves().status).toBe('ok');
   causeFault(job);
   expect(correction.getSettledView()).toMatchObject({ mode: 'held', status: 'inconclusive', reading: { reason } });
 });
@@ -175,9 +175,9 @@ test('a plane that is pushed by its held values is not reported as live', () => 
   const { correction } = startCorrection();
   correction.showPlane('vertical', 90);
   correction.showPlane('vertical', 0);
-  correction.makeShownMoves();
+  correction.applyDisplayedMoves();
   expect(correction.showPlane('horizontal', 0).mode).toBe('held');
-  correction.makeShownMoves();
+  correction.applyDisplayedMoves();
   expect(correction.getProgress().reportableValues).toBeNull();
 });
 
@@ -206,7 +206,7 @@ test('the recorder saves steady live values, and nothing while the machine rests
     ['horizontal', 90],
   ]) {
     correction.showPlane(plane, angleDeg);
-    correction.makeShownMoves();
+    correction.applyDisplayedMoves();
   }
   await job.clock.advanceTimeAsync(1000);
   const session = job.getSession();
@@ -231,9 +231,9 @@ test('the announcer speaks each change once, and does not call an estimate in to
   for (const act of [
     () => undefined,
     () => job.simulator.changeShims('rear', -0.5),
-    () => correction.makeShownMoves(),
+    () => correction.applyDisplayedMoves(),
     () => correction.showPlane('horizontal', 70),
-    () => correction.makeShownMoves(),
+    () => correction.applyDisplayedMoves(),
   ]) {
     act();
     job.clock.advanceTime(15_000);

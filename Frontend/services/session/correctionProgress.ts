@@ -142,7 +142,7 @@ function rebaseLog(log: CorrectionLog, mistyped: CouplingValues, corrected: Coup
 }
 
 /** The data of `next`, in which `latest` has succeeded `replaced` as the last measurement. */
-function followMeasurement(next: AlignmentSession, latest: Measurement, replaced: Measurement): CorrectionData {
+function applyMeasurementChange(next: AlignmentSession, latest: Measurement, replaced: Measurement): CorrectionData {
   const { correctionSetup: setup, correctionLog: log } = next;
   if (latest.correctionCount > replaced.correctionCount) {
     const advanced = advanceCorrectionData(next, next.measurements.at(-2) ?? replaced, latest.values);
@@ -192,7 +192,8 @@ export function carryCorrectionData(previous: AlignmentSession, next: AlignmentS
   if (replaced && latest && next.measurements !== previous.measurements) {
     const isRevised = previous.isExtendingMeasurement && next.measurements.length === previous.measurements.length;
     if (next.distances !== previous.distances) log = rebaseLog(log, replaced.values, latest.values);
-    else ({ setup, log } = isRevised ? reviseLimitUpdate(next, latest) : followMeasurement(next, latest, replaced));
+    else
+      ({ setup, log } = isRevised ? reviseLimitUpdate(next, latest) : applyMeasurementChange(next, latest, replaced));
   } else if (isSessionOpen(previous) && !isSessionOpen(next) && hasUnmeasuredCorrection(next)) {
     ({ setup, log } = closeCorrection(next));
   } else {

@@ -3,8 +3,8 @@ import {
   getFootPositions,
   gradeAlignment,
   listRunDifferences,
+  markPassesInconclusive,
   type RunDifference,
-  withholdPass,
 } from '../alignment';
 import { findDialDefect } from '../dials/dialMeasurement';
 import {
@@ -38,8 +38,8 @@ export function gradeMeasurement(
 ): AlignmentResult {
   const target = computeTargetValues(session.correctionSetup, getFootPositions(measurement.distances));
   const result = gradeAlignment({ values, uncertainty: measurement.uncertainty }, session.tolerance, target);
-  if (findDialDefect(measurement) === 'validityFailed') return withholdPass(result, COUPLING_KEYS);
-  return withholdPass(result, compareWithPreviousRun(session, measurement)?.map(({ key }) => key) ?? []);
+  if (findDialDefect(measurement) === 'validityFailed') return markPassesInconclusive(result, COUPLING_KEYS);
+  return markPassesInconclusive(result, compareWithPreviousRun(session, measurement)?.map(({ key }) => key) ?? []);
 }
 
 /** The last run before any correction. */

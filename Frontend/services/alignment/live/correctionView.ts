@@ -14,7 +14,7 @@ import {
   solveMoves,
   subtractLines,
 } from '../corrections';
-import { getPlaneStatus, withholdPass } from '../grading';
+import { getPlaneStatus, markPassesInconclusive } from '../grading';
 import type { LiveReading } from './liveReading';
 import type { LiveMode, TrackerInputs, TrackerState } from './poseTracker';
 
@@ -55,7 +55,8 @@ export function computeCorrectionView(
   const { request } = inputs.plan;
   const line = shownLines[plane] ?? getPlaneLine(request.pose, plane);
   const graded = gradePose({ ...request, pose: replacePlaneLine(request.pose, plane, line) }, uncertainty);
-  const result = mode === 'live' ? graded : withholdPass(graded, [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle]);
+  const result =
+    mode === 'live' ? graded : markPassesInconclusive(graded, [PLANE_KEYS[plane].offset, PLANE_KEYS[plane].angle]);
   const status = getPlaneStatus(result, plane);
   return {
     plane,
