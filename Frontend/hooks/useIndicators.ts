@@ -29,7 +29,7 @@ export function useUnassignedSlot(method: DialMethod): DialSlot | undefined {
 export interface IndicatorLiveBinding {
   /** Null unless `measurement` was captured from indicators that are still mounted as they were. */
   live: IndicatorLive | null;
-  /** Null until the user has stated a clock position of `plane`, and while the values are in doubt. */
+  /** Null until the user has stated a clock position of `plane`, and while a `ReferenceAnomaly` is pending. */
   source: LiveSource | null;
 }
 
@@ -50,7 +50,7 @@ export function useIndicatorLive(measurement: Measurement, plane: Plane): Indica
 
   const isRunning = useSyncExternalStore(live?.state.subscribe ?? subscribeToNothing, () => {
     const state = live?.state.getState();
-    return !state?.doubt && PLANE_POSITIONS[plane].some((position) => position === state?.position);
+    return !state?.anomaly && PLANE_POSITIONS[plane].some((position) => position === state?.position);
   });
   return { live, source: live && isRunning ? live.source : null };
 }

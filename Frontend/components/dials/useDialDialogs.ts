@@ -49,7 +49,7 @@ export function useDialSubmission(
   const { session, dispatchEvent } = useSession();
   const { askChoice } = useDialog();
 
-  function askToProceed(
+  function requestConfirmation(
     title: string,
     message: string,
     proceedLabel: string,
@@ -89,7 +89,7 @@ export function useDialSubmission(
     const { checkReadings } = dialText;
     if (hasDivisionCounts(source, entry.unit)) {
       const { divisionsTitle, divisionsMessage, divisionsConfirm } = dialText;
-      if (!(await askToProceed(divisionsTitle, divisionsMessage, divisionsConfirm, checkReadings))) return;
+      if (!(await requestConfirmation(divisionsTitle, divisionsMessage, divisionsConfirm, checkReadings))) return;
     }
 
     const failures = DIAL_SLOTS.flatMap((slot) => {
@@ -99,11 +99,11 @@ export function useDialSubmission(
     });
     if (failures.length > 0) {
       const message = [...failures, dialText.invalidConsequence].join('\n\n');
-      if (!(await askToProceed(dialText.invalidTitle, message, dialText.useReadings, checkReadings))) return;
+      if (!(await requestConfirmation(dialText.invalidTitle, message, dialText.useReadings, checkReadings))) return;
     }
 
     if (!hasMeasuredSpans(session) && isSagMissing(method, setup)) {
-      const answer = await askToProceed(
+      const answer = await requestConfirmation(
         dialText.noSagTitle,
         dialText.noSagMessage,
         dialText.ignoreSag,

@@ -6,7 +6,7 @@ import { useUnassignedSlot } from '../../hooks/useIndicators';
 import { useSession } from '../../hooks/useSession';
 import { useLengthUnit } from '../../hooks/useSettings';
 import { getDialNoun } from '../../services/dials/dialFormatting';
-import { type IndicatorLive, PLANE_POSITIONS, type ReferenceDoubt } from '../../services/dials/indicatorLive';
+import { type IndicatorLive, PLANE_POSITIONS, type ReferenceAnomaly } from '../../services/dials/indicatorLive';
 import type { ClockPosition, DialMethod, LengthUnit, Plane } from '../../services/domain';
 import { dialText } from '../../services/i18n/dials';
 import { indicatorText } from '../../services/i18n/indicators';
@@ -24,17 +24,22 @@ interface IndicatorLiveControlsProps {
   plane: Plane;
 }
 
-function describeDoubt(doubt: ReferenceDoubt, position: ClockPosition, method: DialMethod, unit: LengthUnit): string {
-  if (doubt.kind === 'turned') return indicatorText.formatSameReadings(dialText.position[doubt.matchedPosition]);
-  const dial = getDialNoun(method, doubt.slot);
-  if (doubt.kind !== 'changed') return indicatorText.disturbance[doubt.kind](dial);
-  return indicatorText.formatChanged(dial, formatLength(doubt.changeMm, unit), dialText.position[position]);
+function describeAnomaly(
+  anomaly: ReferenceAnomaly,
+  position: ClockPosition,
+  method: DialMethod,
+  unit: LengthUnit,
+): string {
+  if (anomaly.kind === 'turned') return indicatorText.formatSameReadings(dialText.position[anomaly.matchedPosition]);
+  const dial = getDialNoun(method, anomaly.slot);
+  if (anomaly.kind !== 'changed') return indicatorText.disturbance[anomaly.kind](dial);
+  return indicatorText.formatChanged(dial, formatLength(anomaly.changeMm, unit), dialText.position[position]);
 }
 
 function PositionControls({ live, plane }: IndicatorLiveControlsProps): ReactElement {
   const { dispatchEvent } = useSession();
   const unit = useLengthUnit();
-  const { position, doubt } = useStore(live.state);
+  const { position, anomaly } = useStore(live.state);
   const hasValues = useStore(live.monitor.state, ({ values }) => values !== null);
   const { method } = live.measurement.source;
   const firstDial = getDialNoun(method, 'first');
@@ -65,7 +70,7 @@ function PositionControls({ live, plane }: IndicatorLiveControlsProps): ReactEle
       </Column>
     );
   }
-  if (!doubt) {
+  if (!anomaly) {
     return (
       <Row justify="space-between">
         <Text variant="label">{indicatorText.formatLiveAt(dialText.position[position])}</Text>
@@ -73,11 +78,11 @@ function PositionControls({ live, plane }: IndicatorLiveControlsProps): ReactEle
       </Row>
     );
   }
-  const isTurned = doubt.kind === 'turned';
+  const isTurned = anomaly.kind === 'turned';
   const formatMessage = isTurned ? indicatorText.formatTurnTo : indicatorText.formatLiveCondition;
   const message = formatMessage(firstDial, dialText.position[position]);
   return (
-    <Banner tone="warn" title={describeDoubt(doubt, position, method, unit)} message={message}>
+    <Banner tone="warn" title={describeAnomaly(anomaly, position, method, unit)} message={message}>
       <Row isWrapping>
         {!isTurned && (
           <Button
@@ -86,7 +91,12 @@ function PositionControls({ live, plane }: IndicatorLiveControlsProps): ReactEle
             onPress={() => dispatchEvent({ type: 'measurementRequested' })}
           />
         )}
-        <Button isFlexible label={indicatorText.onlyMachineMoved} isDisabled={!hasValues} onPress={live.dismissDoubt} />
+        <Button
+          isFlexible
+          label={indicatorText.onlyMachineMoved}
+          isDisabled={!hasValues}
+          onPress={live.dismissAnomaly}
+        />
         {stopButton}
       </Row>
     </Banner>

@@ -57,8 +57,8 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
     finish: { label: flowText.finish, onPress: finishSession },
   };
 
-  // A doubt about the measurement must be read before its moves.
-  const isDoubtful = assessment.verdict !== 'good' || Boolean(assessment.runDifferences?.length);
+  // A quality warning must be read before the moves.
+  const hasQualityWarning = assessment.verdict !== 'good' || Boolean(assessment.runDifferences?.length);
   const quality = <MeasurementQuality measurement={measurement} />;
   const summary = (
     <>
@@ -67,7 +67,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
       <ScenarioBriefing isReminder />
       <MoveCheck measurement={measurement} result={result} />
       <CouplingSummary result={result} />
-      {isDoubtful && quality}
+      {hasQualityWarning && quality}
     </>
   );
   // Moves that were already made must not be offered a second time.
@@ -95,7 +95,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }): Re
         {summary}
         {!isTwoPane && moves}
       </Column>
-      {!isDoubtful && quality}
+      {!hasQualityWarning && quality}
       <CorrectionTools />
       <PanelList>
         {manualEntry && acceptsEvent(session, { type: 'manualEntryReopened', manualEntry }) && (

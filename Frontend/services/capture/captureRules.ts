@@ -86,7 +86,7 @@ function findStabilityBlocker({ state }: WindowSnapshot): CaptureBlocker | null 
   return state === 'stable' ? null : { reason: state };
 }
 
-/** The first thing that the user must change before the reading that follows `readings`; null when it can be taken. */
+/** The first condition that blocks the reading that follows `readings`; null when it can be taken. */
 export function findReadingBlocker(
   snapshot: WindowSnapshot,
   readings: readonly Reading[],

@@ -8,11 +8,11 @@ const SLIP_REFUSAL = { kind: 'refused', refusal: 'bracketSlip', event: { type: '
 function startCapture(options = {}) {
   const testKit = createTestKit(options);
   const driver = createCaptureDriver(testKit);
-  function turnAndCapture(rotationDeg, task) {
+  function captureAfterRotation(rotationDeg, task) {
     driver.turnShaft(rotationDeg);
     return driver.captureWhenReady(task);
   }
-  return { testKit, ...testKit, ...driver, turnAndCapture };
+  return { testKit, ...testKit, ...driver, captureAfterRotation };
 }
 
 function expectTrueResult({ event }, simulator) {
@@ -24,30 +24,30 @@ function expectTrueResult({ event }, simulator) {
 
 describe.each([50, 5])('capture with periodMs = %d', (periodMs) => {
   it('completes a measurement with the third reading', () => {
-    const { simulator, turnAndCapture } = startCapture({ periodMs });
-    const outcomes = [30, -90, -90].map((rotationDeg) => turnAndCapture(rotationDeg));
+    const { simulator, captureAfterRotation } = startCapture({ periodMs });
+    const outcomes = [30, -90, -90].map((rotationDeg) => captureAfterRotation(rotationDeg));
     expect(outcomes[2].event.source.readings.map(({ rotationDeg }) => rotationDeg)).toEqual([0, -90, -180]);
     expectTrueResult(outcomes[2], simulator);
   });
 
   it('refuses readings between which a beam drifted while the shaft rested', () => {
-    const { clock, simulator, turnAndCapture } = startCapture({ periodMs });
-    turnAndCapture(0);
+    const { clock, simulator, captureAfterRotation } = startCapture({ periodMs });
+    captureAfterRotation(0);
     const stopDrift = clock.scheduleInterval(() => simulator.shiftBeam('M', 0.001), 500);
     clock.advanceTime(20_000);
     stopDrift();
-    expect(turnAndCapture(20)).toEqual(SLIP_REFUSAL);
+    expect(captureAfterRotation(20)).toEqual(SLIP_REFUSAL);
   });
 
   it('completes a sweep only at rest and after 40°', () => {
-    const { simulator, turnShaft, findBlocker, turnAndCapture } = startCapture({ periodMs });
-    expect(turnAndCapture(100, 'sweepStart')).toEqual({ kind: 'sweepStarted' });
+    const { simulator, turnShaft, findBlocker, captureAfterRotation } = startCapture({ periodMs });
+    expect(captureAfterRotation(100, 'sweepStart')).toEqual({ kind: 'sweepStarted' });
     turnShaft(30);
     turnShaft(0);
     expect(findBlocker('sweepEnd')).toEqual({ reason: 'sweepArc', arcDeg: expect.closeTo(30, 0) });
     turnShaft(120);
     expect(findBlocker('sweepEnd')).toEqual({ reason: 'turning' });
-    expectTrueResult(turnAndCapture(0, 'sweepEnd'), simulator);
+    expectTrueResult(captureAfterRotation(0, 'sweepEnd'), simulator);
   });
 
   it('refuses a sweep whose bracket slips as the shaft stops', () => {
@@ -70,14 +70,14 @@ describe('capture', () => {
   });
 
   it('blocks a later reading until the backlash is as it was at reading 1', () => {
-    const { simulator, turnShaft, findBlocker, turnAndCapture } = startCapture({ shaft: { backlashDeg: 4 } });
-    turnAndCapture(0);
+    const { simulator, turnShaft, findBlocker, captureAfterRotation } = startCapture({ shaft: { backlashDeg: 4 } });
+    captureAfterRotation(0);
     turnShaft(92);
     turnShaft(0);
     expect(findBlocker()).toMatchObject({ reason: 'backlash', differenceDeg: 2 });
-    turnAndCapture(-2);
+    captureAfterRotation(-2);
     turnShaft(92);
-    expectTrueResult(turnAndCapture(-2), simulator);
+    expectTrueResult(captureAfterRotation(-2), simulator);
   });
 
   it('accepts readings when a bracket only flexes while the shaft is being turned', () => {
@@ -96,29 +96,29 @@ describe('capture', () => {
     [0.1, 'refused'],
   ])('after a beam shifts by %d mm while a unit is dropped, reading 2 is %s', (shiftMm, expected) => {
     let isSilent = false;
-    const { clock, simulator, turnAndCapture } = startCapture({ isPacketLost: () => isSilent });
-    turnAndCapture(0);
+    const { clock, simulator, captureAfterRotation } = startCapture({ isPacketLost: () => isSilent });
+    captureAfterRotation(0);
     isSilent = true;
     simulator.shiftBeam('S', shiftMm);
     clock.advanceTime(30_000);
     isSilent = false;
-    expect(turnAndCapture(20).kind).toBe(expected);
+    expect(captureAfterRotation(20).kind).toBe(expected);
   });
 
   it('widens the interval to cover a step that is too small to refuse', () => {
-    const { simulator, turnAndCapture } = startCapture();
-    turnAndCapture(-20);
-    turnAndCapture(20);
+    const { simulator, captureAfterRotation } = startCapture();
+    captureAfterRotation(-20);
+    captureAfterRotation(20);
     simulator.shiftBeam('S', 0.012);
-    const { values, uncertainty } = turnAndCapture(20).event.estimate;
+    const { values, uncertainty } = captureAfterRotation(20).event.estimate;
     const errorMm = Math.abs(values.rearVMm - simulator.getTrueValues().rearVMm);
     expect(errorMm).toBeGreaterThan(0.2);
     expect(uncertainty.rearVMm).toBeGreaterThan(errorMm);
   });
 
   it('refuses to continue stored readings after a beam has shifted', () => {
-    const { testKit, simulator, readings, turnAndCapture } = startCapture();
-    turnAndCapture(0);
+    const { testKit, simulator, readings, captureAfterRotation } = startCapture();
+    captureAfterRotation(0);
     simulator.shiftBeam('M', 0.05);
     const resumed = createCaptureDriver(testKit, readings);
     resumed.turnShaft(45);
@@ -126,8 +126,8 @@ describe('capture', () => {
   });
 
   it('narrows the interval with an added reading', () => {
-    const { testKit, turnAndCapture } = startCapture();
-    const { event } = [-20, 20, 20].map((rotationDeg) => turnAndCapture(rotationDeg))[2];
+    const { testKit, captureAfterRotation } = startCapture();
+    const { event } = [-20, 20, 20].map((rotationDeg) => captureAfterRotation(rotationDeg))[2];
     const extension = createCaptureDriver(testKit, event.source.readings);
     extension.turnShaft(160);
     const extended = extension.captureWhenReady().event;
@@ -136,8 +136,8 @@ describe('capture', () => {
   });
 
   it('rejects a measurement that an added reading contradicts', () => {
-    const { testKit, simulator, turnAndCapture } = startCapture();
-    const { event } = [0, 90, 90].map((rotationDeg) => turnAndCapture(rotationDeg))[2];
+    const { testKit, simulator, captureAfterRotation } = startCapture();
+    const { event } = [0, 90, 90].map((rotationDeg) => captureAfterRotation(rotationDeg))[2];
     simulator.turnShaftBy(90);
     simulator.shiftBeam('S', 0.1);
     expect(createCaptureDriver(testKit, event.source.readings).captureWhenReady()).toEqual({

@@ -1,4 +1,4 @@
-import { findMostHelpfulAngle, type MeasurementRating, rateMeasurement, type RunDifference } from '../alignment';
+import { findMinimumVarianceAngle, type MeasurementRating, rateMeasurement, type RunDifference } from '../alignment';
 import { type DialDefect, findDialDefect } from '../dials/dialMeasurement';
 import type { AlignmentSession, Measurement } from '../domain';
 import { compareWithPreviousRun, gradeMeasurement } from '../session/sessionResults';
@@ -19,7 +19,7 @@ export function assessMeasurement(session: AlignmentSession, measurement: Measur
 /** Where to add a reading to `measurement`; null unless it consists of laser readings. */
 export function suggestReadingAngle(session: AlignmentSession, measurement: Measurement): number | null {
   if (measurement.source.method !== 'laserReadings') return null;
-  return findMostHelpfulAngle(
+  return findMinimumVarianceAngle(
     measurement.source.readings.map(({ angleDeg }) => angleDeg),
     assessMeasurement(session, measurement).undecidedKeys,
   );

@@ -1,6 +1,7 @@
 import { randomLcg } from 'd3-random';
 
 import { createTestKit } from '../../../dev/testing/testKit';
+import { COLLINEAR_POSE } from '../domain';
 import { toBeamReading } from '../kit/beamReading';
 import { createSampleWindow } from './sampleWindow';
 
@@ -62,7 +63,7 @@ describe.each([
 
   it('never accepts a turning shaft, although an aligned machine gives steady values', () => {
     const { clock, simulator, states } = openLossyWindow();
-    simulator.applyChanges({ machine: { pose: { vOffsetMm: 0, vAngle: 0, hOffsetMm: 0, hAngle: 0 } } });
+    simulator.applyChanges({ machine: { pose: COLLINEAR_POSE } });
     clock.scheduleInterval(() => simulator.turnShaftBy(0.03), 50);
     clock.advanceTime(5000);
     expect(states).not.toContain('stable');

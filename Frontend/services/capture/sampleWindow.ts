@@ -1,5 +1,6 @@
 import type { Clock, Unsubscribe } from '../device/clock';
 import { type KitLink, MAX_SAMPLE_AGE_MS } from '../kit/KitLink';
+import { createEmitter } from '../utils/emitter';
 import { type BeamSample, subscribeToBeamSamples } from './beamSample';
 import { addSampleToBins, type SampleBin } from './sampleBins';
 import { analyzeWindow, type WindowAnalysis } from './stability';
@@ -36,7 +37,7 @@ function createSnapshot(bins: readonly SampleBin[], { angleDeg, isOutOfRange }: 
 }
 
 export function createSampleWindow({ kitLink, clock }: { kitLink: KitLink; clock: Clock }): SampleWindow {
-  const listeners = new Set<() => void>();
+  const changes = createEmitter();
   const bins: SampleBin[] = [];
   let newestSample: BeamSample | null = null;
   let cachedSnapshot: WindowSnapshot | null = null;
@@ -69,7 +70,7 @@ export function createSampleWindow({ kitLink, clock }: { kitLink: KitLink; clock
       const ageMs = Math.abs(notifiedAtMs - newestSample.timeMs);
       cancelExpiry = clock.scheduleTimeout(expireSamples, Math.max(MAX_SAMPLE_AGE_MS - ageMs, 0));
     }
-    listeners.forEach((listener) => listener());
+    changes.emit();
   }
 
   function handleSample(sample: BeamSample): void {
@@ -96,16 +97,17 @@ export function createSampleWindow({ kitLink, clock }: { kitLink: KitLink; clock
       return cachedSnapshot;
     },
     subscribe(listener) {
-      if (listeners.size === 0) {
+      if (changes.getListenerCount() === 0) {
         linkSubscriptions = [
           subscribeToBeamSamples(kitLink, handleSample),
           kitLink.subscribeToState(handleStateChange),
         ];
       }
-      listeners.add(listener);
+      const removeListener = changes.subscribe(listener);
       return () => {
-        if (!listeners.delete(listener) || listeners.size > 0) return;
-        linkSubscriptions.forEach((unsubscribe) => unsubscribe());
+        removeListener();
+        if (changes.getListenerCount() > 0) return;
+        linkSubscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
         cancelTimers();
         clearSamples();
       };

@@ -60,20 +60,20 @@ export function rotateOnDial(shapes: readonly Shape[], angleDeg: number): Shape 
   return groupShapes(`translate(${CENTER} ${CENTER}) rotate(${angleDeg})`, shapes);
 }
 
-function placeOnTrack(angleDeg: number, shapes: readonly Shape[]): Shape {
+function translateToTrack(angleDeg: number, shapes: readonly Shape[]): Shape {
   const { x, y } = getDialPoint(angleDeg, TRACK_RADIUS);
   return groupShapes(`translate(${x} ${y})`, shapes);
 }
 
 export function drawCheckMark(angleDeg: number): Shape {
-  return placeOnTrack(angleDeg, [
+  return translateToTrack(angleDeg, [
     drawCircle(0, 0, MARKER_RADIUS, { fill: 'ok', stroke: 'surface' }),
     drawPath('M-5 0L-1.5 3.5L5 -3.5', { stroke: 'surface', strokeWidth: 2.25 }),
   ]);
 }
 
 export function drawTargetMark(angleDeg: number): Shape {
-  return placeOnTrack(angleDeg, [
+  return translateToTrack(angleDeg, [
     drawCircle(0, 0, MARKER_RADIUS, { fill: 'surface', stroke: 'accent', strokeWidth: 2.5 }),
     drawCircle(0, 0, 4, { fill: 'accent' }),
   ]);

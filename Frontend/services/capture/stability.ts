@@ -63,11 +63,11 @@ export interface WindowAnalysis {
 
 /** The latest bins over which neither unit turned by more than `MAX_REST_RANGE_DEG`. */
 function selectRestingBins(bins: readonly SampleBin[]): SampleBin[] {
-  const countRestingBins = (differenceShare: number): number => {
+  const countRestingBins = (differenceFraction: number): number => {
     let minDeg = Infinity;
     let maxDeg = -Infinity;
     const count = [...bins].reverse().findIndex((bin) => {
-      const unitAngleDeg = bin.angleDeg + differenceShare * bin.unitAngleDifferenceDeg;
+      const unitAngleDeg = bin.angleDeg + differenceFraction * bin.unitAngleDifferenceDeg;
       minDeg = Math.min(minDeg, unitAngleDeg);
       maxDeg = Math.max(maxDeg, unitAngleDeg);
       return maxDeg - minDeg > MAX_REST_RANGE_DEG;

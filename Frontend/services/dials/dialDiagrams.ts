@@ -37,7 +37,7 @@ const FAR_FACE_X = 50;
 const FACE_Y = -24;
 const CLAMP_X = 84;
 
-function enlargeMachine(shapes: readonly Shape[], shiftX: number): Shape {
+function scaleMachine(shapes: readonly Shape[], shiftX: number): Shape {
   return groupShapes(`translate(${shiftX} 0) scale(${CLOSE_UP_SCALE}) translate(${-STATIONS.coupling} 0)`, shapes);
 }
 
@@ -78,8 +78,8 @@ export function createMountingDiagram(method: DialMethod, setup: Pick<DialSetup,
     shapes: [
       groupShapes('translate(183 88)', [
         drawRect(-NEAR_FACE_X, -6, 2 * NEAR_FACE_X, 12, STEEL),
-        enlargeMachine(PUMP_SIDE, -HUB_SHIFT),
-        enlargeMachine(MOTOR_SIDE, HUB_SHIFT),
+        scaleMachine(PUMP_SIDE, -HUB_SHIFT),
+        scaleMachine(MOTOR_SIDE, HUB_SHIFT),
         drawText(alignmentText.stationaryMachine, -124, 70, { anchor: 'start', fill: 'textMuted' }),
         drawText(alignmentText.movableMachine, 130, 70, { anchor: 'end', fill: 'textMuted' }),
         ...drawDials(method, setup),

@@ -32,7 +32,7 @@ const NO_READINGS: Pick<DialEntry, 'texts' | 'captures'> = {
   captures: buildDialPair(() => buildClockFace(() => null)),
 };
 
-export function createDialEntry(session: AlignmentSession, method: DialMethod, unit: LengthUnit): DialEntry {
+function createDialEntry(session: AlignmentSession, method: DialMethod, unit: LengthUnit): DialEntry {
   return { method, unit, setup: getInitialDialSetup(session, method, unit), ...NO_READINGS };
 }
 

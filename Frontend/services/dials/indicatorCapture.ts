@@ -86,7 +86,7 @@ export function captureIndicators(
 }
 
 /**
- * Whether `disturbance` puts the captures so far in doubt. A turn of the shafts explains a change of one
+ * Whether `disturbance` may invalidate the earlier captures. A turn of the shafts explains a change of one
  * indicator alone, and a return to a position at which an indicator was captured at 0.
  */
 export function invalidatesCaptures(

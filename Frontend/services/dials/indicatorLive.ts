@@ -21,7 +21,7 @@ export const PLANE_POSITIONS = {
 } as const satisfies Record<Plane, readonly ClockPosition[]>;
 
 /** A change of the values that a move of the machine may not explain. */
-export type ReferenceDoubt =
+export type ReferenceAnomaly =
   | IndicatorDisturbance
   /** The values are those last seen at `matchedPosition`. */
   | { kind: 'turned'; matchedPosition: ClockPosition }
@@ -32,7 +32,7 @@ interface IndicatorLiveState {
   /** The position of the first dial as the user stated it; null while live values are off. */
   position: ClockPosition | null;
   /** Withholds live values until the user answers it. */
-  doubt: ReferenceDoubt | null;
+  anomaly: ReferenceAnomaly | null;
 }
 
 /** Live values from two indicators, relative to the zeros that they had during a measurement. */
@@ -42,17 +42,17 @@ export interface IndicatorLive {
   monitor: IndicatorMonitor;
   source: LiveSource;
   startMonitoring: () => Unsubscribe;
-  /** Starts live values at `position`, with a doubt unless the indicators read what they last did there. */
+  /** Starts live values at `position`, with an anomaly unless the indicators read what they last did there. */
   startLiveValues: (position: ClockPosition) => void;
   stopLiveValues: () => void;
   /** The user states that only the machine moved. */
-  dismissDoubt: () => void;
+  dismissAnomaly: () => void;
 }
 
 export function createIndicatorLive(dependencies: IndicatorDependencies, measurement: DialMeasurement): IndicatorLive {
   const model = createDialModel(measurement.source, measurement.distances);
   const monitor = createIndicatorMonitor(dependencies, measurement.source.method);
-  const state = createStore<IndicatorLiveState>(() => ({ position: null, doubt: null }));
+  const state = createStore<IndicatorLiveState>(() => ({ position: null, anomaly: null }));
   const knownValues = buildClockFace((position) => model.predictValues(measurement.values, position));
   /** A zeroing seen while live values were off. */
   let unexplainedZero: IndicatorDisturbance | null = null;
@@ -63,12 +63,12 @@ export function createIndicatorLive(dependencies: IndicatorDependencies, measure
     );
   }
 
-  function findTurn(values: DialPair<number>, position: ClockPosition): ReferenceDoubt | null {
+  function findTurn(values: DialPair<number>, position: ClockPosition): ReferenceAnomaly | null {
     const matchedPosition = findKnownPosition(values, position);
     return matchedPosition && matchedPosition !== position ? { kind: 'turned', matchedPosition } : null;
   }
 
-  function checkReference(values: DialPair<number>, position: ClockPosition): ReferenceDoubt | null {
+  function checkReference(values: DialPair<number>, position: ClockPosition): ReferenceAnomaly | null {
     const changes = DIAL_SLOTS.map((slot) => ({ slot, changeMm: Math.abs(values[slot] - knownValues[position][slot]) }))
       .filter(({ changeMm }) => changeMm > REPEAT_TOLERANCE_MM)
       .sort((first, second) => second.changeMm - first.changeMm);
@@ -80,17 +80,17 @@ export function createIndicatorLive(dependencies: IndicatorDependencies, measure
     );
   }
 
-  function followValues(): void {
-    const { position, doubt } = state.getState();
+  function trackValues(): void {
+    const { position, anomaly } = state.getState();
     const { values, isSteady } = monitor.state.getState();
     if (!position || !values || !isSteady) return;
-    if (doubt) {
+    if (anomaly) {
       // Values that are back at the last known ones leave nothing to explain.
-      if (!checkReference(values, position)) state.setState({ doubt: null });
+      if (!checkReference(values, position)) state.setState({ anomaly: null });
       return;
     }
     const turn = findTurn(values, position);
-    if (turn) state.setState({ doubt: turn });
+    if (turn) state.setState({ anomaly: turn });
     else knownValues[position] = values;
   }
 
@@ -100,9 +100,9 @@ export function createIndicatorLive(dependencies: IndicatorDependencies, measure
     monitor,
     source: {
       getReading() {
-        const { position, doubt } = state.getState();
+        const { position, anomaly } = state.getState();
         const { values, readings, hasZeroJump } = monitor.state.getState();
-        if (position && !doubt && values && !hasZeroJump)
+        if (position && !anomaly && values && !hasZeroJump)
           return { state: 'ready', ...model.projectValues(values, position) };
         const isSilent = DIAL_SLOTS.some((slot) => ['stale', 'disconnected'].includes(readings[slot].status));
         return { state: 'unavailable', reason: isSilent ? 'stale' : 'invalid' };
@@ -110,10 +110,10 @@ export function createIndicatorLive(dependencies: IndicatorDependencies, measure
       subscribe: (listener) => monitor.state.subscribe(listener),
     },
     startMonitoring() {
-      const unsubscribe = monitor.state.subscribe(followValues);
+      const unsubscribe = monitor.state.subscribe(trackValues);
       const stopMonitoring = monitor.startMonitoring((disturbance, { values }) => {
-        const { position, doubt } = state.getState();
-        if (position && (!doubt || disturbance.kind === 'zeroed')) state.setState({ doubt: disturbance });
+        const { position, anomaly } = state.getState();
+        if (position && (!anomaly || disturbance.kind === 'zeroed')) state.setState({ anomaly: disturbance });
         if (!position && disturbance.kind === 'zeroed' && !(values && findKnownPosition(values))) {
           unexplainedZero = disturbance;
         }
@@ -125,15 +125,15 @@ export function createIndicatorLive(dependencies: IndicatorDependencies, measure
     },
     startLiveValues(position) {
       const { values } = monitor.takeSnapshot();
-      if (values) state.setState({ position, doubt: unexplainedZero ?? checkReference(values, position) });
+      if (values) state.setState({ position, anomaly: unexplainedZero ?? checkReference(values, position) });
     },
-    stopLiveValues: () => state.setState({ position: null, doubt: null }),
-    dismissDoubt() {
+    stopLiveValues: () => state.setState({ position: null, anomaly: null }),
+    dismissAnomaly() {
       const { position } = state.getState();
       const { values } = monitor.takeSnapshot();
       if (position && values) knownValues[position] = values;
       unexplainedZero = null;
-      state.setState({ doubt: null });
+      state.setState({ anomaly: null });
     },
   };
 }

@@ -94,8 +94,8 @@ function expectTrueLine(live, simulator) {
   expect(Math.abs(line.angularity - expected.angularity)).toBeLessThan(0.002);
 }
 
-function expectDoubt(live, expected) {
-  expect(live.state.getState().doubt).toMatchObject(expected);
+function expectAnomaly(live, expected) {
+  expect(live.state.getState().anomaly).toMatchObject(expected);
   expect(live.source.getReading().state).toBe('unavailable');
 }
 
@@ -211,7 +211,7 @@ describe('live values from indicators', () => {
     rig.indicators.setZero(0);
     await rig.waitUntilSteady();
     for (const reading of readings.filter(({ state }) => state === 'ready')) expect(reading).toEqual(expectedReading);
-    expectDoubt(live, { kind: 'zeroed', slot: 'first' });
+    expectAnomaly(live, { kind: 'zeroed', slot: 'first' });
   });
 
   it('remember a zeroing from before the shaft was turned', async () => {
@@ -221,21 +221,21 @@ describe('live values from indicators', () => {
     await rig.waitUntilSteady();
     await rig.turnShaft('top');
     live.startLiveValues('top');
-    expectDoubt(live, { kind: 'zeroed', slot: 'second' });
+    expectAnomaly(live, { kind: 'zeroed', slot: 'second' });
   });
 
   it('stop when one bracket shifts', async () => {
     const { rig, live } = await createLiveRig();
     rig.indicators.mountDials('reverseDial', [{ droopSlope: 0.001 }]);
     await rig.waitUntilSteady();
-    expectDoubt(live, { kind: 'shifted', slot: 'first' });
+    expectAnomaly(live, { kind: 'shifted', slot: 'first' });
   });
 
   it('wait until the shaft is at the stated position', async () => {
     const rig = await createRig();
     const live = await rig.createLive();
     live.startLiveValues('right');
-    expectDoubt(live, { kind: 'turned', matchedPosition: 'left' });
+    expectAnomaly(live, { kind: 'turned', matchedPosition: 'left' });
     await rig.turnShaft('right');
     expectTrueLine(live, rig.simulator);
   });
@@ -245,7 +245,7 @@ describe('live values from indicators', () => {
     rig.simulator.changeShims('rear', 0.6);
     await rig.waitUntilSteady();
     await rig.turnShaft('right');
-    expectDoubt(live, { kind: 'turned', matchedPosition: 'right' });
+    expectAnomaly(live, { kind: 'turned', matchedPosition: 'right' });
   });
 
   it('show the sideways shift from shimming, once the user confirms that only the machine moved', async () => {
@@ -255,8 +255,8 @@ describe('live values from indicators', () => {
     live.stopLiveValues();
     await rig.turnShaft('right');
     live.startLiveValues('right');
-    expectDoubt(live, { kind: 'changed' });
-    live.dismissDoubt();
+    expectAnomaly(live, { kind: 'changed' });
+    live.dismissAnomaly();
     await rig.waitUntilSteady();
     expectTrueLine(live, rig.simulator);
   });
@@ -266,6 +266,6 @@ describe('live values from indicators', () => {
     await rig.runOffline(1, () => expect(live.source.getReading()).toEqual({ state: 'unavailable', reason: 'stale' }));
     expectTrueLine(live, rig.simulator);
     await rig.runOffline(1, () => rig.simulator.changeShims('front', 0.3));
-    expectDoubt(live, { kind: 'changedOffline', slot: 'second' });
+    expectAnomaly(live, { kind: 'changedOffline', slot: 'second' });
   });
 });

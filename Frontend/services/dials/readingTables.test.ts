@@ -1,6 +1,6 @@
+import { COLLINEAR_POSE } from '../domain';
 import { describeManualMeasurement, tabulateExpectedReadings } from './readingTables';
 
-const COLLINEAR_POSE = { vOffsetMm: 0, vAngle: 0, hOffsetMm: 0, hAngle: 0 };
 const MEASUREMENT = {
   distances: { instrument: 'rimFace', faceDiameter: 200, couplingToM: 50, mToFrontFeet: 200, frontToRearFeet: 400 },
   source: {

@@ -59,7 +59,7 @@ describe('the aim of the lasers', () => {
     ['the shaft was turned during a long interruption', BLOCKED, 5000, (simulator) => simulator.turnShaftBy(40)],
     ['one beam moves alone, without an interruption', {}, 0, (simulator) => simulator.shiftBeam('M', 0.8)],
   ])(
-    'is in doubt, and no sample is usable until it is confirmed, when %s',
+    'is unconfirmed, and no sample is usable until it is confirmed, when %s',
     async (_title, faults, durationMs, change) => {
       const { aim, clock, usableSamples, interruptKit, simulator } = await connectMonitoredKit();
       await interruptKit(faults, durationMs, () => change(simulator));

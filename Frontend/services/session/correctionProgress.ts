@@ -186,7 +186,7 @@ function reviseLimitUpdate(session: AlignmentSession, revised: Measurement): Cor
 }
 
 /** Keeps the correction data of `next`, the successor of `previous`, true to the machine as it was moved. */
-export function carryCorrectionData(previous: AlignmentSession, next: AlignmentSession): AlignmentSession {
+export function propagateCorrectionData(previous: AlignmentSession, next: AlignmentSession): AlignmentSession {
   let { correctionSetup: setup, correctionLog: log } = next;
   const [replaced, latest] = [previous.measurements.at(-1), next.measurements.at(-1)];
   if (replaced && latest && next.measurements !== previous.measurements) {

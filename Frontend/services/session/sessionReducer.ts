@@ -15,7 +15,7 @@ import {
   type Plane,
   type Reading,
 } from '../domain';
-import { carryCorrectionData, hasRecordedMove } from './correctionProgress';
+import { hasRecordedMove, propagateCorrectionData } from './correctionProgress';
 import { type DistanceChangeCause, needsChangeCause, recalculateMeasurements } from './distanceChange';
 import { hasUnmeasuredCorrection, isEditingMeasurement } from './sessionResults';
 
@@ -227,5 +227,5 @@ export function reduceSession(session: AlignmentSession, event: SessionEvent, ti
   if (session.state === 'abandoned' && event.type === 'finished') return { ...session, state: 'done' };
   if (!isSessionOpen(session)) return session;
   const changes = getEventChanges(session, event, timeMs);
-  return changes ? carryCorrectionData(session, { ...session, ...changes, lastActivityAt: timeMs }) : session;
+  return changes ? propagateCorrectionData(session, { ...session, ...changes, lastActivityAt: timeMs }) : session;
 }

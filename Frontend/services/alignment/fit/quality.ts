@@ -57,7 +57,7 @@ export function rateMeasurement(
  * The permitted angle at which one more reading most narrows the intervals of `keys`, or of both planes when
  * `keys` is empty. Null when no angle is free.
  */
-export function findMostHelpfulAngle(anglesDeg: readonly number[], keys: readonly CouplingKey[]): number | null {
+export function findMinimumVarianceAngle(anglesDeg: readonly number[], keys: readonly CouplingKey[]): number | null {
   const isPlaneSelected = (plane: Plane): boolean =>
     keys.length === 0 || keys.includes(PLANE_KEYS[plane].offset) || keys.includes(PLANE_KEYS[plane].angle);
   const unitObservation = { firstMm: 0, secondMm: 0, covariance: { first: 1, second: 1, cross: 0 } };
