@@ -12,6 +12,7 @@ import { createNativeStorageBackends } from '../Frontend/services/storage/native
 import { createDevBluetooth } from './bluetooth/devBluetooth';
 import { prepareQrDecoder } from './camera/qrDecoder';
 import { createDevClock } from './devClock';
+import { handleInterruptedPlayback } from './interruptedPlayback';
 import { DevPanel } from './panel/DevPanel';
 import { createBrowserPdfRenderer } from './report/browserPdfRenderer';
 import { createBrowserShareTarget } from './report/browserShareTarget';
@@ -31,7 +32,10 @@ const deviceServices: DeviceServices = {
   shareTarget: isBrowser ? createBrowserShareTarget() : createNativeShareTarget(),
 };
 
-if (isBrowser) prepareQrDecoder();
+if (isBrowser) {
+  prepareQrDecoder();
+  handleInterruptedPlayback();
+}
 
 function DevApp(): ReactElement {
   return (

@@ -14,7 +14,7 @@ export const test = baseTest.extend<{ browserErrors: string[] }>({
       context.on('console', (message) => {
         if (message.type() === 'error') errors.push(`console.error: ${message.text()}`);
       });
-      context.on('weberror', (webError) => errors.push(`uncaught: ${webError.error().stack}`));
+      context.on('weberror', (webError) => errors.push(`uncaught: ${webError.error().stack || webError.error()}`));
       context.on('request', (request) => {
         if (isExternalUrl(new URL(request.url()))) errors.push(`non-loopback request: ${request.url()}`);
       });
