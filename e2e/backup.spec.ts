@@ -4,7 +4,14 @@ import { parse } from 'papaparse';
 
 import { getButton, getField, getText, navigateTo, openApp, pressButton, reloadApp, seedMachine } from './support/app';
 import { expect, test } from './support/fixtures';
-import { chooseFile, downloadFile, expectDiskFullFailure, openSettingsScreen, readLibrary, storeSampleLibrary } from './support/settings';
+import {
+  chooseFile,
+  downloadFile,
+  expectDiskFullFailure,
+  openSettingsScreen,
+  readLibrary,
+  storeSampleLibrary,
+} from './support/settings';
 
 const BACKUP_PATH = 'dev/fixtures/formats/database-1-backup-1/backup.zip';
 
@@ -44,7 +51,11 @@ test('a refused file, a full disk and a restart during a restore change nothing'
   await seedMachine(page, { name: 'Local pump', qrValue: 'PMP-0042' });
   const expected = await readLibrary(page);
   const truncatedBytes = (await readFile(BACKUP_PATH)).subarray(0, 3000);
-  await chooseFile(page, 'Choose backup file', { name: 'backup.zip', mimeType: 'application/zip', buffer: truncatedBytes });
+  await chooseFile(page, 'Choose backup file', {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer: truncatedBytes,
+  });
   await expect(getText(page, 'It is incomplete or damaged')).toBeVisible();
 
   await chooseFile(page, 'Choose another file', BACKUP_PATH);
@@ -56,7 +67,8 @@ test('a refused file, a full disk and a restart during a restore change nothing'
   await page.evaluate(() => {
     const connection = window.collinear.storageFaults.getConnection();
     const { executeScript } = connection;
-    connection.executeScript = (script) => (script === 'COMMIT' ? new Promise(() => (window.hasReachedCommit = true)) : executeScript(script));
+    connection.executeScript = (script) =>
+      script === 'COMMIT' ? new Promise(() => (window.hasReachedCommit = true)) : executeScript(script);
   });
   await pressButton(page, 'Restore backup');
   await page.waitForFunction(() => window.hasReachedCommit);

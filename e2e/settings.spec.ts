@@ -49,7 +49,10 @@ test('the tolerance table validates, saves and resets', async ({ page }) => {
 
   await pressButton(page, 'Save');
   await expectScreen(page, 'Settings');
-  expect((await readSettings(page)).tolerances).toMatchObject([{ rpmMax: 1500, offsetMm: 0.11, angleMmPer100: 0.09 }, ...standardRows.slice(1)]);
+  expect((await readSettings(page)).tolerances).toMatchObject([
+    { rpmMax: 1500, offsetMm: 0.11, angleMmPer100: 0.09 },
+    ...standardRows.slice(1),
+  ]);
 
   await openSettingsScreen(page, 'Tolerances');
   await pressButton(page, 'Reset to standard');

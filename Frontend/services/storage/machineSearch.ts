@@ -14,11 +14,15 @@ export async function listMachines(
   let query = builder.selectFrom('machines').select(['record', 'last_status', 'last_basis', 'last_aligned_at']);
   if (filter.kind !== 'all') query = query.where('demo', '=', Number(filter.kind === 'demo'));
   if (filter.isOutOfToleranceOnly) query = query.where('last_status', 'in', ['warn', 'fail']);
-  const [longestWord, ...otherWords] = listSearchWords(filter.searchText).sort((first, second) => second.length - first.length);
+  const [longestWord, ...otherWords] = listSearchWords(filter.searchText).sort(
+    (first, second) => second.length - first.length,
+  );
   // The longest word rejects most rows before the slower subquery runs.
   if (longestWord) query = query.where(sql<boolean>`instr(search_text, ${longestWord})`);
   if (otherWords.length > 0) {
-    query = query.where(sql<boolean>`not exists (select 1 from ${selectValues(otherWords)} where not instr(search_text, value))`);
+    query = query.where(
+      sql<boolean>`not exists (select 1 from ${selectValues(otherWords)} where not instr(search_text, value))`,
+    );
   }
   const rows = await query.orderBy('sort_key').orderBy('id').limit(page.limit).offset(page.offset).execute();
   return rows.map((row) => {

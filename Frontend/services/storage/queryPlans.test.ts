@@ -9,7 +9,10 @@ test('no everyday query scans a table that grows with the library', async () => 
 
   const { machine, report } = await storeSampleLibrary(storage);
   await readLibrary(device);
-  await storage.machines.list({ searchText: 'feed pump', kind: 'real', isOutOfToleranceOnly: true }, { offset: 0, limit: 30 });
+  await storage.machines.list(
+    { searchText: 'feed pump', kind: 'real', isOutOfToleranceOnly: true },
+    { offset: 0, limit: 30 },
+  );
   await storage.machines.findByQrValue('PMP-0042');
   await storage.machines.listByQrValueIgnoringCase('pmp-0042');
   await storage.sessions.listOpen(false);

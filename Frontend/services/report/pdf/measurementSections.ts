@@ -1,8 +1,8 @@
-import { formatShaftAngle } from '../../i18n/measure';
-import { describeMeasurementQuality } from '../../i18n/measurementQuality';
 import { describeManualMeasurement } from '../../dials/readingTables';
 import { COUPLING_KEYS, type LengthUnit, type Measurement, type Reading, type ReportSnapshot } from '../../domain';
 import { alignmentText, describeSign, getCouplingQuantity } from '../../i18n/alignment';
+import { formatShaftAngle } from '../../i18n/measure';
+import { describeMeasurementQuality } from '../../i18n/measurementQuality';
 import { pdfText } from '../../i18n/reportPdf';
 import { findAsFoundMeasurement } from '../../session/sessionResults';
 import { formatNumber, getUnitLabel } from '../../units';
