@@ -177,7 +177,7 @@ test('a supervisor finds the machines left out of tolerance, and the one that ke
   await page.getByRole('checkbox', { name: 'Out of tolerance' }).click();
 
   await getMachineRows(page, 'Boiler feed pump B').click();
-  await expect(getText(page, 'No clear movement in 182 days')).toBeVisible();
+  await expect(getText(page, 'No clear movement in 182 days')).toHaveCount(2);
   await expect(getText(page, 'This machine keeps drifting')).toBeHidden();
 
   await getMachineRows(page, 'Boiler feed pump A').click();
