@@ -65,6 +65,7 @@ export function computeShaftLine(first: ShaftPoint, second: ShaftPoint): Couplin
 
 /** `s` is the movable shaft's position in the M plane, and `m` its position in the S plane. */
 export function computeTwoPlaneValues(s: ShaftPosition, m: ShaftPosition, distances: Distances): AlignmentValues {
+  if (!(distances.sToM > 0)) throw new RangeError(`distances.sToM = ${distances.sToM} is not positive`);
   const line = computeShaftLine(
     { ...m, axialMm: distances.couplingToM - distances.sToM },
     { ...s, axialMm: distances.couplingToM },

@@ -27,6 +27,12 @@ test('an off-centre coupling gives the offset traced in 3D, which does not pass'
   expect(gradeAlignment({ values, uncertainty: null }, TOLERANCE).status).toBe('warn');
 });
 
+test.each([0, -300, NaN])('sToM = %p throws instead of giving NaN or reversed values', (sToM) => {
+  const position = { verticalMm: 0.1, horizontalMm: 0 };
+  const distances = { sToM, couplingToM: 60, mToFrontFeet: 200, frontToRearFeet: 400 };
+  expect(() => computeTwoPlaneValues(position, position, distances)).toThrow(RangeError);
+});
+
 test.each([
   [1, 0.13, 'table'],
   [1000, 0.13, 'table'],
