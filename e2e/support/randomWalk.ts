@@ -140,7 +140,7 @@ export function createRandomActor(page: Page, drawRandom: () => number) {
 
 /** The only controls that may remove a reading: each says so, or makes the reading invalid. */
 const DISCARDING_LABEL =
-  /^(Start over|Discard|Delete|Moved|Remounted|Re-aimed|Correct$|Reverse dial|Rim and face|Typed results)/;
+  /^(Start over|Discard|Delete|Moved|Remounted|Yes: measure again|Correct$|Reverse dial|Rim and face|Typed results)/;
 
 /** Returns a function that fails when a stored reading has gone without the user asking, and returns the total seen. */
 export async function createReadingAudit(page: Page) {
